@@ -1,0 +1,9 @@
+export interface AchievementUnlock {
+  id: string;
+  unlockedAtMs: number;
+}
+
+export interface ArticleRead {
+  id: string;
+  readAtMs: number;
+}

@@ -1,0 +1,37 @@
+export type { Coordinates } from '../location/coordinates';
+export type { TimeInterval } from '../time/interval';
+export { type AltitudeSample, sampleSunAltitudes } from './altitudeSamples';
+export { type AltitudeCrossing, type CrossingDirection, findAltitudeCrossings } from './crossings';
+export {
+  findCurrentOrNextPeriod,
+  findNextLightPeriod,
+  type LightPeriod,
+  listLightPeriods,
+} from './lightPeriods';
+export {
+  getLightPhase,
+  LIGHT_PHASE_BANDS,
+  LIGHT_PHASE_LABELS,
+  LIGHT_PHASES,
+  type LightPhase,
+} from './lightPhases';
+export { computeSunPosition, type SunPosition } from './position';
+export {
+  agreesWithCalculation,
+  getSunTimesKey,
+  mergeSunDay,
+  type RemoteSunEvent,
+  type RemoteSunTimes,
+  type RemoteSunTimesByKey,
+} from './remoteSunTimes';
+export { computeSunDay, POLAR_MESSAGES, type PolarState, type SunDay } from './sunDay';
+export {
+  type DayHalf,
+  findDayHalfPeriod,
+  getDayHalfInterval,
+  joinSunDayPeriods,
+  resolveSunDay,
+  resolveSunDays,
+} from './sunDaySeries';
+export { findEventMs, findNextEventMs, SUN_EVENTS, type SunEvent } from './sunEvents';
+export { ALL_THRESHOLDS_DEG, THRESHOLDS_DEG } from './thresholds';
