@@ -1,0 +1,13 @@
+export interface DataSource {
+  credit: string;
+  url: string;
+}
+
+export const DATA_SOURCES = {
+  weather: { credit: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
+  sunTimes: { credit: 'Sun times from sunrise-sunset.org', url: 'https://sunrise-sunset.org/' },
+  placeSearch: {
+    credit: 'Search data © OpenStreetMap contributors',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+} as const satisfies Record<string, DataSource>;

@@ -1,0 +1,38 @@
+import { useEffect, useMemo } from 'react';
+
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { resolveSunDay, resolveSunDays, type SunDay } from '@/domain/solar';
+import type { IsoDate } from '@/domain/time/isoDate';
+
+import { useAppStore } from '../AppContext';
+import { useIsScreenActive } from './useIsScreenActive';
+
+/** Stepping through dates requests only the last one, which stays within the service's 5 requests a second. */
+const REQUEST_DEBOUNCE_MS = 300;
+
+/** Returns the merged `SunDay` at once. It makes no request. */
+export function useSunDay(location: ZonedCoordinates, isoDate: IsoDate): SunDay {
+  const remoteByKey = useAppStore('sunTimes', (state) => state.remoteByKey);
+  return useMemo(() => resolveSunDay(location, isoDate, remoteByKey), [location, isoDate, remoteByKey]);
+}
+
+/** Like `useSunDay`, for `dayCount` consecutive days. */
+export function useSunDays(location: ZonedCoordinates, firstIsoDate: IsoDate, dayCount: number): SunDay[] {
+  const remoteByKey = useAppStore('sunTimes', (state) => state.remoteByKey);
+  return useMemo(
+    () => resolveSunDays(location, firstIsoDate, dayCount, remoteByKey),
+    [location, firstIsoDate, dayCount, remoteByKey],
+  );
+}
+
+/** Requests the remote times of the active location and selected date whenever the screen becomes active. */
+export function useSunTimesRequest(activeLocation: ZonedCoordinates, selectedIsoDate: IsoDate): void {
+  const isScreenActive = useIsScreenActive();
+  const requestSunTimes = useAppStore('sunTimes', (state) => state.requestSunTimes);
+
+  useEffect(() => {
+    if (!isScreenActive) return undefined;
+    const timeoutId = setTimeout(() => requestSunTimes(activeLocation, selectedIsoDate), REQUEST_DEBOUNCE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [activeLocation, selectedIsoDate, isScreenActive, requestSunTimes]);
+}
