@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+
+import { useScreenBottomPadding } from './useScreenBottomPadding';
+
+interface ScreenScrollViewProps extends Omit<ScrollViewProps, 'contentContainerStyle'> {
+  /** Scrolls the focused text field above the keyboard. */
+  hasTextFields?: boolean;
+}
+
+/** Leaves space for the error message of the focused field and for a button below it. */
+const KEYBOARD_CLEARANCE = 112;
+
+/** A scrolling column of cards with the screen margins. */
+export function ScreenScrollView({ hasTextFields, ...scrollViewProps }: ScreenScrollViewProps): ReactElement {
+  const paddingBottom = useScreenBottomPadding();
+  const props: ScrollViewProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: [styles.content, { paddingBottom }],
+    ...scrollViewProps,
+  };
+  return hasTextFields ? (
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />
+  ) : (
+    <ScrollView {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+  title: string;
+  /** A control or caption at the trailing edge. It wraps below the title when both do not fit. */
+  accessory?: ReactNode;
+}
+
+export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="overline" color="textSecondary">
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

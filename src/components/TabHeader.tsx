@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { HeaderRow } from './HeaderRow';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface TabHeaderProps extends PropsWithChildren {
+  caption: string;
+  title: string;
+  /** Makes the title a button with a disclosure chevron. */
+  titleAction?: { accessibilityLabel: string; onPress(): void };
+}
+
+/** The header of a tab. `children` are icon buttons, shown before the Settings button. */
+export function TabHeader({ caption, title, titleAction, children }: TabHeaderProps): ReactElement {
+  const titles = (
+    <>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {caption}
+      </Text>
+      <View style={styles.titleRow}>
+        <Text
+          role={titleAction ? undefined : 'heading'}
+          variant="title"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {titleAction && <Icon name="chevron-down" size={18} color="textSecondary" />}
+      </View>
+    </>
+  );
+
+  return (
+    <HeaderRow>
+      {titleAction ? (
+        <Touchable
+          aria-label={titleAction.accessibilityLabel}
+          onPress={titleAction.onPress}
+          style={styles.titles}
+        >
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      {children}
+      <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
+    </HeaderRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,111 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, SPACING } from '@/theme';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { IsInSheetContext } from './IsInSheetContext';
+import { SheetBackground } from './SheetBackground';
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Called for the close button, the backdrop, a downward drag and Android back. The parent then unmounts the sheet. */
+  onClose(): void;
+  /** Disables the downward drag, so that `onClose` can ask for confirmation while the sheet stays open. */
+  hasUnsavedChanges?: boolean;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its content renders at the root of the app: it has the
+ * theme and the stores, but no context from the screen that opens it.
+ */
+export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  // The library reports a dismissal after the closing animation too, when the sheet is already unmounted.
+  const onCloseRef = useRef<(() => void) | null>(null);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => {
+      backSubscription.remove();
+      Keyboard.dismiss();
+    };
+  }, [requestClose]);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior="collapse"
+        onPress={requestClose}
+        accessibilityLabel="Dismiss"
+      />
+    ),
+    [requestClose],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      topInset={insets.top + SPACING.lg}
+      enablePanDownToClose={!hasUnsavedChanges}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      backdropComponent={renderBackdrop}
+      onDismiss={requestClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={requestClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" variant="plain" onPress={requestClose} />
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
+  title: { flex: 1 },
+});

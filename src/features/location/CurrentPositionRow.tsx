@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { useAppStore } from '@/state/AppContext';
+
+import { PositionProblemNotice } from './PositionProblemNotice';
+import { usePositionRequest } from './usePositionRequest';
+
+export function CurrentPositionRow({ onSelected }: { onSelected(): void }): ReactElement {
+  const { isLocating, problem, requestPosition } = usePositionRequest();
+  const isActive = useAppStore('location', (state) => state.activeLocation?.source === 'position');
+
+  async function handlePress(): Promise<void> {
+    if (await requestPosition()) onSelected();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="navigate-outline"
+        title="Use my location"
+        subtitle={isLocating ? 'Finding your position…' : 'Only while the app is open'}
+        isSelected={isActive}
+        onPress={handlePress}
+      />
+      {problem && <PositionProblemNotice problem={problem} />}
+    </>
+  );
+}

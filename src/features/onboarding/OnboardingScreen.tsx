@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/Button';
+import { IconDisc } from '@/components/IconDisc';
+import { SkyScene } from '@/components/sky/SkyScene';
+import { Text } from '@/components/Text';
+import { useStores } from '@/state/AppContext';
+import { useSetting } from '@/state/hooks/usePreferences';
+import { SPACING, ThemeProvider } from '@/theme';
+import { DARK_PALETTE } from '@/theme/palettes';
+import { SKIES } from '@/theme/skyColors';
+
+const PRIVACY_POINTS = [
+  {
+    icon: 'navigate-outline',
+    title: 'Location only while the app is open',
+    detail: 'For the sun’s position and your local forecast.',
+  },
+  {
+    icon: 'images-outline',
+    title: 'Your photos stay on your phone',
+    detail: 'No account, no ads, no tracking.',
+  },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const stores = useStores();
+  const [, setHasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
+  const [isRequesting, setIsRequesting] = useState(false);
+
+  function completeOnboarding(): void {
+    setHasCompletedOnboarding(true);
+    router.replace('/horizon');
+  }
+
+  async function handleContinue(): Promise<void> {
+    const { requestPermission, selectPosition } = stores.location.getState();
+    setIsRequesting(true);
+    if ((await requestPermission()) === 'granted') void selectPosition();
+    completeOnboarding();
+  }
+
+  function handleChoosePlace(): void {
+    completeOnboarding();
+    router.push('/place-search');
+  }
+
+  return (
+    <ThemeProvider colorScheme="dark">
+      <StatusBar style="light" />
+      <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
+        <View style={[styles.hero, { paddingTop: insets.top }]}>
+          <SkyScene skyColors={SKIES.golden} sunAltitudeDeg={0.5} sunX={0.5} sunRadius={38} hasClouds />
+          <View style={styles.titles}>
+            <Text role="heading" variant="display" color="onSky">
+              Longlight
+            </Text>
+            <Text color="onSky" align="center" style={styles.tagline}>
+              Be there when the light is right.
+            </Text>
+          </View>
+        </View>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>
+          {PRIVACY_POINTS.map(({ icon, title, detail }) => (
+            <View key={title} accessible style={styles.point}>
+              <IconDisc name={icon} size={44} color="primary" backgroundColor="skyTrack" />
+              <View style={styles.pointTexts}>
+                <Text variant="label" color="onSky">
+                  {title}
+                </Text>
+                <Text variant="caption" color="onSkySecondary">
+                  {detail}
+                </Text>
+              </View>
+            </View>
+          ))}
+          <View style={styles.actions}>
+            <Button label="Continue" isBusy={isRequesting} onPress={handleContinue} />
+            <Button
+              label="Choose a place instead"
+              variant="plain"
+              isDisabled={isRequesting}
+              onPress={handleChoosePlace}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: DARK_PALETTE.ground },
+  content: { flexGrow: 1 },
+  hero: { flexGrow: 1, minHeight: 260 },
+  titles: { flexGrow: 0.45, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  tagline: { fontSize: 17 },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
+  point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  pointTexts: { flex: 1 },
+  actions: { gap: SPACING.sm, marginTop: SPACING.xl },
+});

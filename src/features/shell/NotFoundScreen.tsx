@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { navigateBack } from '@/components/navigateBack';
+import { Screen } from '@/components/Screen';
+
+interface NotFoundScreenProps {
+  title?: string;
+  message?: string;
+}
+
+export function NotFoundScreen({
+  title = 'Nothing here',
+  message = 'This link doesn’t lead to anything in Longlight.',
+}: NotFoundScreenProps): ReactElement {
+  return (
+    <Screen>
+      <EmptyState icon="trail-sign-outline" title={title} message={message}>
+        <Button label="Go back" onPress={navigateBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from 'expo-router';
+import { type ReactElement, useMemo } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ThemeProvider, useTheme } from '@/theme';
+
+import { Snackbar } from './Snackbar';
+
+export function RootLayout(): ReactElement {
+  const { colors, colorScheme } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, colorScheme]);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <BottomSheetModalProvider>
+          <NavigationThemeProvider value={navigationTheme}>
+            <Stack screenOptions={{ headerShown: false }} />
+          </NavigationThemeProvider>
+        </BottomSheetModalProvider>
+        <ThemeProvider colorScheme="dark">
+          <Snackbar />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

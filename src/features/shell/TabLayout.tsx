@@ -1,0 +1,21 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useSetting } from '@/state/hooks/usePreferences';
+
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+export function TabLayout(): ReactElement {
+  const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
+  if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
+
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}>
+      {TABS.map(({ routeName }) => (
+        <Tabs.Screen key={routeName} name={routeName} />
+      ))}
+    </Tabs>
+  );
+}
