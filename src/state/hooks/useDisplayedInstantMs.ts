@@ -1,0 +1,28 @@
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { findEventMs, SUN_EVENTS, type SunDay } from '@/domain/solar';
+import { MINUTE_MS, roundToMinute } from '@/domain/time/units';
+
+import { useAppStore } from '../AppContext';
+import { useClockSelector } from './useClock';
+import { useSelectedDate } from './useSelectedDate';
+import { useSunDay } from './useSunDays';
+
+function getPlanningInstantMs(sunDay: SunDay): number {
+  return roundToMinute(findEventMs(sunDay.crossings, SUN_EVENTS.eveningGoldenStart) ?? sunDay.solarNoonMs);
+}
+
+/**
+ * Returns the minute that is displayed while there is no cursor. Today that is the current minute. On another
+ * date it is the start of the evening golden hour, or solar noon where that event does not occur.
+ */
+export function useDefaultInstantMs(location: ZonedCoordinates): number {
+  const { isoDate, isToday } = useSelectedDate(location.timeZone);
+  const sunDay = useSunDay(location, isoDate);
+  return useClockSelector(MINUTE_MS, (nowMs) => (isToday ? nowMs : getPlanningInstantMs(sunDay)));
+}
+
+/** Returns the cursor's instant, else `useDefaultInstantMs`. The caller re-renders on each cursor movement. */
+export function useDisplayedInstantMs(location: ZonedCoordinates): number {
+  const defaultInstantMs = useDefaultInstantMs(location);
+  return useAppStore('selection', (state) => state.cursorMs) ?? defaultInstantMs;
+}
