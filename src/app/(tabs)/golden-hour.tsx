@@ -1,0 +1,1 @@
+export { GoldenHourScreen as default } from '@/features/golden-hour/GoldenHourScreen';

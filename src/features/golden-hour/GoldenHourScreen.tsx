@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { EstimateNotice } from '@/features/attribution/EstimateNotice';
+import { DateBar } from '@/features/date-selection/DateBar';
+import { SunTimesRequest } from '@/features/date-selection/SunTimesRequest';
+import { LightIntensityCard } from '@/features/light-intensity/LightIntensityCard';
+import { LiveTrackingControl } from '@/features/live-tracking/LiveTrackingControl';
+import { LocationScreen } from '@/features/location/LocationScreen';
+import { ShootWindowCard } from '@/features/shoot-window/ShootWindowCard';
+import { SunAltitudeCard } from '@/features/sun-altitude/SunAltitudeCard';
+import { UvIndexCard } from '@/features/uv-index/UvIndexCard';
+
+import { KeepAwakeCard } from './KeepAwakeCard';
+
+export function GoldenHourScreen(): ReactElement {
+  return (
+    <LocationScreen>
+      {(location) => (
+        <ScreenScrollView>
+          <SunTimesRequest location={location} />
+          <DateBar timeZone={location.timeZone} />
+          <SunAltitudeCard location={location} />
+          <LiveTrackingControl location={location} />
+          <LightIntensityCard location={location} />
+          <ShootWindowCard location={location} />
+          <UvIndexCard location={location} />
+          <KeepAwakeCard />
+          <EstimateNotice />
+        </ScreenScrollView>
+      )}
+    </LocationScreen>
+  );
+}
