@@ -1,4 +1,5 @@
 const { defineConfig } = require('eslint/config');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const expoConfig = require('eslint-config-expo/flat');
 
 /** Directories of `src/`, highest first. A layer imports only from the layers after it. */
@@ -25,7 +26,8 @@ module.exports = defineConfig([
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
-    rules: { 'no-nested-ternary': 'error' },
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: { 'no-nested-ternary': 'error', 'simple-import-sort/imports': 'error' },
   },
   {
     files: ['**/*.js'],

@@ -34,5 +34,7 @@ module.exports = {
     { displayName: 'node', testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'], moduleNameMapper },
     createPlatformProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.test.tsx']),
     createPlatformProject('android', [ACCEPTANCE_TESTS]),
+    { displayName: 'reference', testMatch: ['<rootDir>/test/reference/*.reference.ts'], moduleNameMapper },
+    { displayName: 'native', testMatch: ['<rootDir>/test/native/*.native.ts'], moduleNameMapper },
   ],
 };

@@ -1,0 +1,28 @@
+import { formatDistance, formatSpeed, formatTemperature } from '../formatMeasurement';
+
+describe('formatDistance', () => {
+  it.each([
+    [3200, 'metric', '3.2 km'],
+    [9960, 'metric', '10 km'],
+    [1_240_000, 'metric', '1,240 km'],
+    [24_000, 'imperial', '15 mi'],
+  ])('writes %d m in %s units as %s', (distanceMeters, unitSystem, expectedText) => {
+    expect(formatDistance(distanceMeters, unitSystem)).toBe(expectedText);
+  });
+});
+
+describe('formatTemperature', () => {
+  it.each([
+    [-0.3, 'metric', '0°C'],
+    [-4, 'metric', '−4°C'],
+    [20, 'imperial', '68°F'],
+  ])('writes %d °C in %s units as %s', (temperatureCelsius, unitSystem, expectedText) => {
+    expect(formatTemperature(temperatureCelsius, unitSystem)).toBe(expectedText);
+  });
+});
+
+describe('formatSpeed', () => {
+  it('converts km/h to mph', () => {
+    expect(formatSpeed(100, 'imperial')).toBe('62 mph');
+  });
+});
