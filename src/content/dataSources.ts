@@ -10,4 +10,7 @@ export const DATA_SOURCES = {
     credit: 'Search data © OpenStreetMap contributors',
     url: 'https://www.openstreetmap.org/copyright',
   },
+  map: { credit: 'Maps by Google', url: 'https://maps.google.com/help/terms_maps/' },
 } as const satisfies Record<string, DataSource>;
+
+export const NOMINATIM_POLICY_URL = 'https://operations.osmfoundation.org/policies/nominatim/';

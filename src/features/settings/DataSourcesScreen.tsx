@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { StackScreen } from '@/components/StackScreen';
+import { Text } from '@/components/Text';
+import { DATA_SOURCES, NOMINATIM_POLICY_URL } from '@/content/dataSources';
+import { useSetting } from '@/state/hooks/usePreferences';
+
+import { useOpenUrl } from '../attribution/useOpenUrl';
+import { SearchServerSheet } from './SearchServerSheet';
+
+const SOURCE_ROWS = [
+  {
+    ...DATA_SOURCES.weather,
+    icon: 'cloud-outline',
+    terms: 'CC BY 4.0. Longlight derives its scores from it.',
+  },
+  {
+    ...DATA_SOURCES.sunTimes,
+    icon: 'sunny-outline',
+    terms: 'Calculated on your phone when it can’t be reached.',
+  },
+  { ...DATA_SOURCES.placeSearch, icon: 'search-outline', terms: 'Open Database Licence, through Nominatim.' },
+  { ...DATA_SOURCES.map, icon: 'map-outline', terms: 'Under the Google Maps terms of service.' },
+] as const;
+
+export function DataSourcesScreen(): ReactElement {
+  const openUrl = useOpenUrl();
+  const [serverUrl] = useSetting('searchServerUrl');
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(false);
+  const linkIcon = <Icon name="open-outline" size={18} color="textSecondary" />;
+
+  return (
+    <StackScreen title="Data sources">
+      <Card title="With thanks to">
+        {SOURCE_ROWS.map(({ credit, url, icon, terms }) => (
+          <ListRow
+            key={url}
+            icon={icon}
+            title={credit}
+            subtitle={terms}
+            trailing={linkIcon}
+            onPress={() => openUrl(url)}
+          />
+        ))}
+      </Card>
+      <Card title="Place search">
+        <Text color="textSecondary">
+          OpenStreetMap’s search server is shared and runs on donations. If it stops answering, you can switch
+          to another.
+        </Text>
+        <ListRow
+          icon="server-outline"
+          title="Search server"
+          subtitle={new URL(serverUrl).host}
+          onPress={() => setIsServerSheetOpen(true)}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Nominatim usage policy"
+          trailing={linkIcon}
+          onPress={() => openUrl(NOMINATIM_POLICY_URL)}
+        />
+      </Card>
+      {isServerSheetOpen && <SearchServerSheet onClose={() => setIsServerSheetOpen(false)} />}
+    </StackScreen>
+  );
+}
