@@ -6,8 +6,8 @@ import type { DatabaseProvider } from '../database/database';
 export interface PhotoRepository {
   /** Latest capture time first. */
   listPhotos(): Promise<Photo[]>;
-  /** Inserts `photo`, or updates the row with its id. */
-  savePhoto(photo: Photo): Promise<void>;
+  /** Inserts `photo`, or updates the row with its id. Resolves to the row, whose `spotId` is null if the spot is deleted. */
+  savePhoto(photo: Photo): Promise<Photo>;
   /** Inserts the `photos` whose id is not stored yet, and resolves to their count. */
   insertMissingPhotos(photos: readonly Photo[]): Promise<number>;
   deletePhoto(photoId: string): Promise<void>;
@@ -36,9 +36,15 @@ export function createPhotoRepository(getDatabase: DatabaseProvider): PhotoRepos
   ]);
 
   return {
-    listPhotos: () => table.selectRows('ORDER BY takenAtMs DESC'),
+    listPhotos: () => table.selectRows('ORDER BY takenAtMs DESC, createdAtMs DESC'),
     async savePhoto(photo) {
-      await table.insertRows([photo], 'update');
+      const database = await getDatabase();
+      const [spot] = await database.getAllAsync<{ id: string }>('SELECT id FROM spots WHERE id = ?', [
+        photo.spotId,
+      ]);
+      const row = { ...photo, spotId: spot?.id ?? null };
+      await table.insertRows([row], 'update');
+      return row;
     },
     insertMissingPhotos: (photos) => table.insertRows(photos, 'skip'),
     deletePhoto: (photoId) => table.deleteRows('WHERE id = ?', [photoId]),

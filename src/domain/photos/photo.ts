@@ -1,16 +1,30 @@
-export type PhotoKind = 'sunrise' | 'sunset' | 'other';
+import type { Coordinates } from '../location/coordinates';
 
-export interface Photo {
-  id: string;
-  /** Relative to the documents directory, whose absolute path can change between launches on iOS. */
+export const PHOTO_KINDS = ['sunrise', 'sunset', 'other'] as const;
+export type PhotoKind = (typeof PHOTO_KINDS)[number];
+
+export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = {
+  sunrise: 'Sunrise',
+  sunset: 'Sunset',
+  other: 'Other',
+};
+
+/** Relative to the documents directory, whose absolute path can change between launches on iOS. */
+export interface PhotoPaths {
   filePath: string;
-  /** Relative to the documents directory. */
   thumbnailPath: string;
-  title: string;
-  kind: PhotoKind;
+}
+
+export interface CaptureTime {
   takenAtMs: number;
   /** The offset at the time and location of capture, so that the time reads the same after travel. */
   utcOffsetMinutes: number;
+}
+
+/** The fields that the user can edit. */
+export interface PhotoDetails extends CaptureTime {
+  title: string;
+  kind: PhotoKind;
   latitude: number | null;
   longitude: number | null;
   spotId: string | null;
@@ -21,5 +35,17 @@ export interface Photo {
   shutter: string | null;
   iso: number | null;
   note: string | null;
+}
+
+export interface Photo extends PhotoPaths, PhotoDetails {
+  id: string;
   createdAtMs: number;
+}
+
+export interface PhotoLocation extends Coordinates {
+  spotId: string | null;
+}
+
+export function getPhotoLocation({ latitude, longitude, spotId }: PhotoDetails): PhotoLocation | null {
+  return latitude === null || longitude === null ? null : { latitude, longitude, spotId };
 }

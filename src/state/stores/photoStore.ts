@@ -1,0 +1,124 @@
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Repositories } from '@/data/repositories/createRepositories';
+import { createPendingPhotoWrites, type PendingPhotoWrite } from '@/data/storage/pendingPhotoWrites';
+import type { Photo, PhotoDetails } from '@/domain/photos/photo';
+import { getPhotoPaths } from '@/domain/photos/photoPaths';
+import type { PreparedFile, SourceFile } from '@/domain/photos/sourceFile';
+
+import type { AppDependencies } from '../AppDependencies';
+import { type LoadStatus, toLoadFailure } from './loadStatus';
+
+/**
+ * A photo exists exactly when its row does: the files are written before the row and deleted after it. A write
+ * changes `photos` only after the database has accepted it, and rejects otherwise.
+ */
+export interface PhotosState {
+  /** Latest capture time first. Until the next load, a `spotId` can refer to a deleted spot. */
+  photos: readonly Photo[];
+  loadStatus: LoadStatus;
+  /** Files for the editor or the batch import. They are not route parameters, so that a link cannot name a file. */
+  stagedFiles: readonly SourceFile[];
+  stageFiles(files: readonly SourceFile[]): void;
+  loadPhotos(): Promise<void>;
+  /** On failure no file remains in storage, and `file` is intact for another attempt. */
+  addPhoto(file: PreparedFile, details: PhotoDetails): Promise<void>;
+  updatePhoto(photoId: string, details: PhotoDetails): Promise<void>;
+  deletePhoto(photoId: string): Promise<void>;
+}
+
+export function createPhotoStore(
+  { clock, createId, fileStorage, keyValueStore }: AppDependencies,
+  repositories: Repositories,
+): StoreApi<PhotosState> {
+  const pendingWrites = createPendingPhotoWrites(keyValueStore);
+  let loadCount = 0;
+
+  /** If a file cannot be deleted, the write stays pending and the next launch tries again. */
+  async function deletePhotoFiles({ id, filePath, thumbnailPath }: PendingPhotoWrite): Promise<void> {
+    const results = await Promise.allSettled([
+      fileStorage.deleteFile(filePath),
+      fileStorage.deleteFile(thumbnailPath),
+    ]);
+    if (results.every(({ status }) => status === 'fulfilled')) await pendingWrites.removeWrite(id);
+  }
+
+  async function writePhoto(file: PreparedFile, photo: Photo): Promise<Photo> {
+    await pendingWrites.addWrite(photo);
+    try {
+      await fileStorage.copyFileIn(file.uri, photo.filePath);
+      await fileStorage.copyFileIn(file.thumbnailUri, photo.thumbnailPath);
+      const storedPhoto = await repositories.photos.savePhoto(photo);
+      void pendingWrites.removeWrite(photo.id);
+      return storedPhoto;
+    } catch (error) {
+      await deletePhotoFiles(photo);
+      throw error;
+    }
+  }
+
+  async function resolveInterruptedWrites(storedPhotos: readonly Photo[]): Promise<void> {
+    for (const write of await pendingWrites.listWrites()) {
+      const hasRow = storedPhotos.some((photo) => photo.id === write.id);
+      await (hasRow ? pendingWrites.removeWrite(write.id) : deletePhotoFiles(write));
+    }
+  }
+
+  return createStore<PhotosState>((set, get) => {
+    function getPhoto(photoId: string): Photo {
+      const photo = get().photos.find(({ id }) => id === photoId);
+      if (!photo) throw new Error(`photoId must identify a stored photo, received ${photoId}`);
+      return photo;
+    }
+
+    function upsertPhoto(storedPhoto: Photo): void {
+      const photos = get().photos.filter(({ id }) => id !== storedPhoto.id);
+      const index = sortedIndexBy(photos, storedPhoto, ({ takenAtMs }) => -takenAtMs);
+      photos.splice(index, 0, storedPhoto);
+      set({ photos });
+    }
+
+    return {
+      photos: [],
+      loadStatus: 'loading',
+      stagedFiles: [],
+      stageFiles: (stagedFiles) => set({ stagedFiles }),
+
+      async loadPhotos() {
+        // After the first load, a pending write or a restore can be in progress.
+        const isFirstLoad = ++loadCount === 1;
+        try {
+          const photos = await repositories.photos.listPhotos();
+          if (isFirstLoad) await resolveInterruptedWrites(photos);
+          set({ photos, loadStatus: 'ready' });
+        } catch (error) {
+          set({ loadStatus: toLoadFailure(error) });
+        }
+      },
+
+      async addPhoto(file, details) {
+        const id = createId();
+        const photo: Photo = {
+          ...details,
+          ...getPhotoPaths(id, file.extension),
+          id,
+          createdAtMs: clock.getNowMs(),
+        };
+        upsertPhoto(await writePhoto(file, photo));
+      },
+
+      async updatePhoto(photoId, details) {
+        upsertPhoto(await repositories.photos.savePhoto({ ...getPhoto(photoId), ...details }));
+      },
+
+      async deletePhoto(photoId) {
+        const photo = getPhoto(photoId);
+        await pendingWrites.addWrite(photo);
+        await repositories.photos.deletePhoto(photoId);
+        set({ photos: get().photos.filter(({ id }) => id !== photoId) });
+        await deletePhotoFiles(photo);
+      },
+    };
+  });
+}
