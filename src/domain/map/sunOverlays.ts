@@ -1,0 +1,68 @@
+import { computeDestinationPoint, getGreatCircleBearing } from 'geolib';
+
+import { CONE_HALF_ANGLE_DEG, listHorizonEvents } from '../horizon/horizonEvents';
+import { isSunUp } from '../horizon/isSunUp';
+import { RADIANS_PER_DEGREE } from '../math/angles';
+import type { SunDay, SunPosition } from '../solar';
+import type { MapCone, MapMarker, MapOverlays } from './mapOverlays';
+import { type OverlayFrame, projectSunPosition, traceRay } from './overlayFrame';
+import type { HourMark, SunPath } from './sunPath';
+
+/** Points from an hour mark to the centre of its label. A label is wider than it is tall. */
+const LABEL_DISTANCE = { vertical: 14, horizontal: 25 };
+
+function buildCones({ viewpoint, rayLengthMeters }: OverlayFrame, sunDay: SunDay): MapCone[] {
+  return listHorizonEvents(sunDay).map(({ kind, bearingDeg }) => ({
+    kind,
+    outline: [
+      ...traceRay(viewpoint, bearingDeg - CONE_HALF_ANGLE_DEG, rayLengthMeters),
+      ...traceRay(viewpoint, bearingDeg + CONE_HALF_ANGLE_DEG, rayLengthMeters).reverse(),
+    ],
+  }));
+}
+
+function buildHourMarkers(
+  frame: OverlayFrame,
+  { hour, position, nextPosition, label }: HourMark,
+): MapMarker[] {
+  const coordinates = projectSunPosition(frame, position);
+  const hourMarker: MapMarker = { id: `hour-${hour}`, kind: 'hour', coordinates };
+  if (label === null) return [hourMarker];
+
+  // The path runs clockwise in the northern hemisphere, so its outside is to the left of the direction of travel.
+  const travelBearingDeg = getGreatCircleBearing(coordinates, projectSunPosition(frame, nextPosition));
+  const outwardBearingDeg = travelBearingDeg + (frame.viewpoint.latitude < 0 ? 90 : -90);
+  const labelDistance = Math.hypot(
+    LABEL_DISTANCE.horizontal * Math.sin(outwardBearingDeg * RADIANS_PER_DEGREE),
+    LABEL_DISTANCE.vertical * Math.cos(outwardBearingDeg * RADIANS_PER_DEGREE),
+  );
+  const labelCoordinates = computeDestinationPoint(
+    coordinates,
+    labelDistance * frame.metersPerPoint,
+    outwardBearingDeg,
+  );
+  return [hourMarker, { id: `hour-label-${hour}`, kind: 'hour-label', coordinates: labelCoordinates, label }];
+}
+
+/** Returns the overlays that hold for the whole day: the cones, the sun path with its hour marks, and the viewpoint. */
+export function buildDayOverlays(frame: OverlayFrame, sunDay: SunDay, sunPath: SunPath): MapOverlays {
+  const path = sunPath.positions.map((position) => projectSunPosition(frame, position));
+  return {
+    cones: buildCones(frame, sunDay),
+    lines: path.length > 0 ? [{ kind: 'sun-path', path }] : [],
+    markers: [
+      ...sunPath.hourMarks.flatMap((hourMark) => buildHourMarkers(frame, hourMark)),
+      { id: 'viewpoint', kind: 'viewpoint', coordinates: frame.viewpoint },
+    ],
+  };
+}
+
+/** Returns the sun's marker and the line to it. */
+export function buildSunOverlays(frame: OverlayFrame, sunPosition: SunPosition): Partial<MapOverlays> {
+  const coordinates = projectSunPosition(frame, sunPosition);
+  const kind = isSunUp(sunPosition) ? 'sun' : 'sun-below-horizon';
+  return {
+    lines: [{ kind: 'sun-direction', path: [frame.viewpoint, coordinates] }],
+    markers: [{ id: 'sun', kind, coordinates }],
+  };
+}

@@ -1,0 +1,84 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import type { Coordinates } from '@/domain/location/coordinates';
+import { createCamera } from '@/domain/map/mapCamera';
+import type { MapViewProps } from '@/services/map/MapViewProps';
+import { useDependencies } from '@/state/AppContext';
+import { useSetting } from '@/state/hooks/usePreferences';
+import { createThemedStyles, SPACING } from '@/theme';
+import { BASE_MAP_COLORS } from '@/theme/mapColors';
+
+import { CoordinatesPanel } from './CoordinatesPanel';
+import { isMapVisible, type MapStatus } from './useMapStatus';
+
+interface MapSurfaceProps extends Omit<MapViewProps, 'layer'>, PropsWithChildren {
+  /** Where the recentre button moves the map, and what the panel shows when there is no map. */
+  homeCoordinates: Coordinates;
+  status: MapStatus;
+  /** Reports whether a finger is on the map. */
+  onTouchChange?(isTouched: boolean): void;
+}
+
+/** The map with its layer and recentre buttons, or the coordinates panel. `children` are further buttons. */
+export function MapSurface({
+  homeCoordinates,
+  status,
+  onTouchChange,
+  children,
+  ...mapProps
+}: MapSurfaceProps): ReactElement {
+  const styles = useStyles();
+  const { MapView } = useDependencies();
+  const [layer, setLayer] = useSetting('mapLayer');
+  const otherLayer = layer === 'standard' ? 'satellite' : 'standard';
+
+  return (
+    <View style={styles.surface}>
+      {/* After a timeout the map stays mounted below the panel, so that it can still load. */}
+      {MapView && (
+        <View
+          aria-hidden={!isMapVisible(status)}
+          onTouchStart={() => onTouchChange?.(true)}
+          onTouchEnd={() => onTouchChange?.(false)}
+          onTouchCancel={() => onTouchChange?.(false)}
+          style={styles.map}
+        >
+          <MapView layer={layer} {...mapProps} />
+        </View>
+      )}
+      {isMapVisible(status) ? (
+        <View style={styles.controls}>
+          <IconButton
+            icon={layer === 'satellite' ? 'layers' : 'layers-outline'}
+            label={`Show the ${otherLayer} map`}
+            onPress={() => setLayer(otherLayer)}
+          />
+          <IconButton
+            icon="locate-outline"
+            label="Recentre the map"
+            onPress={() => mapProps.onCameraChange(createCamera(homeCoordinates, mapProps.camera.zoom))}
+          />
+          {children}
+        </View>
+      ) : (
+        <CoordinatesPanel coordinates={homeCoordinates} problem={status} />
+      )}
+      {status === 'loading' && (
+        <View style={styles.loadingBadge}>
+          <Badge label="Loading the map…" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colorScheme }) => ({
+  surface: { flexGrow: 1, backgroundColor: BASE_MAP_COLORS[colorScheme].land },
+  map: { position: 'absolute', inset: 0 },
+  controls: { position: 'absolute', top: 10, right: 10, flexDirection: 'row', gap: SPACING.sm },
+  // The bottom left corner is reserved for Google's logo.
+  loadingBadge: { position: 'absolute', right: 10, bottom: 10, pointerEvents: 'none' },
+}));
