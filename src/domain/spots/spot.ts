@@ -1,5 +1,7 @@
 import type { NamedLocation } from '../location/location';
 
+export const NO_SPOTS_MESSAGE = 'No saved spots yet. Save one from Horizon.';
+
 export interface Spot extends NamedLocation {
   id: string;
   note: string | null;

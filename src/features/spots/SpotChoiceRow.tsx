@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/ListRow';
+import { formatCoordinates } from '@/domain/location/coordinates';
+import type { Spot } from '@/domain/spots/spot';
+
+interface SpotChoiceRowProps {
+  spot: Spot;
+  isSelected: boolean;
+  onSelect(spot: Spot): void;
+}
+
+export function SpotChoiceRow({ spot, isSelected, onSelect }: SpotChoiceRowProps): ReactElement {
+  return (
+    <ListRow
+      icon={isSelected ? 'bookmark' : 'bookmark-outline'}
+      title={spot.name}
+      subtitle={formatCoordinates(spot)}
+      isSelected={isSelected}
+      onPress={() => onSelect(spot)}
+    />
+  );
+}
