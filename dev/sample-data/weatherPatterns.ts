@@ -1,5 +1,6 @@
 import { RADIANS_PER_DEGREE } from '@/domain/math/angles';
 import { computeSunPosition, type Coordinates } from '@/domain/solar';
+import { HOUR_MS } from '@/domain/time/units';
 
 /** One hour of weather, with Open-Meteo's variable names. */
 export const CLEAR_WEATHER = {
@@ -52,7 +53,9 @@ export function getVariedWeather({
   const morningShift = localHour < 12 ? 5 : 0;
   const sky = DAILY_SKIES[(dayIndex + locationShift + morningShift) % DAILY_SKIES.length] ?? FIRST_SKY;
   const clearShare = (1 - sky.low / 100) * (1 - sky.mid / 100) * (1 - sky.high / 100);
-  const sinAltitude = Math.sin(computeSunPosition(coordinates, timestampMs).altitudeDeg * RADIANS_PER_DEGREE);
+  // The UV index is the mean of the preceding hour.
+  const { altitudeDeg } = computeSunPosition(coordinates, timestampMs - HOUR_MS / 2);
+  const sinAltitude = Math.sin(altitudeDeg * RADIANS_PER_DEGREE);
 
   return {
     cloud_cover: Math.round(100 * (1 - clearShare)),
@@ -70,4 +73,33 @@ export function getVariedWeather({
 
 export function getOvercastWeather(hour: ForecastHour): HourlyWeather {
   return { ...getVariedWeather(hour), cloud_cover: 96, cloud_cover_low: 90, precipitation_probability: 55 };
+}
+
+export function getVividWeather(hour: ForecastHour): HourlyWeather {
+  return {
+    ...getVariedWeather(hour),
+    cloud_cover: 37,
+    cloud_cover_low: 0,
+    cloud_cover_mid: 12,
+    cloud_cover_high: 28,
+    relative_humidity_2m: 48,
+    visibility: 42_000,
+    precipitation_probability: 0,
+  };
+}
+
+/** Has no humidity, UV index or chance of rain, and no cloud from the sixth day on. */
+export function getIncompleteWeather(hour: ForecastHour): HourlyWeather {
+  return {
+    ...getVariedWeather(hour),
+    relative_humidity_2m: null,
+    uv_index: null,
+    precipitation_probability: null,
+    ...(hour.dayIndex >= 5 && {
+      cloud_cover: null,
+      cloud_cover_low: null,
+      cloud_cover_mid: null,
+      cloud_cover_high: null,
+    }),
+  };
 }

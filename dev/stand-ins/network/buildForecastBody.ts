@@ -1,13 +1,21 @@
 import mapValues from 'lodash/mapValues';
 import range from 'lodash/range';
 
-import type { Coordinates } from '@/domain/location/coordinates';
+import type { Coordinates, ZonedCoordinates } from '@/domain/location/coordinates';
 import { addTimeZone } from '@/domain/location/location';
-import { getLocalIsoDate } from '@/domain/time/isoDate';
+import { computeSunDay } from '@/domain/solar';
+import { getLocalIsoDate, type IsoDate, listIsoDates } from '@/domain/time/isoDate';
 import { getUtcOffsetMinutes } from '@/domain/time/timeZone';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS, roundToMinute, SECOND_MS } from '@/domain/time/units';
 
 import { CLEAR_WEATHER, type WeatherPattern } from '../../sample-data/weatherPatterns';
+
+/** As in Open-Meteo, a day without a sunset has a placeholder: its start in polar night, else its end. */
+function getDailySunsetMs(location: ZonedCoordinates, isoDate: IsoDate, dayStartMs: number): number {
+  const { sunsetMs, polarState } = computeSunDay(location, isoDate);
+  if (sunsetMs !== null) return roundToMinute(sunsetMs);
+  return polarState === 'polar-night' ? dayStartMs : dayStartMs + DAY_MS;
+}
 
 function buildLocationBody(
   coordinates: Coordinates,
@@ -18,7 +26,8 @@ function buildLocationBody(
   const { timeZone } = addTimeZone(coordinates);
   // As in Open-Meteo, the offset at request time covers the whole response, even across a DST change.
   const utcOffsetMs = getUtcOffsetMinutes(nowMs, timeZone) * MINUTE_MS;
-  const startMs = Date.parse(getLocalIsoDate(nowMs, timeZone)) - utcOffsetMs;
+  const todayIsoDate = getLocalIsoDate(nowMs, timeZone);
+  const startMs = Date.parse(todayIsoDate) - utcOffsetMs;
   const timestampsMs = range(startMs, startMs + dayCount * DAY_MS, HOUR_MS);
   const hours = timestampsMs.map((timestampMs, hourIndex) => ({
     ...CLEAR_WEATHER,
@@ -43,6 +52,10 @@ function buildLocationBody(
     },
     daily: {
       time: range(dayCount).map((dayIndex) => (startMs + dayIndex * DAY_MS) / SECOND_MS),
+      sunset: listIsoDates(todayIsoDate, dayCount).map(
+        (isoDate, dayIndex) =>
+          getDailySunsetMs({ ...coordinates, timeZone }, isoDate, startMs + dayIndex * DAY_MS) / SECOND_MS,
+      ),
       uv_index_max: range(dayCount).map((dayIndex) =>
         Math.max(...hours.slice(dayIndex * 24, (dayIndex + 1) * 24).map((hour) => hour.uv_index ?? 0)),
       ),

@@ -22,7 +22,8 @@ export const FAILURE_RESPONSES = {
   unexpectedJson: { status: 200, body: '{"status":"OK"}' },
 } satisfies Record<string, CannedResponse>;
 
-export type ServiceBehavior = 'ok' | 'network-error' | 'no-response' | CannedResponse;
+/** `stalled-body` sends status 200 and never completes the body. */
+export type ServiceBehavior = 'ok' | 'network-error' | 'no-response' | 'stalled-body' | CannedResponse;
 
 /** A `fetch` that answers as the three web services do, so that the real adapters run without a network. */
 export interface NetworkStandIn {
@@ -63,6 +64,7 @@ export function createNetworkStandIn(clock: Clock): NetworkStandIn {
       const behavior = standIn.isOnline ? standIn.behaviors[serviceName] : 'network-error';
       if (behavior === 'network-error') throw new TypeError('fetch failed');
       if (behavior === 'no-response') return new Promise(() => {});
+      if (behavior === 'stalled-body') return { status: 200, text: () => new Promise(() => {}) };
 
       const response =
         behavior === 'ok'

@@ -29,13 +29,13 @@ const MAX_UPPER_CLOUD_POINTS = 30;
 const IDEAL_UPPER_CLOUD_PERCENT = 40;
 const BELL_HALF_WIDTH_PERCENT = 25;
 /** Over the last 20% of low cloud, the layers above it disappear from view. */
-const LOW_CLOUD_FADE_PERCENT = 20;
+export const LOW_CLOUD_FADE_PERCENT = 20;
 const FULL_LOW_CLOUD_POINTS = -40;
 const HIGH_HUMIDITY_PERCENT = 85;
 const HIGH_HUMIDITY_POINTS = -15;
 const LOW_VISIBILITY_METERS = 5000;
 const LOW_VISIBILITY_POINTS = -10;
-const MIN_NOTABLE_POINTS = 5;
+export const MIN_NOTABLE_POINTS = 5;
 
 export function getScoreLabel(score: number): ScoreLabel {
   if (score >= 80) return 'Vivid';

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { HOUR_MS } from '../time/units';
 
+/** Today included. Seven days must remain in a cache that is 48 hours old. */
+export const FORECAST_DAY_COUNT = 10;
+
 /** Null means that the model has no value; it never means zero. */
 const measurementSchema = z.number().nullable();
 

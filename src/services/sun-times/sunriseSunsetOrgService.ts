@@ -31,17 +31,32 @@ const responseSchema = z.object({
   golden_hour: z.object({ morning: periodSchema, evening: periodSchema }).nullish(),
 });
 
-function listEvents(response: z.infer<typeof responseSchema>): RemoteSunEvent[] {
+type SunTimesResponse = z.infer<typeof responseSchema>;
+
+/**
+ * Returns whether the day has a separate morning and evening golden hour. Where golden hour spans noon or
+ * midnight, the provider does not document `golden_hour`, so its values may not be threshold crossings.
+ */
+function hasTwoGoldenHours(response: SunTimesResponse): boolean {
+  const { morning, evening } = response.golden_hour ?? {};
+  if (!morning?.begin || !morning.end || !evening?.begin || !evening.end) return false;
+  const maySpanNoon = response.sunrise === null || morning.end >= evening.begin;
+  const maySpanMidnight = response.civil_twilight_begin === null || response.civil_twilight_end === null;
+  return !maySpanNoon && !maySpanMidnight;
+}
+
+function listEvents(response: SunTimesResponse): RemoteSunEvent[] {
+  const goldenHour = hasTwoGoldenHours(response) ? response.golden_hour : undefined;
   const timestampsByEvent: [SunEvent, number | null | undefined][] = [
     [SUN_EVENTS.astronomicalDawn, response.astronomical_twilight_begin],
     [SUN_EVENTS.nauticalDawn, response.nautical_twilight_begin],
     [SUN_EVENTS.civilDawn, response.civil_twilight_begin],
-    [SUN_EVENTS.morningGoldenStart, response.golden_hour?.morning?.begin],
+    [SUN_EVENTS.morningGoldenStart, goldenHour?.morning?.begin],
     [SUN_EVENTS.sunrise, response.sunrise],
-    [SUN_EVENTS.morningGoldenEnd, response.golden_hour?.morning?.end],
-    [SUN_EVENTS.eveningGoldenStart, response.golden_hour?.evening?.begin],
+    [SUN_EVENTS.morningGoldenEnd, goldenHour?.morning?.end],
+    [SUN_EVENTS.eveningGoldenStart, goldenHour?.evening?.begin],
     [SUN_EVENTS.sunset, response.sunset],
-    [SUN_EVENTS.eveningGoldenEnd, response.golden_hour?.evening?.end],
+    [SUN_EVENTS.eveningGoldenEnd, goldenHour?.evening?.end],
     [SUN_EVENTS.civilDusk, response.civil_twilight_end],
     [SUN_EVENTS.nauticalDusk, response.nautical_twilight_end],
     [SUN_EVENTS.astronomicalDusk, response.astronomical_twilight_end],

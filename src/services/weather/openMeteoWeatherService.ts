@@ -1,30 +1,33 @@
 import { z } from 'zod';
 
 import { roundCoordinates } from '@/domain/location/coordinates';
+import { clampNumber } from '@/domain/math/interpolation';
 import { getIsoDateAtOffset } from '@/domain/time/isoDate';
 import { SECOND_MS } from '@/domain/time/units';
-import type { Forecast } from '@/domain/weather/forecast';
+import { type Forecast, FORECAST_DAY_COUNT } from '@/domain/weather/forecast';
 
 import type { Clock } from '../clock/Clock';
 import { type Fetch, fetchJson } from '../http/fetchJson';
 import type { WeatherService } from './WeatherService';
 
 const FORECAST_URL = 'https://api.open-meteo.com/v1/forecast';
-/** Seven days must remain in a cache that is 48 hours old. */
-const FORECAST_DAY_COUNT = 10;
 
 /** A series that the response omits has no data in any hour. */
 const seriesSchema = z.array(z.number().nullable()).default([]);
+/** The score and lux formulas are defined for 0–100% only. */
+const percentSeriesSchema = seriesSchema.transform((series) =>
+  series.map((percent) => (percent === null ? null : clampNumber(percent, 0, 100))),
+);
 
 const hourlySeriesSchema = z.object({
-  cloud_cover: seriesSchema,
-  cloud_cover_low: seriesSchema,
-  cloud_cover_mid: seriesSchema,
-  cloud_cover_high: seriesSchema,
-  relative_humidity_2m: seriesSchema,
+  cloud_cover: percentSeriesSchema,
+  cloud_cover_low: percentSeriesSchema,
+  cloud_cover_mid: percentSeriesSchema,
+  cloud_cover_high: percentSeriesSchema,
+  relative_humidity_2m: percentSeriesSchema,
   visibility: seriesSchema,
   uv_index: seriesSchema,
-  precipitation_probability: seriesSchema,
+  precipitation_probability: percentSeriesSchema,
   temperature_2m: seriesSchema,
   wind_speed_10m: seriesSchema,
 });
@@ -33,6 +36,7 @@ const locationResponseSchema = z.object({
   timezone: z.string(),
   utc_offset_seconds: z.number(),
   hourly_units: z.object({ visibility: z.literal('m') }),
+  // A response without any cloud value gives no score, and must not replace a cached one that does.
   hourly: hourlySeriesSchema
     .extend({ time: z.array(z.number()) })
     .refine(

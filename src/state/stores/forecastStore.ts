@@ -1,24 +1,33 @@
 import once from 'lodash/once';
 import uniqBy from 'lodash/uniqBy';
 import zipObject from 'lodash/zipObject';
+import zipWith from 'lodash/zipWith';
 import { createStore, type StoreApi } from 'zustand';
 
 import { forecastCache } from '@/data/storage/serviceCaches';
 import { type Coordinates, getLocationKey } from '@/domain/location/coordinates';
+import { SECOND_MS } from '@/domain/time/units';
 import { type Forecast, getForecastFreshness } from '@/domain/weather/forecast';
 
 import type { AppDependencies } from '../AppDependencies';
+import type { Unsubscribe } from '../subscriptions/unsubscribe';
 
-type RequestStatus = 'pending' | 'succeeded' | 'failed';
+/** How often the age of a watched forecast is checked, and so how often a failed request is repeated. */
+export const FORECAST_CHECK_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Both records are keyed by `getLocationKey`, so a late response cannot appear under another location. */
 export interface ForecastsState {
   forecastsByKey: Readonly<Record<string, Forecast>>;
-  requestStatusByKey: Readonly<Record<string, RequestStatus>>;
-  /** Fetches `locations` in one request, and resolves to whether all succeeded. A failure keeps the cache. */
+  /** Whether the latest request failed. It stays true during a retry, so that an offline screen does not flicker. */
+  hasFailedByKey: Readonly<Record<string, boolean>>;
+  /** The contents of the latest successful response. */
+  latestResults: readonly { location: Coordinates; forecast: Forecast }[];
+  /** Fetches `locations` in one request, and resolves to whether it succeeded. A failure keeps the cache. */
   fetchForecasts(locations: readonly Coordinates[]): Promise<boolean>;
   /** Like `fetchForecasts`, for the `locations` that have no fresh forecast. */
   fetchOutdatedForecasts(locations: readonly Coordinates[]): Promise<boolean>;
+  /** Keeps the forecast of `location` fresh until unsubscribed. Subscribers of one location share their requests. */
+  watchForecast(location: Coordinates): Unsubscribe;
 }
 
 export function createForecastStore({
@@ -26,28 +35,26 @@ export function createForecastStore({
   keyValueStore,
   clock,
 }: AppDependencies): StoreApi<ForecastsState> {
-  const pendingRequestsByKey = new Map<string, Promise<boolean>>();
+  const watchersByKey = new Map<string, { subscriberCount: number; stopPolling: Unsubscribe }>();
+  let lastRequest = Promise.resolve(true);
 
   return createStore<ForecastsState>((set, get) => {
     const loadCache = once(async () =>
       set({ forecastsByKey: await forecastCache.readEntries(keyValueStore) }),
     );
 
-    function setRequestStatus(keys: string[], status: RequestStatus): void {
+    function setHasFailed(keys: string[], hasFailed: boolean): void {
       set({
-        requestStatusByKey: {
-          ...get().requestStatusByKey,
-          ...Object.fromEntries(keys.map((key) => [key, status])),
+        hasFailedByKey: {
+          ...get().hasFailedByKey,
+          ...Object.fromEntries(keys.map((key) => [key, hasFailed])),
         },
       });
     }
 
     async function sendRequest(locations: Coordinates[]): Promise<boolean> {
       const keys = locations.map(getLocationKey);
-      setRequestStatus(keys, 'pending');
       const forecasts = await weatherService.getForecast(locations).catch(() => null);
-      keys.forEach((key) => pendingRequestsByKey.delete(key));
-
       if (forecasts) {
         set({
           forecastsByKey: forecastCache.addEntries(
@@ -55,10 +62,25 @@ export function createForecastStore({
             get().forecastsByKey,
             zipObject(keys, forecasts),
           ),
+          latestResults: zipWith(locations, forecasts, (location, forecast) => ({ location, forecast })),
         });
       }
-      setRequestStatus(keys, forecasts ? 'succeeded' : 'failed');
+      setHasFailed(keys, forecasts === null);
       return forecasts !== null;
+    }
+
+    /**
+     * Open-Meteo runs one request at a time for each address and refuses a backlog, so requests are serialised.
+     * `selectLocations` runs when the previous request has settled, and can drop what is no longer needed.
+     */
+    function enqueueRequest(selectLocations: () => readonly Coordinates[]): Promise<boolean> {
+      const runRequest = async (): Promise<boolean> => {
+        await loadCache();
+        const locations = uniqBy(selectLocations(), getLocationKey);
+        return locations.length === 0 || sendRequest(locations);
+      };
+      lastRequest = lastRequest.then(runRequest, runRequest);
+      return lastRequest;
     }
 
     function isOutdated(location: Coordinates): boolean {
@@ -66,28 +88,40 @@ export function createForecastStore({
       return !forecast || getForecastFreshness(forecast, clock.getNowMs()) !== 'fresh';
     }
 
+    function startPolling(location: Coordinates): Unsubscribe {
+      let isPolling = true;
+      const refreshIfOutdated = (): void =>
+        void enqueueRequest(() => (isPolling && isOutdated(location) ? [location] : []));
+
+      // A failure from an earlier visit says nothing about the connection now.
+      setHasFailed([getLocationKey(location)], false);
+      refreshIfOutdated();
+      const intervalId = setInterval(refreshIfOutdated, FORECAST_CHECK_INTERVAL_MS);
+      return () => {
+        isPolling = false;
+        clearInterval(intervalId);
+      };
+    }
+
     return {
       forecastsByKey: {},
-      requestStatusByKey: {},
+      hasFailedByKey: {},
+      latestResults: [],
 
-      async fetchForecasts(locations) {
-        await loadCache();
-        const idleLocations = uniqBy(locations, getLocationKey).filter(
-          (location) => !pendingRequestsByKey.has(getLocationKey(location)),
-        );
-        if (idleLocations.length > 0) {
-          const request = sendRequest(idleLocations);
-          idleLocations.forEach((location) => pendingRequestsByKey.set(getLocationKey(location), request));
-        }
-        const results = await Promise.all(
-          locations.map((location) => pendingRequestsByKey.get(getLocationKey(location))),
-        );
-        return results.every(Boolean);
-      },
+      fetchForecasts: (locations) => enqueueRequest(() => locations),
+      fetchOutdatedForecasts: (locations) => enqueueRequest(() => locations.filter(isOutdated)),
 
-      async fetchOutdatedForecasts(locations) {
-        await loadCache();
-        return get().fetchForecasts(locations.filter(isOutdated));
+      watchForecast(location) {
+        const key = getLocationKey(location);
+        const watcher = watchersByKey.get(key) ?? { subscriberCount: 0, stopPolling: startPolling(location) };
+        watchersByKey.set(key, watcher);
+        watcher.subscriberCount++;
+        return () => {
+          watcher.subscriberCount--;
+          if (watcher.subscriberCount > 0) return;
+          watcher.stopPolling();
+          watchersByKey.delete(key);
+        };
       },
     };
   });

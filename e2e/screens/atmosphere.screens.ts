@@ -1,0 +1,33 @@
+import { TROMSO } from '../../dev/sample-data/locations';
+import { defineScreenStates, type ScreenState } from '../support/defineScreenStates';
+
+const openComparison = (page) => page.getByRole('button', { name: 'Compare my spots' }).click();
+
+const STATES: ScreenState[] = [
+  { name: 'good' },
+  { name: 'after-sunset', scenario: 'long-text', now: '2027-10-12T19:30:00Z' },
+  { name: 'overcast', scenario: 'overcast' },
+  { name: 'incomplete', scenario: 'incomplete-forecast' },
+  { name: 'polar-day', position: TROMSO, now: '2027-07-22T12:00:00Z' },
+  { name: 'polar-night', position: TROMSO, now: '2027-12-21T12:00:00Z' },
+  { name: 'loading', scenario: 'slow-services' },
+  { name: 'offline-cached', scenario: 'offline-recent-cache' },
+  { name: 'offline-expired', scenario: 'offline-expired-cache' },
+  { name: 'day-sheet', reachState: (page) => page.getByRole('button', { name: /^Mon 18/ }).click() },
+  { name: 'comparison', scenario: 'spots-to-compare', reachState: openComparison },
+  { name: 'comparison-empty', scenario: 'empty', reachState: openComparison },
+  {
+    name: 'comparison-offline',
+    scenario: 'long-text',
+    async reachState(page) {
+      await page.getByText('What shapes the sky').waitFor();
+      await page.evaluate(() => (window.standIns.network.isOnline = false));
+      await openComparison(page);
+    },
+  },
+];
+
+defineScreenStates(
+  'atmosphere',
+  STATES.map((state) => ({ route: '/atmosphere', ...state })),
+);

@@ -1,0 +1,1 @@
+export { AtmosphereScreen as default } from '@/features/atmosphere/AtmosphereScreen';

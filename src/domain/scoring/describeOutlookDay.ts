@@ -1,0 +1,99 @@
+import upperFirst from 'lodash/upperFirst';
+
+import type { Coordinates } from '../location/coordinates';
+import { findNextEventMs, POLAR_MESSAGES, type PolarState, SUN_EVENTS } from '../solar';
+import { type ClockFormat, formatClockTime, formatDayOffset } from '../time/formatClockTime';
+import { formatDate } from '../time/formatDate';
+import { formatNearbyDate } from '../time/formatNearbyDate';
+import { getLocalIsoDate, type IsoDate } from '../time/isoDate';
+import { roundToMinute } from '../time/units';
+import { summarizeSky } from './describeSky';
+import { hasEventPassed, type OutlookDay } from './outlook';
+import type { ScoreLabel } from './skyScore';
+
+interface OutlookDayText {
+  caption: string;
+  headline: string;
+  summary: string;
+}
+
+const VERDICTS: Record<ScoreLabel, string> = {
+  Poor: 'Save the trip for another day.',
+  Fair: 'Go if you’re nearby.',
+  Good: 'Worth the trip.',
+  Vivid: 'Don’t miss it.',
+};
+
+/** A day that has only one of the two events begins or ends with the sun up at solar midnight. */
+const NO_EVENT_REASONS: Record<PolarState, string> = {
+  'polar-day': 'Polar day',
+  'polar-night': 'Polar night',
+  none: 'Midnight sun',
+};
+
+/** Returns "19:03", "00:04 +1 day", or why the event does not occur. */
+export function formatEventTime(day: OutlookDay, clockFormat: ClockFormat): string {
+  if (day.status === 'no-event') return NO_EVENT_REASONS[day.polarState];
+  const clockTime = formatClockTime(day.eventMs, clockFormat);
+  const dayOffset = formatDayOffset(day.eventMs, day.isoDate, clockFormat.timeZone);
+  return dayOffset ? `${clockTime} ${dayOffset}` : clockTime;
+}
+
+/** Returns "Tonight", "Today", "Tomorrow" or "Thursday". Yesterday's sunset after midnight is still tonight's. */
+export function formatEventDay({ isoDate, event, status }: OutlookDay, todayIsoDate: IsoDate): string {
+  const isTonight = event === 'sunset' && status !== 'no-event' && isoDate <= todayIsoDate;
+  return isTonight ? 'Tonight' : upperFirst(formatNearbyDate(isoDate, todayIsoDate));
+}
+
+/** Returns "Good 76", "No data" or "No sunset". */
+export function formatOutlookResult(day: OutlookDay): string {
+  if (day.status === 'scored') return `${day.skyScore.label} ${day.skyScore.score}`;
+  return day.status === 'no-data' ? 'No data' : `No ${day.event}`;
+}
+
+function describeNextEvent(
+  { event, solarNoonMs }: Extract<OutlookDay, { status: 'no-event' }>,
+  coordinates: Coordinates,
+  clockFormat: ClockFormat,
+): string {
+  const nextEventMs = findNextEventMs(coordinates, SUN_EVENTS[event], solarNoonMs);
+  if (nextEventMs === null) return `There is no ${event} to score.`;
+  const isoDate = getLocalIsoDate(roundToMinute(nextEventMs), clockFormat.timeZone);
+  return `The next ${event} is on ${formatDate(isoDate, 'weekdayDayMonth')} at ${formatClockTime(nextEventMs, clockFormat)}.`;
+}
+
+/** Returns the text of the hero. */
+export function describeOutlookDay(
+  day: OutlookDay,
+  coordinates: Coordinates,
+  clockFormat: ClockFormat,
+  nowMs: number,
+): OutlookDayText {
+  const todayIsoDate = getLocalIsoDate(nowMs, clockFormat.timeZone);
+  const dayName = formatEventDay(day, todayIsoDate);
+
+  if (day.status === 'no-event') {
+    const { isoDate, event, polarState } = day;
+    return {
+      caption:
+        isoDate === todayIsoDate && polarState !== 'none'
+          ? POLAR_MESSAGES[polarState]
+          : `${dayName} has no ${event}`,
+      headline: NO_EVENT_REASONS[polarState],
+      summary: describeNextEvent(day, coordinates, clockFormat),
+    };
+  }
+
+  const caption = `${dayName}’s ${day.event} · ${formatEventTime(day, clockFormat)}`;
+  if (day.status === 'no-data') {
+    return {
+      caption,
+      headline: 'No score',
+      summary: 'The forecast has no cloud data for this time. Check again later.',
+    };
+  }
+
+  const { skyScore, event } = day;
+  const verdict = hasEventPassed(day, nowMs) ? `This ${event} has passed.` : VERDICTS[skyScore.label];
+  return { caption, headline: skyScore.label, summary: `${summarizeSky(skyScore, event)} ${verdict}` };
+}

@@ -1,0 +1,72 @@
+import maxBy from 'lodash/maxBy';
+import range from 'lodash/range';
+import sumBy from 'lodash/sumBy';
+
+import { findDayHalfPeriod, LIGHT_PHASES, type LightPeriod, type LightPhase, type SunDay } from '../solar';
+import { getOverlapMs, type TimeInterval } from '../time/interval';
+import { HOUR_MS, roundToMinute } from '../time/units';
+import type { Forecast } from '../weather/forecast';
+import { computeSkyScoreAt } from './skyScore';
+
+export interface ShootWindow extends TimeInterval {
+  /** An integer from 0 to 100; null where the forecast has no sky score. */
+  score: number | null;
+  /** The longer of golden and blue hour if the window overlaps either, else its longest phase. */
+  phase: LightPhase;
+  phaseDurationMs: number;
+}
+
+export const SHOOT_WINDOW_COUNT = 3;
+const SOFT_LIGHT_PHASES: readonly LightPhase[] = ['golden', 'blue'];
+
+export function hasSoftLight({ phase }: ShootWindow): boolean {
+  return SOFT_LIGHT_PHASES.includes(phase);
+}
+
+function createShootWindow(
+  startMs: number,
+  periods: readonly LightPeriod[],
+  forecast: Forecast,
+): ShootWindow {
+  const interval = { startMs, endMs: startMs + HOUR_MS };
+  const getPhaseDurationMs = (phase: LightPhase): number =>
+    sumBy(periods, (period) => (period.phase === phase ? getOverlapMs(period, interval) : 0));
+
+  const softLightPercent = (100 * sumBy(SOFT_LIGHT_PHASES, getPhaseDurationMs)) / HOUR_MS;
+  const skyScore = computeSkyScoreAt(forecast, startMs + HOUR_MS / 2);
+  const phase = maxBy(softLightPercent > 0 ? SOFT_LIGHT_PHASES : LIGHT_PHASES, getPhaseDurationMs) ?? 'night';
+  return {
+    ...interval,
+    score: skyScore && Math.round((softLightPercent + skyScore.score) / 2),
+    phase,
+    phaseDurationMs: getPhaseDurationMs(phase),
+  };
+}
+
+/** Returns consecutive 60-minute windows from `startMs`. `periods` must cover them. */
+export function listShootWindows(
+  startMs: number,
+  periods: readonly LightPeriod[],
+  forecast: Forecast,
+): ShootWindow[] {
+  // Whole minutes keep each duration in agreement with the clock times that are shown.
+  const roundedPeriods = periods.map((period) => ({
+    phase: period.phase,
+    startMs: roundToMinute(period.startMs),
+    endMs: roundToMinute(period.endMs),
+  }));
+  return range(SHOOT_WINDOW_COUNT).map((index) =>
+    createShootWindow(startMs + index * HOUR_MS, roundedPeriods, forecast),
+  );
+}
+
+/** Returns the highest-scoring window that overlaps golden or blue hour; the earliest in a tie. */
+export function findBestShootWindow(windows: readonly ShootWindow[]): ShootWindow | null {
+  return maxBy(windows.filter(hasSoftLight), 'score') ?? null;
+}
+
+/** Returns the start at which the middle window opens with the evening golden hour, or null if there is none. */
+export function getEveningWindowsStartMs(sunDay: SunDay): number | null {
+  const goldenHour = findDayHalfPeriod(sunDay.periods, sunDay, 'evening', 'golden');
+  return goldenHour && roundToMinute(goldenHour.startMs) - HOUR_MS;
+}

@@ -1,0 +1,40 @@
+import maxBy from 'lodash/maxBy';
+
+import { type ClockFormat, formatClockRange } from '../time/formatClockTime';
+import { formatNearbyDate } from '../time/formatNearbyDate';
+import { getLocalIsoDate, type IsoDate } from '../time/isoDate';
+import { getUvCategory, type UvCategory, type UvHour } from './uvIndex';
+
+export const UV_ADVICE: Record<UvCategory, string> = {
+  Low: 'No sun protection needed.',
+  Moderate: 'Wear a hat and sunscreen.',
+  High: 'Wear a hat and sunscreen, and find shade at midday.',
+  'Very high': 'Cover up, and keep out of the midday sun.',
+  Extreme: 'Skin burns in minutes, so stay in the shade.',
+};
+
+export interface UvPeak extends UvHour {
+  uvIndex: number;
+}
+
+/** Returns the hour with the highest index, or null if every index is absent or rounds to 0. */
+export function findUvPeak(hours: readonly UvHour[]): UvPeak | null {
+  const peak = maxBy(hours, 'uvIndex');
+  return peak?.uvIndex && Math.round(peak.uvIndex) > 0 ? { ...peak, uvIndex: peak.uvIndex } : null;
+}
+
+/** Returns "Peaks at 5 (moderate) tomorrow, 13:00–14:00." for the 24 `hours` that begin with the current one. */
+export function describeComingUvPeak(
+  hours: readonly UvHour[],
+  todayIsoDate: IsoDate,
+  clockFormat: ClockFormat,
+): string {
+  const nightIndex = hours.findIndex((hour) => !hour.isSunUp);
+  const peak = findUvPeak(hours.slice(0, nightIndex)) ?? findUvPeak(hours);
+  if (!peak) return 'It stays at 0 for the next 24 hours.';
+  if (peak.startMs === hours[0]?.startMs) return 'It eases from here.';
+
+  const level = `${Math.round(peak.uvIndex)} (${getUvCategory(peak.uvIndex).toLowerCase()})`;
+  const dayName = formatNearbyDate(getLocalIsoDate(peak.startMs, clockFormat.timeZone), todayIsoDate);
+  return `Peaks at ${level} ${dayName}, ${formatClockRange(peak, clockFormat)}.`;
+}

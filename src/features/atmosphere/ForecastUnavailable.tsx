@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import type { Coordinates } from '@/domain/location/coordinates';
+
+import { useForecastRefresh } from './useForecastRefresh';
+
+export function ForecastUnavailable({ location }: { location: Coordinates }): ReactElement {
+  const { isRefreshing, refreshForecast } = useForecastRefresh(location);
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Forecast unavailable offline"
+      message="Scores need a forecast from the last 48 hours, and come back by themselves once you’re connected. Sun times work without a signal."
+    >
+      <Button label="Try again" icon="refresh" isBusy={isRefreshing} onPress={refreshForecast} />
+      <Button
+        label="See sun times"
+        icon="sunny-outline"
+        variant="tonal"
+        onPress={() => router.navigate('/golden-hour')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Sheet } from '@/components/sheet/Sheet';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import type { SkyEvent } from '@/domain/scoring/outlook';
+import type { Spot } from '@/domain/spots/spot';
+import { useAppStore } from '@/state/AppContext';
+
+import { JournalUnavailable } from '../shell/JournalUnavailable';
+import { SpotRanking } from './SpotRanking';
+
+interface SpotComparisonSheetProps {
+  origin: ZonedCoordinates;
+  event: SkyEvent;
+  nowMs: number;
+  onClose(): void;
+}
+
+export function SpotComparisonSheet({
+  origin,
+  event,
+  nowMs,
+  onClose,
+}: SpotComparisonSheetProps): ReactElement {
+  const loadStatus = useAppStore('spots', (state) => state.loadStatus);
+  const hasSpots = useAppStore('spots', (state) => state.spots.length > 0);
+  const selectSpot = useAppStore('location', (state) => state.selectSpot);
+
+  function showSpot(spot: Spot): void {
+    onClose();
+    selectSpot(spot);
+  }
+
+  function openHorizon(): void {
+    onClose();
+    router.navigate('/horizon');
+  }
+
+  function renderContent(): ReactElement {
+    if (loadStatus === 'failed' || loadStatus === 'newer-version')
+      return <JournalUnavailable failure={loadStatus} />;
+    if (loadStatus === 'ready' && !hasSpots) {
+      return (
+        <EmptyState
+          icon="bookmark-outline"
+          title="Nothing to compare"
+          message="No saved spots yet. Save one from Horizon."
+        >
+          <Button label="Open Horizon" icon="compass-outline" onPress={openHorizon} />
+        </EmptyState>
+      );
+    }
+    return <SpotRanking origin={origin} event={event} nowMs={nowMs} onSpotPress={showSpot} />;
+  }
+
+  return (
+    <Sheet title="Compare my spots" onClose={onClose}>
+      {renderContent()}
+    </Sheet>
+  );
+}

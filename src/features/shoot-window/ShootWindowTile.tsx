@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RingGauge } from '@/components/RingGauge';
+import { Text } from '@/components/Text';
+import { hasSoftLight, type ShootWindow } from '@/domain/scoring/shootWindows';
+import { LIGHT_PHASE_LABELS } from '@/domain/solar';
+import { formatDuration } from '@/domain/time/formatDuration';
+import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
+
+interface ShootWindowTileProps {
+  shootWindow: ShootWindow;
+  /** "Now", or the clock time at which the window opens. */
+  startText: string;
+  isBest: boolean;
+}
+
+/** "Astronomical" is wider than a tile on a small phone. */
+const PHASE_LABELS = { ...LIGHT_PHASE_LABELS, astronomical: 'Astro twilight' };
+
+export function ShootWindowTile({ shootWindow, startText, isBest }: ShootWindowTileProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { score, phase, phaseDurationMs } = shootWindow;
+  const durationText = hasSoftLight(shootWindow) ? formatDuration(phaseDurationMs) : null;
+  const spokenParts = [
+    startText,
+    score === null ? 'no score' : `score ${score}`,
+    LIGHT_PHASE_LABELS[phase],
+    durationText,
+    isBest && 'Best',
+  ];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      style={[styles.tile, isBest && styles.bestTile]}
+    >
+      <RingGauge
+        fraction={(score ?? 0) / 100}
+        size={60}
+        strokeWidth={6}
+        color={isBest ? colors.primary : colors.textSecondary}
+        trackColor={colors.surface}
+      >
+        <Text variant="heading">{score ?? '–'}</Text>
+      </RingGauge>
+      <View>
+        <Text variant="captionBold" color={isBest ? 'primary' : 'text'} align="center">
+          {isBest ? `${startText} · Best` : startText}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {PHASE_LABELS[phase]}
+        </Text>
+        {durationText !== null && (
+          <Text variant="caption" color="textSecondary" align="center">
+            {durationText}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.tile,
+    backgroundColor: colors.surfaceVariant,
+  },
+  bestTile: { backgroundColor: colors.primaryContainer },
+}));
