@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -9,13 +9,19 @@ import { useScreenBottomPadding } from './useScreenBottomPadding';
 interface ScreenScrollViewProps extends Omit<ScrollViewProps, 'contentContainerStyle'> {
   /** Scrolls the focused text field above the keyboard. */
   hasTextFields?: boolean;
+  /** Applies only without `hasTextFields`. */
+  ref?: Ref<ScrollView>;
 }
 
 /** Leaves space for the error message of the focused field and for a button below it. */
 const KEYBOARD_CLEARANCE = 112;
 
 /** A scrolling column of cards with the screen margins. */
-export function ScreenScrollView({ hasTextFields, ...scrollViewProps }: ScreenScrollViewProps): ReactElement {
+export function ScreenScrollView({
+  hasTextFields,
+  ref,
+  ...scrollViewProps
+}: ScreenScrollViewProps): ReactElement {
   const paddingBottom = useScreenBottomPadding();
   const props: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
@@ -25,7 +31,7 @@ export function ScreenScrollView({ hasTextFields, ...scrollViewProps }: ScreenSc
   return hasTextFields ? (
     <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />
   ) : (
-    <ScrollView {...props} />
+    <ScrollView ref={ref} {...props} />
   );
 }
 

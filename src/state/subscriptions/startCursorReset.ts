@@ -24,7 +24,10 @@ export function startCursorReset({ dependencies: { clock }, stores }: AppRuntime
     stores.device.subscribe(({ isForeground }, previous) => {
       if (isForeground === previous.isForeground) return;
       if (!isForeground) suspendedAtMs = clock.getNowMs();
-      else if (clock.getNowMs() - suspendedAtMs > MAX_CURSOR_SUSPENSION_MS) resetCursor();
+      else if (clock.getNowMs() - suspendedAtMs > MAX_CURSOR_SUSPENSION_MS) {
+        resetCursor();
+        stores.selection.getState().selectDayHalf(null);
+      }
     }),
   ]);
 }
