@@ -1,7 +1,9 @@
 import type { AltitudeLabelKind } from '@/domain/charts/altitudeLabels';
+import type { LightSource } from '@/domain/light-intensity/lightEstimate';
 import type { LightPhase } from '@/domain/solar';
 
 import { LIGHT_PHASE_COLORS } from './lightColors';
+import type { ColorName } from './palettes';
 
 /** The fill of each band of the altitude chart, which is the same in both themes. */
 export const BAND_GRADIENTS: Record<LightPhase, { top: string; bottom: string }> = {
@@ -35,4 +37,10 @@ export const CHART_COLORS = {
   cursorLine: 'rgba(255, 255, 255, 0.9)',
   markerOutline: '#191436',
   markerHalo: 'rgba(255, 217, 160, 0.45)',
+};
+
+export const LIGHT_SOURCE_COLOR_NAMES: Record<LightSource, ColorName> = {
+  sunlight: 'primary',
+  twilight: 'blue',
+  night: 'textSecondary',
 };

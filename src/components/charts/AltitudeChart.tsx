@@ -26,7 +26,7 @@ interface AltitudeChartProps extends TimeAxis {
 }
 
 /** The least height at which the blue hour band has room for its label at the equator. */
-export const ALTITUDE_CHART_HEIGHT = 284;
+const DEFAULT_HEIGHT = 284;
 
 const CURVE_SERIES = [
   { key: 'outline', yKey: 'altitude', color: CHART_COLORS.curveOutline, strokeWidth: 4.5 },
@@ -37,7 +37,7 @@ const CURVE_SERIES = [
 export function AltitudeChart({
   coordinates,
   width,
-  height = ALTITUDE_CHART_HEIGHT,
+  height = DEFAULT_HEIGHT,
   ridgeAngles = null,
   periods,
   renderOverlay,

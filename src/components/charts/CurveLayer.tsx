@@ -5,7 +5,7 @@ import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import type { Size } from '@/domain/charts/geometry';
 
 /** `x` and, for each series, its distance above the bottom of the plot. Null is a gap in that series. */
-type CurveRow = Record<string, number | null>;
+export type CurveRow = Record<string, number | null>;
 
 interface CurveLayerProps {
   size: Size;

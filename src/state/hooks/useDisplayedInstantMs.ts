@@ -21,8 +21,12 @@ export function useDefaultInstantMs(location: ZonedCoordinates): number {
   return useClockSelector(MINUTE_MS, (nowMs) => (isToday ? nowMs : getPlanningInstantMs(sunDay)));
 }
 
-/** Returns the cursor's instant, else `useDefaultInstantMs`. The caller re-renders on each cursor movement. */
-export function useDisplayedInstantMs(location: ZonedCoordinates): number {
-  const defaultInstantMs = useDefaultInstantMs(location);
+/** Returns the cursor's instant, else `defaultInstantMs`. The caller re-renders on each cursor movement. */
+export function useCursorInstantMs(defaultInstantMs: number): number {
   return useAppStore('selection', (state) => state.cursorMs) ?? defaultInstantMs;
+}
+
+/** Returns the minute that the charts, the sky and the time slider show for `location`. */
+export function useDisplayedInstantMs(location: ZonedCoordinates): number {
+  return useCursorInstantMs(useDefaultInstantMs(location));
 }

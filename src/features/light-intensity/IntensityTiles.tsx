@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Notice } from '@/components/Notice';
+import { StatTile } from '@/components/StatTile';
+import { formatTimelineInstant } from '@/domain/charts/chartTimeline';
+import {
+  computeExposure,
+  computeExposureValue,
+  EXPOSURE_HINTS,
+  formatExposure,
+  formatExposureValue,
+} from '@/domain/exposure/exposure';
+import { findOneStopChange, ONE_STOP_SEARCH_DURATION_MS } from '@/domain/light-intensity/lightEstimate';
+import { formatDuration } from '@/domain/time/formatDuration';
+import { useSetting } from '@/state/hooks/usePreferences';
+import { SPACING } from '@/theme';
+
+import { ReadoutRow } from '../chart-cursor/ReadoutRow';
+import { ExposureSheet } from './ExposureSheet';
+import { ExposureTile } from './ExposureTile';
+import { type LightReadoutProps, useCursorLight } from './useCursorLight';
+
+interface IntensityTilesProps extends LightReadoutProps {
+  isForecastLoading: boolean;
+}
+
+const TILE_WIDTHS = [114, 188];
+
+/** The cloud loss, the time to a one-stop change and the exposure at the cursor. */
+export function IntensityTiles({ timeline, forecast, isForecastLoading }: IntensityTilesProps): ReactElement {
+  const { instantMs, light } = useCursorLight(timeline, forecast);
+  const [aperture] = useSetting('exposureAperture');
+  const [iso] = useSetting('exposureIso');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const change = findOneStopChange(timeline.location, forecast, instantMs);
+  const exposure = light.source === 'night' ? null : computeExposure(light.lux, { aperture, iso });
+
+  return (
+    <View style={styles.tiles}>
+      <ReadoutRow tileWidths={TILE_WIDTHS}>
+        {light.cloudLoss === null ? (
+          <StatTile label={isForecastLoading ? 'Loading cloud' : 'No forecast'} value="Clear sky" />
+        ) : (
+          <StatTile label="Cloud takes" value={`${Math.round(light.cloudLoss * 100)}%`} />
+        )}
+        {change ? (
+          <StatTile label={`One stop ${change.direction}`} value={`in ${formatDuration(change.delayMs)}`} />
+        ) : (
+          <StatTile label="Steady light" value={`for over ${formatDuration(ONE_STOP_SEARCH_DURATION_MS)}`} />
+        )}
+      </ReadoutRow>
+      <ReadoutRow tileWidths={TILE_WIDTHS}>
+        <StatTile
+          label="Exposure value"
+          value={exposure ? formatExposureValue(computeExposureValue(light.lux)) : 'None'}
+        />
+        <ExposureTile
+          value={exposure ? formatExposure(exposure) : 'None at night'}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ReadoutRow>
+      {exposure && exposure.status !== 'handheld' && (
+        <Notice icon="camera-outline" message={EXPOSURE_HINTS[exposure.status]} tone="blue" />
+      )}
+      {isSheetOpen && (
+        <ExposureSheet
+          timeText={formatTimelineInstant(timeline, instantMs)}
+          exposure={exposure}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tiles: { gap: SPACING.sm } });
