@@ -1,6 +1,62 @@
+import type { Page } from '@playwright/test';
+
 import { defineScreenStates } from '../support/defineScreenStates';
+
+function openSwitcher(page: Page) {
+  return page.getByRole('button', { name: /Change location/ }).click();
+}
+
+async function submitSearch(page: Page, text: string, expectedText: string) {
+  await page.getByLabel('Place name or coordinates').fill(text);
+  await page.keyboard.press('Enter');
+  await page.getByText(expectedText).waitFor();
+}
 
 defineScreenStates('location', [
   { name: 'choose-place', scenario: 'location-denied' },
-  { name: 'switcher', reachState: (page) => page.getByRole('button', { name: /Change location/ }).click() },
+  {
+    name: 'access-off',
+    scenario: 'location-denied',
+    reachState: (page) => page.getByRole('button', { name: 'Use my location' }).click(),
+  },
+  { name: 'locating', scenario: 'no-position-fix' },
+  { name: 'switcher', reachState: openSwitcher },
+  { name: 'last-position', scenario: 'location-withdrawn', reachState: openSwitcher },
+]);
+
+defineScreenStates('place-search', [
+  { name: 'start', route: '/place-search' },
+  {
+    name: 'results',
+    route: '/place-search',
+    reachState: (page) => submitSearch(page, 'Portland', '2 places'),
+  },
+  {
+    name: 'loading',
+    route: '/place-search',
+    scenario: 'slow-services',
+    reachState: (page) => submitSearch(page, 'Portland', 'Searching…'),
+  },
+  {
+    name: 'no-results',
+    route: '/place-search',
+    reachState: (page) => submitSearch(page, 'Atlantis', 'No places found'),
+  },
+  {
+    name: 'offline',
+    route: '/place-search',
+    scenario: 'offline',
+    reachState: (page) => submitSearch(page, 'Portland', 'Search needs a connection'),
+  },
+  {
+    name: 'coordinates',
+    route: '/place-search',
+    scenario: 'long-text',
+    reachState: (page) => page.getByLabel('Place name or coordinates').fill(`38°42'58"N 9°07'52"W`),
+  },
+  {
+    name: 'invalid-coordinates',
+    route: '/place-search',
+    reachState: (page) => submitSearch(page, '138.716, -9.131', 'Latitude must be'),
+  },
 ]);

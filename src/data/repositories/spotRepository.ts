@@ -10,8 +10,10 @@ export interface SpotRepository {
   saveSpot(spot: Spot): Promise<void>;
   /** Inserts the `spots` whose id is not stored yet, and resolves to their count. */
   insertMissingSpots(spots: readonly Spot[]): Promise<number>;
-  /** Photos of the spot keep their coordinates; their `spotId` becomes null. */
-  deleteSpot(spotId: string): Promise<void>;
+  /** Resolves to the ids of the spot's photos. They keep their coordinates; their `spotId` becomes null. */
+  deleteSpot(spotId: string): Promise<string[]>;
+  /** Reverses `deleteSpot`, except for photos that have been given another spot. It is idempotent. */
+  restoreSpot(spot: Spot, photoIds: readonly string[]): Promise<void>;
 }
 
 export function createSpotRepository(getDatabase: DatabaseProvider): SpotRepository {
@@ -31,11 +33,30 @@ export function createSpotRepository(getDatabase: DatabaseProvider): SpotReposit
   ]);
 
   return {
-    listSpots: () => table.selectRows('ORDER BY createdAtMs DESC'),
+    listSpots: () => table.selectRows('ORDER BY createdAtMs DESC, id'),
+
     async saveSpot(spot) {
       await table.insertRows([spot], 'update');
     },
+
     insertMissingSpots: (spots) => table.insertRows(spots, 'skip'),
-    deleteSpot: (spotId) => table.deleteRows('WHERE id = ?', [spotId]),
+
+    async deleteSpot(spotId) {
+      const database = await getDatabase();
+      const photos = await database.getAllAsync<{ id: string }>('SELECT id FROM photos WHERE spotId = ?', [
+        spotId,
+      ]);
+      await table.deleteRows('WHERE id = ?', [spotId]);
+      return photos.map((photo) => photo.id);
+    },
+
+    async restoreSpot(spot, photoIds) {
+      const database = await getDatabase();
+      await table.insertRows([spot], 'skip');
+      await database.runAsync(
+        'UPDATE photos SET spotId = ? WHERE spotId IS NULL AND id IN (SELECT value FROM json_each(?))',
+        [spot.id, JSON.stringify(photoIds)],
+      );
+    },
   };
 }

@@ -28,6 +28,9 @@ export const activeLocationSchema = coordinatesSchema.extend({
 /** The location that every tab shows. */
 export type ActiveLocation = z.infer<typeof activeLocationSchema>;
 
+/** Of the latest attempt to make the phone's position the active location. */
+export type PositionStatus = 'idle' | 'locating' | 'failed' | 'no-permission';
+
 /** Adds the zone from the offline lookup, which can be wrong near a border. */
 export function addTimeZone({ latitude, longitude }: Coordinates): ZonedCoordinates {
   return { latitude, longitude, timeZone: lookUpTimeZone(latitude, longitude) };

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SkyScene } from '@/components/sky/SkyScene';
-import { RADII, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { PositionProblemNotice } from './PositionProblemNotice';
 import { usePositionRequest } from './usePositionRequest';
+import { ViewpointIllustration } from './ViewpointIllustration';
 
 export function ChoosePlacePrompt(): ReactElement {
   const { isLocating, problem, requestPosition } = usePositionRequest();
@@ -17,11 +17,7 @@ export function ChoosePlacePrompt(): ReactElement {
   return (
     <ScreenScrollView>
       <EmptyState
-        illustration={
-          <View style={styles.illustration}>
-            <SkyScene sunAltitudeDeg={2} sunX={0.5} groundHeight={24} hasClouds />
-          </View>
-        }
+        illustration={<ViewpointIllustration icon="location" />}
         title={isLocating ? 'Finding your position' : 'Choose a place'}
         message={
           isLocating
@@ -50,6 +46,5 @@ export function ChoosePlacePrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 184, height: 184, borderRadius: RADII.pill, overflow: 'hidden' },
   actions: { minWidth: 240, gap: SPACING.sm },
 });

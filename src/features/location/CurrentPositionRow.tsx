@@ -20,7 +20,7 @@ export function CurrentPositionRow({ onSelected }: { onSelected(): void }): Reac
         icon="navigate-outline"
         title="Use my location"
         subtitle={isLocating ? 'Finding your position…' : 'Only while the app is open'}
-        isSelected={isActive}
+        isSelected={isActive && problem === null}
         onPress={handlePress}
       />
       {problem && <PositionProblemNotice problem={problem} />}

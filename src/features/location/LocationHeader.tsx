@@ -13,9 +13,10 @@ import { LocationSwitcherSheet } from './LocationSwitcherSheet';
 export function LocationHeader(): ReactElement {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const location = useAppStore('location', (state) => state.activeLocation);
+  const positionStatus = useAppStore('location', (state) => state.positionStatus);
   const device = useAppStore('device', (state) => state);
   const caption = useClockSelector(MINUTE_MS, (nowMs) =>
-    location ? describeLocationTime(location, device, nowMs) : 'Longlight',
+    location ? describeLocationTime(location, positionStatus, device, nowMs) : 'Longlight',
   );
   const title = location?.name ?? 'No place yet';
 

@@ -26,7 +26,7 @@ export function usePositionRequest(): PositionRequest {
   }
 
   function getProblem(): PositionProblem | null {
-    if (wasRefused && !isGranted) return 'no-permission';
+    if (!isGranted && (wasRefused || positionStatus === 'no-permission')) return 'no-permission';
     return positionStatus === 'failed' ? 'no-fix' : null;
   }
 

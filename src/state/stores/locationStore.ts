@@ -2,7 +2,12 @@ import { getDistance } from 'geolib';
 import { createStore, type StoreApi } from 'zustand';
 
 import { type Coordinates, formatCoordinates } from '@/domain/location/coordinates';
-import { type ActiveLocation, addTimeZone, type NamedLocation } from '@/domain/location/location';
+import {
+  type ActiveLocation,
+  addTimeZone,
+  type NamedLocation,
+  type PositionStatus,
+} from '@/domain/location/location';
 import type { Spot } from '@/domain/spots/spot';
 import { rejectAfterTimeout } from '@/services/clock/rejectAfterTimeout';
 import type { PermissionState } from '@/services/permissions/permissionState';
@@ -13,11 +18,13 @@ export const POSITION_TIMEOUT_MS = 15_000;
 /** A new fix closer than this to the last one is measurement noise, and would only cause recalculation. */
 const MIN_POSITION_CHANGE_METERS = 25;
 
+const LIVE_POSITION_NAME = 'Current location';
+const STALE_POSITION_NAME = 'Last position';
+
 export interface LocationState {
   activeLocation: ActiveLocation | null;
   permission: PermissionState;
-  /** Of the latest attempt to make the phone's position the active location. */
-  positionStatus: 'idle' | 'locating' | 'failed';
+  positionStatus: PositionStatus;
   selectPlace(place: NamedLocation): void;
   selectSpot(spot: Spot): void;
   selectPin(coordinates: Coordinates): void;
@@ -57,9 +64,20 @@ export function createLocationStore(
       const { activeLocation } = get();
       const isUnchanged =
         activeLocation?.source === 'position' &&
+        activeLocation.name === LIVE_POSITION_NAME &&
         getDistance(activeLocation, position) < MIN_POSITION_CHANGE_METERS;
       if (isUnchanged) set({ positionStatus: 'idle' });
-      else activateLocation({ ...addTimeZone(position), name: 'Current location' }, 'position');
+      else activateLocation({ ...addTimeZone(position), name: LIVE_POSITION_NAME }, 'position');
+    }
+
+    /** Keeps an earlier position active, but renames it, so that no screen presents it as the live one. */
+    function reportPositionFailure(positionStatus: 'failed' | 'no-permission'): void {
+      const { activeLocation } = get();
+      const wasLive = activeLocation?.source === 'position' && activeLocation.name === LIVE_POSITION_NAME;
+      set({
+        positionStatus,
+        activeLocation: wasLive ? { ...activeLocation, name: STALE_POSITION_NAME } : activeLocation,
+      });
     }
 
     async function updatePermission(response: Promise<PermissionState>): Promise<PermissionState> {
@@ -88,14 +106,19 @@ export function createLocationStore(
         if (selectionIndex !== selectionCount) return false;
 
         if (position) activatePosition(position);
-        else set({ positionStatus: 'failed' });
+        else reportPositionFailure('failed');
         return position !== null;
       },
 
       async refreshPosition() {
         const permission = await updatePermission(locationService.getPermission());
-        const source = get().activeLocation?.source ?? 'position';
-        if (permission === 'granted' && source === 'position') await get().selectPosition();
+        const { activeLocation, positionStatus } = get();
+        if (activeLocation && activeLocation.source !== 'position') return;
+        // Closing Android's permission dialog also resumes the app, and must not cancel the request that the tap started.
+        if (positionStatus === 'locating') return;
+
+        if (permission === 'granted') await get().selectPosition();
+        else if (activeLocation) reportPositionFailure('no-permission');
       },
 
       correctTimeZone: (timeZone) =>

@@ -5,6 +5,7 @@ import type { NamedLocation } from '@/domain/location/location';
 import type { Spot } from '@/domain/spots/spot';
 
 import type { AppDependencies } from '../AppDependencies';
+import { createTaskQueue } from '../createTaskQueue';
 import { type LoadStatus, toLoadFailure } from './loadStatus';
 
 export type SpotDraft = NamedLocation &
@@ -18,66 +19,76 @@ export interface SpotsState {
   loadSpots(): Promise<void>;
   addSpot(draft: SpotDraft): Promise<Spot>;
   updateSpot(spotId: string, changes: Partial<SpotDraft>): Promise<void>;
-  deleteSpot(spotId: string): Promise<void>;
+  /** Resolves to the ids of the photos that were unlinked. Screens call `deleteSpotWithUndo`, which reloads them. */
+  deleteSpot(spotId: string): Promise<string[]>;
+  restoreSpot(spot: Spot, photoIds: readonly string[]): Promise<void>;
+}
+
+function buildSpot(draft: SpotDraft, id: string, nowMs: number): Spot {
+  return {
+    id,
+    name: draft.name,
+    latitude: draft.latitude,
+    longitude: draft.longitude,
+    timeZone: draft.timeZone,
+    note: draft.note ?? null,
+    source: draft.famousId ? 'famous' : 'user',
+    famousId: draft.famousId ?? null,
+    eastRidgeDeg: draft.eastRidgeDeg ?? null,
+    westRidgeDeg: draft.westRidgeDeg ?? null,
+    createdAtMs: nowMs,
+    updatedAtMs: nowMs,
+  };
 }
 
 export function createSpotStore(
   { clock, createId }: AppDependencies,
   repositories: Repositories,
 ): StoreApi<SpotsState> {
+  // An update writes the whole row, so a zone correction that overlapped an edit or a deletion would revert it.
+  const enqueueTask = createTaskQueue();
+
   return createStore<SpotsState>((set, get) => ({
     spots: [],
     loadStatus: 'loading',
 
-    async loadSpots() {
-      try {
-        set({ spots: await repositories.spots.listSpots(), loadStatus: 'ready' });
-      } catch (error) {
-        set({ loadStatus: toLoadFailure(error) });
-      }
-    },
+    loadSpots: () =>
+      enqueueTask(async () => {
+        try {
+          set({ spots: await repositories.spots.listSpots(), loadStatus: 'ready' });
+        } catch (error) {
+          set({ loadStatus: toLoadFailure(error) });
+        }
+      }),
 
-    async addSpot({
-      name,
-      latitude,
-      longitude,
-      timeZone,
-      note = null,
-      famousId = null,
-      eastRidgeDeg = null,
-      westRidgeDeg = null,
-    }) {
-      const nowMs = clock.getNowMs();
-      const spot: Spot = {
-        id: createId(),
-        name,
-        latitude,
-        longitude,
-        timeZone,
-        note,
-        source: famousId === null ? 'user' : 'famous',
-        famousId,
-        eastRidgeDeg,
-        westRidgeDeg,
-        createdAtMs: nowMs,
-        updatedAtMs: nowMs,
-      };
-      await repositories.spots.saveSpot(spot);
-      set({ spots: [spot, ...get().spots] });
-      return spot;
-    },
+    addSpot: (draft) =>
+      enqueueTask(async () => {
+        const spot = buildSpot(draft, createId(), clock.getNowMs());
+        await repositories.spots.saveSpot(spot);
+        set({ spots: [spot, ...get().spots] });
+        return spot;
+      }),
 
-    async updateSpot(spotId, changes) {
-      const storedSpot = get().spots.find((spot) => spot.id === spotId);
-      if (!storedSpot) throw new Error(`spotId must identify a stored spot, received ${spotId}`);
-      const updatedSpot = { ...storedSpot, ...changes, updatedAtMs: clock.getNowMs() };
-      await repositories.spots.saveSpot(updatedSpot);
-      set({ spots: get().spots.map((spot) => (spot.id === spotId ? updatedSpot : spot)) });
-    },
+    updateSpot: (spotId, changes) =>
+      enqueueTask(async () => {
+        const storedSpot = get().spots.find((spot) => spot.id === spotId);
+        if (!storedSpot) throw new Error(`spotId must identify a stored spot, received ${spotId}`);
+        const updatedSpot = { ...storedSpot, ...changes, updatedAtMs: clock.getNowMs() };
+        await repositories.spots.saveSpot(updatedSpot);
+        set({ spots: get().spots.map((spot) => (spot.id === spotId ? updatedSpot : spot)) });
+      }),
 
-    async deleteSpot(spotId) {
-      await repositories.spots.deleteSpot(spotId);
-      set({ spots: get().spots.filter((spot) => spot.id !== spotId) });
-    },
+    deleteSpot: (spotId) =>
+      enqueueTask(async () => {
+        const photoIds = await repositories.spots.deleteSpot(spotId);
+        set({ spots: get().spots.filter((spot) => spot.id !== spotId) });
+        return photoIds;
+      }),
+
+    restoreSpot: (spot, photoIds) =>
+      enqueueTask(async () => {
+        await repositories.spots.restoreSpot(spot, photoIds);
+        set({ spots: await repositories.spots.listSpots() });
+      }),
   }));
 }

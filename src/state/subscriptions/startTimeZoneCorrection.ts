@@ -47,6 +47,10 @@ export function startTimeZoneCorrection({ stores }: AppRuntime): Unsubscribe {
     stores.forecasts.subscribe((state, previous) => {
       if (state.forecastsByKey !== previous.forecastsByKey) correctTimeZones();
     }),
+    stores.spots.subscribe((state, previous) => {
+      // A response can arrive before its spot has been loaded or saved.
+      if (state.spots.length > previous.spots.length) correctTimeZones();
+    }),
     stores.location.subscribe((state, previous) => {
       if (state.activeLocation !== previous.activeLocation) correctTimeZones();
     }),

@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreenStates } from '../support/defineScreenStates';
+
+function openSpotEditor(page: Page) {
+  return page.getByTestId('spot-card').first().getByRole('button').first().click();
+}
+
+defineScreenStates('spots', [
+  { name: 'list', route: '/spots', scenario: 'varied-spots', now: '2027-06-21T19:45:00Z' },
+  { name: 'long-name', route: '/spots', scenario: 'long-text' },
+  { name: 'long-list', route: '/spots', scenario: 'medium-journal' },
+  {
+    name: 'no-match',
+    route: '/spots',
+    scenario: 'medium-journal',
+    reachState: (page) => page.getByLabel('Filter spots').fill('Atlantis'),
+  },
+  { name: 'empty', route: '/spots', scenario: 'empty' },
+  { name: 'unavailable', route: '/spots', scenario: 'database-error' },
+  {
+    name: 'save',
+    route: '/horizon',
+    scenario: 'empty',
+    reachState: (page) => page.getByRole('button', { name: 'Save spot' }).click(),
+  },
+  {
+    name: 'edit-failed',
+    route: '/spots',
+    scenario: 'disk-full',
+    async reachState(page) {
+      await openSpotEditor(page);
+      await page.getByRole('button', { name: 'Save', exact: true }).click();
+      await page.getByText('Couldn’t save this spot').waitFor();
+    },
+  },
+  {
+    name: 'ridge-editor',
+    route: '/spots',
+    scenario: 'ridge',
+    now: '2027-10-15T10:00:00Z',
+    reachState: openSpotEditor,
+  },
+  {
+    name: 'ridge-calculator',
+    route: '/spots',
+    scenario: 'ridge',
+    async reachState(page) {
+      await openSpotEditor(page);
+      await page.getByRole('button', { name: 'Work out the western ridge' }).click();
+      await page.getByLabel('Height above you (m)').fill('620');
+      await page.getByLabel('Distance from you (km)').fill('2.4');
+    },
+  },
+]);

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { describeRidgeCrossing, type RidgeSide } from '@/domain/ridge/describeRidgeCrossing';
+import { computeDirectSun, type RidgeAngles } from '@/domain/ridge/directSun';
+import { ridgeAngleSchema } from '@/domain/ridge/ridgeAngle';
+import type { SpotDetails, SpotFormValues } from '@/domain/spots/spotForm';
+import { getLocalIsoDate } from '@/domain/time/isoDate';
+import { useDependencies } from '@/state/AppContext';
+import { useClockFormat } from '@/state/hooks/usePreferences';
+import { useSunDay } from '@/state/hooks/useSunDays';
+import { SPACING } from '@/theme';
+
+import { RidgeAngleField } from './RidgeAngleField';
+import { RidgeDiagram } from './RidgeDiagram';
+
+interface RidgeEditorProps {
+  control: Control<SpotFormValues, unknown, SpotDetails>;
+  location: ZonedCoordinates;
+}
+
+/** Both ridge angles, with a diagram and today's first and last direct sun that follow the typed values. */
+export function RidgeEditor({ control, location }: RidgeEditorProps): ReactElement {
+  const { clock } = useDependencies();
+  const clockFormat = useClockFormat(location.timeZone);
+  const sunDay = useSunDay(location, getLocalIsoDate(clock.getNowMs(), location.timeZone));
+  const [eastText, westText] = useWatch({ control, name: ['eastRidgeDeg', 'westRidgeDeg'] });
+  const angles: RidgeAngles = {
+    eastRidgeDeg: ridgeAngleSchema.safeParse(eastText).data ?? null,
+    westRidgeDeg: ridgeAngleSchema.safeParse(westText).data ?? null,
+  };
+  const directSun = computeDirectSun({ ...location, ...angles }, sunDay);
+
+  function describeSide(side: RidgeSide): string | undefined {
+    const crossing = directSun[side];
+    return crossing
+      ? `${describeRidgeCrossing(side, crossing, sunDay, clockFormat).sentence} today`
+      : undefined;
+  }
+
+  return (
+    <View style={styles.editor}>
+      <SectionHeader title="Ridges" />
+      <RidgeDiagram {...angles} />
+      <Text variant="caption" color="textSecondary">
+        A fist at arm’s length is about 10°. Or tap the calculator to use a ridge’s height and distance.
+      </Text>
+      <View style={styles.fields}>
+        <View style={styles.field}>
+          <RidgeAngleField
+            control={control}
+            name="eastRidgeDeg"
+            title="Eastern ridge"
+            hint={describeSide('first')}
+          />
+        </View>
+        <View style={styles.field}>
+          <RidgeAngleField
+            control={control}
+            name="westRidgeDeg"
+            title="Western ridge"
+            hint={describeSide('last')}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: SPACING.sm, marginTop: SPACING.xs },
+  fields: { flexDirection: 'row', gap: SPACING.md },
+  field: { flex: 1 },
+});
