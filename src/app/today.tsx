@@ -1,0 +1,1 @@
+export { TodayRedirect as default } from '@/features/background-location/TodayRedirect';

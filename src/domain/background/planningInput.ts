@@ -1,0 +1,49 @@
+import pickBy from 'lodash/pickBy';
+
+import {
+  getSunTimesKey,
+  joinSunDayPeriods,
+  type LightPeriod,
+  type RemoteSunTimesByKey,
+  resolveSunDays,
+  type SunDay,
+} from '../solar';
+import type { ClockFormat } from '../time/formatClockTime';
+import { addDays, getLocalIsoDate, type IsoDate, listIsoDates } from '../time/isoDate';
+import type { BackgroundLocation } from './backgroundLocation';
+
+/** What reminders and widgets are planned from. The selected date is not part of it. */
+export interface PlanningInput {
+  location: BackgroundLocation;
+  uses24HourClock: boolean;
+  remoteByKey: RemoteSunTimesByKey;
+}
+
+export interface PlanningDays {
+  location: BackgroundLocation;
+  clockFormat: ClockFormat;
+  sunDays: SunDay[];
+  periods: LightPeriod[];
+}
+
+/** Yesterday, today, the widget's 14 days, and 2 more for the events that its last entries count down to. */
+const PLANNING_DAY_COUNT = 18;
+
+/** Planning starts yesterday, whose sunset can be after midnight. */
+function getFirstIsoDate({ location }: PlanningInput, nowMs: number): IsoDate {
+  return addDays(getLocalIsoDate(nowMs, location.timeZone), -1);
+}
+
+export function resolvePlanningDays(input: PlanningInput, nowMs: number): PlanningDays {
+  const { location, uses24HourClock, remoteByKey } = input;
+  const sunDays = resolveSunDays(location, getFirstIsoDate(input, nowMs), PLANNING_DAY_COUNT, remoteByKey);
+  const clockFormat = { timeZone: location.timeZone, uses24HourClock };
+  return { location, clockFormat, sunDays, periods: joinSunDayPeriods(sunDays) };
+}
+
+/** Returns `input` without the remote records of other locations and dates, which cannot change a plan. */
+export function omitUnusedRemoteRecords(input: PlanningInput, nowMs: number): PlanningInput {
+  const isoDates = listIsoDates(getFirstIsoDate(input, nowMs), PLANNING_DAY_COUNT);
+  const usedKeys = isoDates.map((isoDate) => getSunTimesKey(input.location, isoDate));
+  return { ...input, remoteByKey: pickBy(input.remoteByKey, (_, key) => usedKeys.includes(key)) };
+}

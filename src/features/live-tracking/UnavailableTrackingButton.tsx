@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { createThemedStyles, RADII, SPACING } from '@/theme';
+
+/** A disabled `Button` is dimmed. This one keeps its text contrast, because its label has the time. */
+export function UnavailableTrackingButton({ availableText }: { availableText: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessible role="button" aria-disabled style={styles.button}>
+      <Icon name="time-outline" color="textSecondary" />
+      <Text variant="label" color="textSecondary" align="center" style={styles.label}>
+        Live tracking from {availableText}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    borderRadius: RADII.hero,
+    backgroundColor: colors.surfaceVariant,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/Card';
+import { StackScreen } from '@/components/StackScreen';
+import { Text } from '@/components/Text';
+import { REMINDER_KINDS } from '@/domain/reminders/reminder';
+
+import { BackgroundLocationCard } from '../background-location/BackgroundLocationCard';
+import { LeadTimeCard } from './LeadTimeCard';
+import { ReminderPreview } from './ReminderPreview';
+import { ReminderProblemNotice } from './ReminderProblemNotice';
+import { ReminderSwitchRow } from './ReminderSwitchRow';
+import { useNextReminders } from './useNextReminders';
+
+export function NotificationsScreen(): ReactElement {
+  const nextReminders = useNextReminders();
+  return (
+    <StackScreen title="Notifications">
+      {nextReminders && <ReminderPreview nextReminders={nextReminders} />}
+      <ReminderProblemNotice />
+      <Card title="Remind me of">
+        {REMINDER_KINDS.map((kind) => (
+          <ReminderSwitchRow key={kind} kind={kind} nextReminders={nextReminders} />
+        ))}
+      </Card>
+      <LeadTimeCard />
+      <BackgroundLocationCard title="Reminder location" settingKey="reminderSpotId" />
+      <Text variant="caption" color="textSecondary" align="center">
+        Times follow the clock at the reminder location. Each time you open Longlight, it sets the next seven
+        days.
+      </Text>
+    </StackScreen>
+  );
+}
