@@ -1,5 +1,3 @@
-import type { Coordinates } from '../location/coordinates';
-
 export const PHOTO_KINDS = ['sunrise', 'sunset', 'other'] as const;
 export type PhotoKind = (typeof PHOTO_KINDS)[number];
 
@@ -40,12 +38,4 @@ export interface PhotoDetails extends CaptureTime {
 export interface Photo extends PhotoPaths, PhotoDetails {
   id: string;
   createdAtMs: number;
-}
-
-export interface PhotoLocation extends Coordinates {
-  spotId: string | null;
-}
-
-export function getPhotoLocation({ latitude, longitude, spotId }: PhotoDetails): PhotoLocation | null {
-  return latitude === null || longitude === null ? null : { latitude, longitude, spotId };
 }

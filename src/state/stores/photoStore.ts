@@ -10,12 +10,18 @@ import type { PreparedFile, SourceFile } from '@/domain/photos/sourceFile';
 import type { AppDependencies } from '../AppDependencies';
 import { type LoadStatus, toLoadFailure } from './loadStatus';
 
+interface PhotoSource {
+  uri: string;
+  /** Null for a restored photo in a format that this phone cannot decode. */
+  thumbnailUri: string | null;
+}
+
 /**
  * A photo exists exactly when its row does: the files are written before the row and deleted after it. A write
  * changes `photos` only after the database has accepted it, and rejects otherwise.
  */
 export interface PhotosState {
-  /** Latest capture time first. Until the next load, a `spotId` can refer to a deleted spot. */
+  /** Latest capture time first. */
   photos: readonly Photo[];
   loadStatus: LoadStatus;
   /** Files for the editor or the batch import. They are not route parameters, so that a link cannot name a file. */
@@ -23,7 +29,9 @@ export interface PhotosState {
   stageFiles(files: readonly SourceFile[]): void;
   loadPhotos(): Promise<void>;
   /** On failure no file remains in storage, and `file` is intact for another attempt. */
-  addPhoto(file: PreparedFile, details: PhotoDetails): Promise<void>;
+  addPhoto(file: PreparedFile, details: PhotoDetails): Promise<Photo>;
+  /** Stores a complete `photo` as `addPhoto` does, but leaves `photos` unchanged until the next `loadPhotos`. */
+  writePhoto(file: PhotoSource, photo: Photo): Promise<Photo>;
   updatePhoto(photoId: string, details: PhotoDetails): Promise<void>;
   deletePhoto(photoId: string): Promise<void>;
 }
@@ -44,11 +52,11 @@ export function createPhotoStore(
     if (results.every(({ status }) => status === 'fulfilled')) await pendingWrites.removeWrite(id);
   }
 
-  async function writePhoto(file: PreparedFile, photo: Photo): Promise<Photo> {
+  async function writePhoto(file: PhotoSource, photo: Photo): Promise<Photo> {
     await pendingWrites.addWrite(photo);
     try {
       await fileStorage.copyFileIn(file.uri, photo.filePath);
-      await fileStorage.copyFileIn(file.thumbnailUri, photo.thumbnailPath);
+      if (file.thumbnailUri !== null) await fileStorage.copyFileIn(file.thumbnailUri, photo.thumbnailPath);
       const storedPhoto = await repositories.photos.savePhoto(photo);
       void pendingWrites.removeWrite(photo.id);
       return storedPhoto;
@@ -84,6 +92,7 @@ export function createPhotoStore(
       loadStatus: 'loading',
       stagedFiles: [],
       stageFiles: (stagedFiles) => set({ stagedFiles }),
+      writePhoto,
 
       async loadPhotos() {
         // After the first load, a pending write or a restore can be in progress.
@@ -105,7 +114,9 @@ export function createPhotoStore(
           id,
           createdAtMs: clock.getNowMs(),
         };
-        upsertPhoto(await writePhoto(file, photo));
+        const storedPhoto = await writePhoto(file, photo);
+        upsertPhoto(storedPhoto);
+        return storedPhoto;
       },
 
       async updatePhoto(photoId, details) {

@@ -1,0 +1,1 @@
+export { EditPhotoScreen as default } from '@/features/photo-editor/EditPhotoScreen';

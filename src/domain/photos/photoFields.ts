@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { collapseWhitespace } from '../text/collapseWhitespace';
+import { formatInteger } from '../units/formatMeasurement';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_EQUIPMENT_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 2000;
+
+export function describeMaxLength(fieldLabel: string, maxLength: number): string {
+  return `${fieldLabel} must be ${formatInteger(maxLength)} characters or fewer`;
+}
+
+export const titleSchema = z
+  .string()
+  .overwrite(collapseWhitespace)
+  .min(1, 'Title required')
+  .max(MAX_TITLE_LENGTH, describeMaxLength('Title', MAX_TITLE_LENGTH));
+
+export const focalMmSchema = z.number('Focal length must be between 1 and 5000 mm').min(1).max(5000);
+export const apertureSchema = z.number('Aperture must be between 0.7 and 64').min(0.7).max(64);
+export const isoSchema = z.number('ISO must be between 25 and 409600').min(25).max(409_600);

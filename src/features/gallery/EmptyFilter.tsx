@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import type { KindFilter } from '@/domain/photos/galleryRows';
+
+interface EmptyFilterProps {
+  kindFilter: KindFilter;
+  onShowAll(): void;
+}
+
+export function EmptyFilter({ kindFilter, onShowAll }: EmptyFilterProps): ReactElement {
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon="sunny-outline"
+        title={`No ${kindFilter}s yet`}
+        message="Golden Hour shows when to be out for the next one."
+      >
+        <Button label="Plan one" onPress={() => router.navigate('/golden-hour')} />
+        <Button label="Show all" variant="tonal" onPress={onShowAll} />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

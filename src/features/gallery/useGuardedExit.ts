@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+import { useUnsavedChangesGuard } from '@/state/hooks/useDiscardConfirmation';
+
+/**
+ * Like `useUnsavedChangesGuard`, and returns a function that leaves without the confirmation. That function
+ * runs `navigate` after the render that disables the guard.
+ */
+export function useGuardedExit(hasUnsavedChanges: boolean): (navigate: () => void) => void {
+  const [exit, setExit] = useState<{ navigate(): void } | null>(null);
+  useUnsavedChangesGuard(hasUnsavedChanges && exit === null);
+  useEffect(() => {
+    exit?.navigate();
+  }, [exit]);
+  return (navigate) => setExit({ navigate });
+}

@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/FormTextField';
+import { Notice } from '@/components/Notice';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import type { BatchOptions } from '@/domain/photos/batchImport';
+import { MAX_IMPORT_COUNT, type SourceFile } from '@/domain/photos/sourceFile';
+import { formatCount } from '@/domain/units/formatMeasurement';
+
+import { FieldGroup } from '../photo-editor/FieldGroup';
+import { KIND_OPTIONS } from '../photo-editor/kindOptions';
+import { LocationChooser } from '../photo-editor/LocationChooser';
+import { LocationField } from '../photo-editor/LocationField';
+import { BatchPreview } from './BatchPreview';
+
+const BATCH_KIND_OPTIONS = [{ value: null, label: 'Auto' }, ...KIND_OPTIONS];
+
+interface BatchOptionsFormProps {
+  control: Control<BatchOptions>;
+  files: readonly SourceFile[];
+  /** The number of chosen files beyond `MAX_IMPORT_COUNT`. */
+  omittedCount: number;
+  onSubmit(): void;
+}
+
+export function BatchOptionsForm({
+  control,
+  files,
+  omittedCount,
+  onSubmit,
+}: BatchOptionsFormProps): ReactElement {
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const { field: locationField } = useController({ control, name: 'location' });
+  const [isChoosingLocation, setIsChoosingLocation] = useState(false);
+
+  return (
+    <>
+      <ScreenScrollView hasTextFields>
+        <BatchPreview files={files} />
+        {omittedCount > 0 && (
+          <Notice
+            icon="information-circle-outline"
+            tone="primary"
+            message={`Longlight imports ${MAX_IMPORT_COUNT} photos at a time. Add the remaining ${formatCount(omittedCount, 'photo')} afterwards.`}
+          />
+        )}
+        <Card>
+          <FormTextField
+            control={control}
+            name="title"
+            label="Title"
+            placeholder="One title for the whole set"
+            hint="Each photo keeps its own time and camera details."
+            returnKeyType="done"
+          />
+          <FieldGroup label="Kind" hint="Auto goes by where the sun was in each photo.">
+            <SegmentedControl
+              label="Kind"
+              options={BATCH_KIND_OPTIONS}
+              value={kindField.value}
+              onChange={kindField.onChange}
+            />
+          </FieldGroup>
+          <LocationField
+            location={locationField.value}
+            hint="Used for photos that don’t record their own."
+            onPress={() => setIsChoosingLocation(true)}
+          />
+        </Card>
+        <Button label={`Import ${formatCount(files.length, 'photo')}`} onPress={onSubmit} />
+      </ScreenScrollView>
+      {isChoosingLocation && (
+        <LocationChooser
+          location={locationField.value}
+          onChange={locationField.onChange}
+          onClose={() => setIsChoosingLocation(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import { MAX_IMPORT_COUNT } from '@/domain/photos/sourceFile';
+import { useDependencies, useStores } from '@/state/AppContext';
+
+import { useExclusiveTask } from '../gallery/useExclusiveTask';
+import { type NavigationMethod, openSourceFiles } from './openSourceFiles';
+
+export interface LibraryImport {
+  /** Stays true after the picker closes, while it copies or downloads the chosen files. */
+  isOpen: boolean;
+  hasFailed: boolean;
+  openLibrary(): Promise<void>;
+}
+
+export function useLibraryImport(navigationMethod: NavigationMethod): LibraryImport {
+  const { photoPicker } = useDependencies();
+  const stores = useStores();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const { isRunning, runTask } = useExclusiveTask(async () => {
+    setHasFailed(false);
+    try {
+      openSourceFiles(stores, await photoPicker.pickPhotos(MAX_IMPORT_COUNT), navigationMethod);
+    } catch {
+      setHasFailed(true);
+    }
+  });
+
+  return { isOpen: isRunning, hasFailed, openLibrary: runTask };
+}
