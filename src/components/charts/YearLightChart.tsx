@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { describeYearLight } from '@/domain/light-calendar/describeYearLight';
-import { computeYearLight } from '@/domain/light-calendar/yearLight';
-import { buildYearLightPath, HOURS_PER_DAY } from '@/domain/light-calendar/yearLightPath';
+import { computeYearLight, HOURS_PER_DAY } from '@/domain/light-calendar/yearLight';
+import { buildYearLightPath } from '@/domain/light-calendar/yearLightPath';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { LIGHT_PHASE_BANDS, type LightPhase } from '@/domain/solar';
 import { createThemedStyles, LIGHT_PHASE_COLORS, RADII, SPACING } from '@/theme';
 
 import { Text } from '../Text';
+import { PolarSeasonStrip } from './PolarSeasonStrip';
 import { YearLightLegend } from './YearLightLegend';
 
 interface YearLightChartProps {
@@ -36,10 +37,10 @@ export const YearLightChart = memo(function YearLightChart({
   renderOverlay,
 }: YearLightChartProps): ReactElement {
   const styles = useStyles();
-  const { dayCount, layers, notes, spokenSummary } = useMemo(() => {
+  const { dayCount, layers, description } = useMemo(() => {
     const days = computeYearLight(location, year);
     return {
-      ...describeYearLight(days, year),
+      description: describeYearLight(days, year),
       dayCount: days.length,
       layers: LAYER_PHASES.map((phase) => ({
         phase,
@@ -72,10 +73,11 @@ export const YearLightChart = memo(function YearLightChart({
             </Svg>
           </View>
           {renderOverlay ? (
-            <View style={styles.overlay}>{renderOverlay(spokenSummary)}</View>
+            <View style={styles.overlay}>{renderOverlay(description.spokenSummary)}</View>
           ) : (
-            <View accessible role="img" aria-label={spokenSummary} style={styles.overlay} />
+            <View accessible role="img" aria-label={description.spokenSummary} style={styles.overlay} />
           )}
+          {description.polarSeasons.length > 0 && <PolarSeasonStrip seasons={description.polarSeasons} />}
           <View aria-hidden style={styles.monthAxis}>
             {MONTH_INITIALS.map((initial, monthIndex) => (
               <Text
@@ -91,12 +93,7 @@ export const YearLightChart = memo(function YearLightChart({
           </View>
         </View>
       </View>
-      <YearLightLegend />
-      {notes.length > 0 && (
-        <Text variant="caption" color="textSecondary">
-          {notes.join('. ')}.
-        </Text>
-      )}
+      <YearLightLegend description={description} />
     </View>
   );
 });

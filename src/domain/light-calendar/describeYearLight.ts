@@ -1,59 +1,91 @@
-import { THRESHOLDS_DEG } from '../solar';
+import compact from 'lodash/compact';
+import range from 'lodash/range';
+
+import { type PolarState, THRESHOLDS_DEG } from '../solar';
 import { formatDate } from '../time/formatDate';
 import { formatDuration } from '../time/formatDuration';
-import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { HOUR_MS } from '../time/units';
 import { getDateAtDayIndex } from './calendarDates';
-import type { HourSpan, YearLightDay } from './yearLight';
+import { HOURS_PER_DAY, type HourSpan, type YearLightDay } from './yearLight';
 
-export interface YearLightText {
-  /** The polar seasons and clock changes: "Polar day 19 May – 24 Jul", "Clocks go back 1 h on 31 Oct". */
-  notes: string[];
+export interface PolarSeason {
+  polarState: Exclude<PolarState, 'none'>;
+  /** "Polar day 19 May – 25 Jul" */
+  label: string;
+  /** The parts of the year that it covers, 0–1. A season across New Year has two. */
+  segments: { startFraction: number; endFraction: number }[];
+}
+
+export interface YearLightDescription {
+  polarSeasons: PolarSeason[];
+  /** "Clocks change on 28 Mar and 31 Oct" */
+  clockChanges: string | null;
   spokenSummary: string;
 }
 
-/** Returns "Clocks go forward 1 h" or "Clocks go back 30 min", or null if the two offsets are equal. */
-export function describeClockChange(previousOffsetMinutes: number, offsetMinutes: number): string | null {
-  const changeMinutes = offsetMinutes - previousOffsetMinutes;
-  if (changeMinutes === 0) return null;
-  return `Clocks go ${changeMinutes > 0 ? 'forward' : 'back'} ${formatDuration(Math.abs(changeMinutes) * MINUTE_MS)}`;
-}
+const POLAR_SEASONS = {
+  'polar-day': { name: 'Polar day', extent: 'always' },
+  'polar-night': { name: 'Polar night', extent: 'never' },
+} as const;
 
 function formatDayIndex(year: number, dayIndex: number): string {
   return formatDate(getDateAtDayIndex(year, dayIndex), 'dayMonth');
 }
 
-/** The year is treated as a cycle, so that a season across New Year is one range. */
-function describeSeason(name: string, isInSeasonByDay: readonly boolean[], year: number): string | null {
-  const isInSeason = (dayIndex: number): boolean | undefined =>
-    isInSeasonByDay.at(dayIndex % isInSeasonByDay.length);
-  const firstIndex = isInSeasonByDay.findIndex((_, index) => isInSeason(index) && !isInSeason(index - 1));
-  const lastIndex = isInSeasonByDay.findIndex((_, index) => isInSeason(index) && !isInSeason(index + 1));
-  return firstIndex < 0
-    ? null
-    : `${name} ${formatDayIndex(year, firstIndex)} – ${formatDayIndex(year, lastIndex)}`;
+/** The year is treated as a cycle, so that a season across New Year has one start and one end. */
+function findPolarSeason(
+  polarState: PolarSeason['polarState'],
+  daylightSpans: readonly HourSpan[],
+  year: number,
+): PolarSeason | null {
+  const { name, extent } = POLAR_SEASONS[polarState];
+  const dayCount = daylightSpans.length;
+  const isInSeason = (dayIndex: number): boolean => daylightSpans.at(dayIndex % dayCount)?.extent === extent;
+  const seasonIndexes = range(dayCount).filter(isInSeason);
+  const firstIndex = seasonIndexes.find((dayIndex) => !isInSeason(dayIndex - 1));
+  const lastIndex = seasonIndexes.find((dayIndex) => !isInSeason(dayIndex + 1));
+  if (firstIndex === undefined || lastIndex === undefined) return null;
+
+  const startFraction = firstIndex / dayCount;
+  const endFraction = (lastIndex + 1) / dayCount;
+  return {
+    polarState,
+    label: `${name} ${formatDayIndex(year, firstIndex)} – ${formatDayIndex(year, lastIndex)}`,
+    segments:
+      firstIndex <= lastIndex
+        ? [{ startFraction, endFraction }]
+        : [
+            { startFraction: 0, endFraction },
+            { startFraction, endFraction: 1 },
+          ],
+  };
+}
+
+function describeClockChanges(days: readonly YearLightDay[], year: number): string | null {
+  const dates = range(1, days.length)
+    .filter((dayIndex) => days[dayIndex]?.utcOffsetMinutes !== days[dayIndex - 1]?.utcOffsetMinutes)
+    .map((dayIndex) => formatDayIndex(year, dayIndex));
+  return dates.length === 0 ? null : `Clocks change on ${dates.join(' and ')}`;
 }
 
 function getSpanDurationMs({ extent, startHour, endHour }: HourSpan): number {
-  return (extent === 'always' ? 24 : endHour - startHour) * HOUR_MS;
+  return (extent === 'always' ? HOURS_PER_DAY : endHour - startHour) * HOUR_MS;
 }
 
-export function describeYearLight(days: readonly YearLightDay[], year: number): YearLightText {
+export function describeYearLight(days: readonly YearLightDay[], year: number): YearLightDescription {
   const daylightSpans = days.map((day) => day.getSpanAbove(THRESHOLDS_DEG.horizon));
-  const clockChanges = days.map((day, dayIndex) => {
-    const change = describeClockChange((days[dayIndex - 1] ?? day).utcOffsetMinutes, day.utcOffsetMinutes);
-    return change && `${change} on ${formatDayIndex(year, dayIndex)}`;
-  });
-  const isPolarDay = daylightSpans.map((span) => span.extent === 'always');
-  const isPolarNight = daylightSpans.map((span) => span.extent === 'never');
-  const notes = [
-    describeSeason('Polar day', isPolarDay, year),
-    describeSeason('Polar night', isPolarNight, year),
-    ...clockChanges,
-  ].filter((note) => note !== null);
+  const polarSeasons = compact([
+    findPolarSeason('polar-day', daylightSpans, year),
+    findPolarSeason('polar-night', daylightSpans, year),
+  ]);
+  const clockChanges = describeClockChanges(days, year);
 
   const dayLengthsMs = daylightSpans.map(getSpanDurationMs);
-  const shortest = formatDuration(Math.min(...dayLengthsMs));
-  const longest = formatDuration(Math.max(...dayLengthsMs));
-  const overview = `Light through ${year}. Days last from ${shortest} to ${longest}`;
-  return { notes, spokenSummary: [overview, ...notes].join('. ') };
+  const sentences = [
+    `Light through ${year}`,
+    `Days last from ${formatDuration(Math.min(...dayLengthsMs))} to ${formatDuration(Math.max(...dayLengthsMs))}`,
+    ...polarSeasons.map((season) => season.label),
+    clockChanges,
+  ];
+  return { polarSeasons, clockChanges, spokenSummary: compact(sentences).join('. ') };
 }

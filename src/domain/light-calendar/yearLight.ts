@@ -15,6 +15,8 @@ import { getUtcOffsetMinutes } from '../time/timeZone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { countDaysInYear } from './calendarDates';
 
+export const HOURS_PER_DAY = 24;
+
 /** When the sun is above one altitude, in clock hours. An hour outside 0–24 is on the adjacent date. */
 export interface HourSpan {
   extent: 'never' | 'partial' | 'always';

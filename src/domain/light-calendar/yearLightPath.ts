@@ -1,6 +1,4 @@
-import type { HourSpan } from './yearLight';
-
-export const HOURS_PER_DAY = 24;
+import { HOURS_PER_DAY, type HourSpan } from './yearLight';
 
 /** Spans that meet at solar midnight overlap by this much, so that antialiasing leaves no seam between them. */
 const SEAM_OVERLAP_HOURS = 0.15;

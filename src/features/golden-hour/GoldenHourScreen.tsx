@@ -11,7 +11,9 @@ import { ShootWindowCard } from '@/features/shoot-window/ShootWindowCard';
 import { SunAltitudeCard } from '@/features/sun-altitude/SunAltitudeCard';
 import { UvIndexCard } from '@/features/uv-index/UvIndexCard';
 
+import { GoldenHourHero } from './hero/GoldenHourHero';
 import { KeepAwakeCard } from './KeepAwakeCard';
+import { LightTimesCard } from './light-times/LightTimesCard';
 
 export function GoldenHourScreen(): ReactElement {
   return (
@@ -20,7 +22,9 @@ export function GoldenHourScreen(): ReactElement {
         <ScreenScrollView>
           <SunTimesRequest location={location} />
           <DateBar timeZone={location.timeZone} />
+          <GoldenHourHero location={location} />
           <SunAltitudeCard location={location} />
+          <LightTimesCard location={location} />
           <LiveTrackingControl location={location} />
           <LightIntensityCard location={location} />
           <ShootWindowCard location={location} />

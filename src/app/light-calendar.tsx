@@ -1,0 +1,1 @@
+export { LightCalendarScreen as default } from '@/features/light-calendar/LightCalendarScreen';

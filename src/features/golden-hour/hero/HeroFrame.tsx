@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { createThemedStyles, RADII, SPACING } from '@/theme';
+
+import { HeroSky, MAX_TEXT_WIDTH, TEXT_FREE_HEIGHT } from './HeroSky';
+import { HighLatitudeNotice } from './HighLatitudeNotice';
+
+interface HeroFrameProps extends PropsWithChildren {
+  location: ZonedCoordinates;
+  title: string;
+  value: ReactNode;
+  caption: string;
+  badge: string | null;
+  highLatitudeState: HighLatitudeState | null;
+}
+
+/** The headline on the sky, and the rings (`children`) on the ground below it. */
+export function HeroFrame({
+  location,
+  title,
+  value,
+  caption,
+  badge,
+  highLatitudeState,
+  children,
+}: HeroFrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View testID="golden-hour-hero" style={styles.hero}>
+      <View style={styles.sky}>
+        <HeroSky location={location} />
+        <View style={styles.titleRow}>
+          <Text role="heading" variant="label" color="onSky" style={styles.title}>
+            {title}
+          </Text>
+          {badge && <Badge label={badge} tone="sky" />}
+        </View>
+        {value}
+        <Text variant="captionBold" color="onSky" style={styles.caption}>
+          {caption}
+        </Text>
+      </View>
+      <View style={styles.rings}>{children}</View>
+      {highLatitudeState && <HighLatitudeNotice state={highLatitudeState} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hero: { overflow: 'hidden', borderRadius: RADII.hero, backgroundColor: colors.ground },
+  sky: { paddingTop: 18, paddingHorizontal: 20, paddingBottom: TEXT_FREE_HEIGHT },
+  // A badge that does not fit moves above the title, so that the title stays next to its value.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  title: { maxWidth: MAX_TEXT_WIDTH, paddingVertical: 2.5 },
+  caption: { maxWidth: MAX_TEXT_WIDTH },
+  rings: {
+    flexDirection: 'row',
+    justifyContent: 'space-evenly',
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.lg,
+  },
+}));

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RingGauge } from '@/components/RingGauge';
+import { Text } from '@/components/Text';
+import type { RingCaption, RingReading } from '@/domain/light-times/heroRings';
+import { joinTimeText } from '@/domain/light-times/timeText';
+import { useTheme } from '@/theme';
+import { RING_COLORS } from '@/theme/ringColors';
+
+const RING_SIZE = 76;
+/** The ring does not grow with the text size, so the text inside it has a lower limit than other text. */
+const MAX_READING_FONT_SCALE = 1.15;
+
+export function HeroRing({ caption, reading }: { caption: RingCaption; reading: RingReading }): ReactElement {
+  const { colors } = useTheme();
+  const { label, time, accent } = caption;
+  const { fraction, primaryText, secondaryText, spokenText } = reading;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}, ${spokenText}, ${joinTimeText(time)}`}
+      style={styles.column}
+    >
+      <RingGauge
+        fraction={fraction}
+        size={RING_SIZE}
+        strokeWidth={6}
+        color={RING_COLORS[accent]}
+        trackColor={colors.skyTrack}
+      >
+        <Text
+          variant={secondaryText ? 'title' : 'heading'}
+          color="onSky"
+          isTabular
+          maxFontSizeMultiplier={MAX_READING_FONT_SCALE}
+          style={secondaryText ? styles.digits : undefined}
+        >
+          {primaryText}
+        </Text>
+        {secondaryText && (
+          <Text variant="micro" color="onSkySecondary" isTabular>
+            {secondaryText}
+          </Text>
+        )}
+      </RingGauge>
+      <Text variant="captionBold" color="onSky" align="center" style={styles.label}>
+        {label}
+      </Text>
+      <Text variant="caption" color="onSkySecondary" align="center" isTabular>
+        {time.value}
+      </Text>
+      {time.note && (
+        <Text variant="micro" color="onSkySecondary" align="center">
+          {time.note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '33%', alignItems: 'center', paddingHorizontal: 2 },
+  digits: { fontSize: 20, lineHeight: 23 },
+  label: { marginTop: 6 },
+});

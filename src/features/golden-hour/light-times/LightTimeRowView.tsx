@@ -1,0 +1,101 @@
+import compact from 'lodash/compact';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import {
+  describeLeadTime,
+  type LightTimeRow,
+  type LightTimeSubject,
+} from '@/domain/light-times/lightTimeRows';
+import { joinTimeText } from '@/domain/light-times/timeText';
+import { containsTimestamp } from '@/domain/time/interval';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
+import { useClockSelector } from '@/state/hooks/useClock';
+import { RADII, SPACING, useTheme } from '@/theme';
+import { type Tone, TONE_COLORS } from '@/theme/tones';
+
+import { LightTimeMarker } from './LightTimeMarker';
+
+const TONES_BY_SUBJECT: Partial<Record<LightTimeSubject, Tone>> = { golden: 'primary', blue: 'blue' };
+
+export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
+  const { colors } = useTheme();
+  const { subject, title, time, detail, occurrence } = row;
+  const leadTime = useClockSelector(MINUTE_MS, (nowMs) => describeLeadTime(occurrence, nowMs));
+  const isCurrent = useClockSelector(
+    SECOND_MS,
+    (nowMs) => occurrence.kind === 'period' && containsTimestamp(occurrence.interval, nowMs),
+  );
+
+  const occurs = occurrence.kind !== 'none';
+  const tone = occurs ? TONES_BY_SUBJECT[subject] : undefined;
+  const titleColor = occurs ? 'text' : 'textSecondary';
+  const accentColor = tone ? TONE_COLORS[tone].content : titleColor;
+
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={compact([title, joinTimeText(time), detail, leadTime, isCurrent && 'now']).join(', ')}
+      style={[
+        styles.row,
+        tone && { backgroundColor: colors[TONE_COLORS[tone].container] },
+        isCurrent && { borderColor: colors[accentColor] },
+      ]}
+    >
+      <View style={styles.marker}>
+        <LightTimeMarker subject={subject} />
+      </View>
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <Text variant="label" color={titleColor}>
+            {title}
+          </Text>
+          <Text variant="label" color={accentColor} isTabular>
+            {time.value}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <View style={styles.detail}>
+            {isCurrent && (
+              <View style={[styles.nowTag, { backgroundColor: colors[accentColor] }]}>
+                <Text variant="micro" color="surface">
+                  Now
+                </Text>
+              </View>
+            )}
+            <Text variant="caption" color="textSecondary" style={styles.detailText}>
+              {compact([detail, leadTime]).join(' · ')}
+            </Text>
+          </View>
+          {time.note && (
+            <Text variant="caption" color="textSecondary">
+              {time.note}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: 7,
+    paddingLeft: SPACING.sm,
+    paddingRight: 10,
+    borderRadius: RADII.tile,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  marker: { width: 20, alignItems: 'center' },
+  lines: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  detailText: { flexShrink: 1 },
+  nowTag: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADII.pill },
+});

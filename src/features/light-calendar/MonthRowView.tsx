@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { MonthColumn, MonthRow } from '@/domain/light-calendar/monthTable';
+import { formatDate } from '@/domain/time/formatDate';
+import { type ColorName, createThemedStyles, RADII, SPACING } from '@/theme';
+
+import type { CalendarStore } from './calendarStore';
+import { tableStyles } from './tableStyles';
+
+interface MonthRowViewProps {
+  row: MonthRow;
+  store: CalendarStore;
+  isToday: boolean;
+  onPress(): void;
+}
+
+const COLUMN_COLORS: Record<MonthColumn, ColorName> = { golden: 'primary', horizon: 'text', blue: 'blue' };
+
+export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps): ReactElement {
+  const styles = useStyles();
+  const isUnderCursor = useStore(store, (state) => state.isoDate === row.isoDate);
+
+  return (
+    <>
+      {row.clockChange && (
+        <View aria-hidden style={styles.clockChange}>
+          <View style={styles.rule} />
+          <Text variant="micro" color="textSecondary">
+            {row.clockChange}
+          </Text>
+          <View style={styles.rule} />
+        </View>
+      )}
+      <Touchable
+        aria-label={`${isToday ? 'Today, ' : ''}${formatDate(row.isoDate, 'full')}: ${row.description}`}
+        onPress={onPress}
+        style={[tableStyles.columns, styles.row, isUnderCursor && styles.cursorRow]}
+      >
+        <View style={tableStyles.date}>
+          <Text variant="captionBold">{row.dateLabel}</Text>
+          {isToday && (
+            <Text variant="micro" color="primary">
+              Today
+            </Text>
+          )}
+        </View>
+        {row.cells.map(({ column, value, note, occurs }) => (
+          <View key={column} style={tableStyles[column]}>
+            <Text
+              variant={occurs ? 'captionBold' : 'caption'}
+              color={occurs ? COLUMN_COLORS[column] : 'textSecondary'}
+              align="center"
+              isTabular
+            >
+              {value}
+            </Text>
+            {note && (
+              <Text variant="micro" color="textSecondary" align="center">
+                {note}
+              </Text>
+            )}
+          </View>
+        ))}
+      </Touchable>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingVertical: SPACING.xs, borderRadius: RADII.tile },
+  cursorRow: { backgroundColor: colors.surfaceVariant },
+  clockChange: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.xs },
+  rule: { flex: 1, height: 1, backgroundColor: colors.outline },
+}));
