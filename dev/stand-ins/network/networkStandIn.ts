@@ -25,6 +25,14 @@ export const FAILURE_RESPONSES = {
 /** `stalled-body` sends status 200 and never completes the body. */
 export type ServiceBehavior = 'ok' | 'network-error' | 'no-response' | 'stalled-body' | CannedResponse;
 
+/** Every way in which a request can fail. */
+export const FAILURE_BEHAVIORS: Record<string, ServiceBehavior> = {
+  ...FAILURE_RESPONSES,
+  networkError: 'network-error',
+  noResponse: 'no-response',
+  stalledBody: 'stalled-body',
+};
+
 /** A `fetch` that answers as the three web services do, so that the real adapters run without a network. */
 export interface NetworkStandIn {
   fetch: Fetch;

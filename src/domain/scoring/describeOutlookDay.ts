@@ -15,6 +15,7 @@ interface OutlookDayText {
   caption: string;
   headline: string;
   summary: string;
+  verdict?: string;
 }
 
 const VERDICTS: Record<ScoreLabel, string> = {
@@ -49,6 +50,12 @@ export function formatEventDay({ isoDate, event, status }: OutlookDay, todayIsoD
 export function formatOutlookResult(day: OutlookDay): string {
   if (day.status === 'scored') return `${day.skyScore.label} ${day.skyScore.score}`;
   return day.status === 'no-data' ? 'No data' : `No ${day.event}`;
+}
+
+/** Returns "Today’s sunset has passed · Good 76". */
+export function describePassedEvent(today: OutlookDay): string {
+  const statement = `Today’s ${today.event} has passed`;
+  return today.status === 'scored' ? `${statement} · ${formatOutlookResult(today)}` : statement;
 }
 
 function describeNextEvent(
@@ -95,5 +102,5 @@ export function describeOutlookDay(
 
   const { skyScore, event } = day;
   const verdict = hasEventPassed(day, nowMs) ? `This ${event} has passed.` : VERDICTS[skyScore.label];
-  return { caption, headline: skyScore.label, summary: `${summarizeSky(skyScore, event)} ${verdict}` };
+  return { caption, headline: skyScore.label, summary: summarizeSky(skyScore, event), verdict };
 }

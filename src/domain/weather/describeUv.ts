@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 
 import { type ClockFormat, formatClockRange } from '../time/formatClockTime';
 import { formatNearbyDate } from '../time/formatNearbyDate';
-import { getLocalIsoDate, type IsoDate } from '../time/isoDate';
+import { getLocalDayInterval, getLocalIsoDate, type IsoDate } from '../time/isoDate';
 import { getUvCategory, type UvCategory, type UvHour } from './uvIndex';
 
 export const UV_ADVICE: Record<UvCategory, string> = {
@@ -29,8 +29,8 @@ export function describeComingUvPeak(
   todayIsoDate: IsoDate,
   clockFormat: ClockFormat,
 ): string {
-  const nightIndex = hours.findIndex((hour) => !hour.isSunUp);
-  const peak = findUvPeak(hours.slice(0, nightIndex)) ?? findUvPeak(hours);
+  const midnightMs = getLocalDayInterval(todayIsoDate, clockFormat.timeZone).endMs;
+  const peak = findUvPeak(hours.filter((hour) => hour.startMs < midnightMs)) ?? findUvPeak(hours);
   if (!peak) return 'It stays at 0 for the next 24 hours.';
   if (peak.startMs === hours[0]?.startMs) return 'It eases from here.';
 

@@ -31,7 +31,7 @@ export function ForecastAgeBar({ location, forecastState }: ForecastAgeBarProps)
   );
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, hasRefreshFailed && styles.failedBar]}>
       <Icon
         name={hasRefreshFailed ? 'cloud-offline-outline' : 'time-outline'}
         size={18}
@@ -51,8 +51,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surfaceVariant,
   },
+  failedBar: { borderRadius: RADII.pill, backgroundColor: colors.primaryContainer },
   text: { flex: 1, paddingVertical: SPACING.xs },
 }));

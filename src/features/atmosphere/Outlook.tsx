@@ -2,9 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { formatOutlookResult } from '@/domain/scoring/describeOutlookDay';
 import {
   findNextOutlookDay,
   getOutlookDay,
@@ -49,14 +47,7 @@ export function Outlook({ location, forecast, event, onEventChange }: OutlookPro
 
   return (
     <>
-      {passedDay && (
-        <Notice
-          icon={event === 'sunset' ? 'moon-outline' : 'sunny-outline'}
-          tone="blue"
-          message={`Today’s ${event} has passed (${formatOutlookResult(passedDay)}). Next up:`}
-        />
-      )}
-      <ScoreHero day={nextDay} location={location} nowMs={nowMs} />
+      <ScoreHero day={nextDay} passedDay={passedDay} location={location} nowMs={nowMs} />
       {nextDay.status === 'scored' && (
         <Card>
           <FactorList skyScore={nextDay.skyScore} event={event} />

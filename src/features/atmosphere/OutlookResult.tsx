@@ -11,7 +11,7 @@ export function OutlookResult({ day }: { day: OutlookDay }): ReactElement {
   return (
     <View style={styles.result}>
       {skyScore && (
-        <Text variant="label" isTabular>
+        <Text variant="label" align="right" style={styles.score}>
           {skyScore.score}
         </Text>
       )}
@@ -23,5 +23,6 @@ export function OutlookResult({ day }: { day: OutlookDay }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  result: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minWidth: 58 },
+  result: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minWidth: 60 },
+  score: { minWidth: 20 },
 });

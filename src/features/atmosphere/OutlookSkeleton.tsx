@@ -11,7 +11,7 @@ const FACTOR_COUNT = 5;
 export function OutlookSkeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading the forecast" style={styles.cards}>
-      <Skeleton height={298} borderRadius={RADII.hero} />
+      <Skeleton height={314} borderRadius={RADII.hero} />
       <Card title="Reading the sky">
         {range(FACTOR_COUNT).map((index) => (
           <View key={index} style={styles.row}>

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/Badge';
 import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { describeOutlookDay } from '@/domain/scoring/describeOutlookDay';
+import { describeOutlookDay, describePassedEvent } from '@/domain/scoring/describeOutlookDay';
 import type { OutlookDay } from '@/domain/scoring/outlook';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
@@ -15,14 +16,16 @@ import { OutlookSky } from './OutlookSky';
 
 interface ScoreHeroProps {
   day: OutlookDay;
+  /** Today, if its event has passed and `day` follows it. */
+  passedDay?: OutlookDay;
   location: ZonedCoordinates;
   nowMs: number;
 }
 
-export function ScoreHero({ day, location, nowMs }: ScoreHeroProps): ReactElement {
+export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { caption, headline, summary } = describeOutlookDay(
+  const { caption, headline, summary, verdict } = describeOutlookDay(
     day,
     location,
     useClockFormat(location.timeZone),
@@ -34,6 +37,11 @@ export function ScoreHero({ day, location, nowMs }: ScoreHeroProps): ReactElemen
     <View style={styles.hero}>
       <View style={styles.sky}>
         <OutlookSky day={day} />
+        {passedDay && (
+          <View style={styles.passedBadge}>
+            <Badge label={describePassedEvent(passedDay)} tone="sky" />
+          </View>
+        )}
         <View style={styles.header}>
           <View style={styles.titles}>
             <Text variant="label" color="onSky">
@@ -60,6 +68,11 @@ export function ScoreHero({ day, location, nowMs }: ScoreHeroProps): ReactElemen
           )}
         </View>
         <Text color="onSky">{summary}</Text>
+        {verdict !== undefined && (
+          <Text variant="label" color="onSky">
+            {verdict}
+          </Text>
+        )}
       </View>
       {skyScore && <EventConditions weather={skyScore.weather} />}
     </View>
@@ -69,8 +82,9 @@ export function ScoreHero({ day, location, nowMs }: ScoreHeroProps): ReactElemen
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: { borderRadius: RADII.hero, overflow: 'hidden', backgroundColor: colors.ground },
   // The bottom padding keeps the text above the clouds and the sun.
-  sky: { gap: SPACING.xs, minHeight: 244, padding: 20, paddingBottom: 92 },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  sky: { minHeight: 260, padding: 20, paddingBottom: 92 },
+  passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.xs },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },
   score: { fontSize: 28, lineHeight: 36 },
 }));
