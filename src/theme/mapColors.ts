@@ -1,7 +1,9 @@
 import { colord } from 'colord';
 
+import { isSunUp } from '@/domain/horizon/isSunUp';
 import type { MapCone, MapLine } from '@/domain/map/mapOverlays';
 import type { Settings } from '@/domain/settings/settings';
+import type { SunPosition } from '@/domain/solar';
 
 import { LIGHT_PHASE_COLORS, SUN_COLORS } from './lightColors';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './palettes';
@@ -39,6 +41,10 @@ const CONE_FILL_OPACITY = 0.36;
 /** Satellite imagery is dark in both themes. */
 export function getOverlayPalette(layer: Settings['mapLayer'], colorScheme: ColorScheme): Palette {
   return layer === 'standard' && colorScheme === 'light' ? LIGHT_PALETTE : DARK_PALETTE;
+}
+
+export function getSunMarkerColor(sunPosition: SunPosition): string {
+  return isSunUp(sunPosition) ? MARKER_COLORS.sun : MARKER_COLORS.sunBelowHorizon;
 }
 
 export function getConeColors(kind: MapCone['kind']): { fill: string; stroke: string } {

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 
-import { type MapCamera, projectToScreen, type ViewportSize } from '@/domain/map/mapCamera';
+import type { Size } from '@/domain/charts/geometry';
+import { type MapCamera, projectToScreen } from '@/domain/map/mapCamera';
 import type { MapMarker } from '@/domain/map/mapOverlays';
 import { MARKER_BOXES, MarkerSymbol } from '@/services/map/MarkerSymbol';
 import type { Palette } from '@/theme';
@@ -9,7 +10,7 @@ import type { Palette } from '@/theme';
 interface StandInMarkerProps {
   marker: MapMarker;
   camera: MapCamera;
-  viewport: ViewportSize;
+  viewport: Size;
   palette: Palette;
   onSpotPress?(spotId: string): void;
 }

@@ -2,10 +2,11 @@ import range from 'lodash/range';
 import { memo, type ReactElement, useId, useState } from 'react';
 import { Defs, Ellipse, G, Path, Pattern, Rect } from 'react-native-svg';
 
-import { DEFAULT_ZOOM, type MapCamera, projectToScreen, type ViewportSize } from '@/domain/map/mapCamera';
+import type { Size } from '@/domain/charts/geometry';
+import { DEFAULT_ZOOM, type MapCamera, projectToScreen } from '@/domain/map/mapCamera';
 import type { BaseMapColors } from '@/theme/mapColors';
 
-interface StandInTilesProps extends ViewportSize {
+interface StandInTilesProps extends Size {
   camera: MapCamera;
   colors: BaseMapColors;
 }

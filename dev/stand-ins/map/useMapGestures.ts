@@ -1,14 +1,9 @@
 import { type RefObject, useEffect, useEffectEvent, useState } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
+import type { Point, Size } from '@/domain/charts/geometry';
 import type { Coordinates } from '@/domain/location/coordinates';
-import {
-  type MapCamera,
-  MAX_ZOOM,
-  MIN_ZOOM,
-  type ScreenOffset,
-  type ViewportSize,
-} from '@/domain/map/mapCamera';
+import { type MapCamera, MAX_ZOOM, MIN_ZOOM } from '@/domain/map/mapCamera';
 import { clampNumber } from '@/domain/math/interpolation';
 import type { MapViewProps } from '@/services/map/MapViewProps';
 
@@ -24,12 +19,12 @@ const WHEEL_DELTA_PER_ZOOM_LEVEL = 100;
 
 export function useMapGestures(
   { camera, onCameraChange, onPress, onLongPress }: MapViewProps,
-  { width, height }: ViewportSize,
+  { width, height }: Size,
   viewRef: RefObject<unknown>,
 ): MapGestures {
   const [gestureCamera, setGestureCamera] = useState<MapCamera | null>(null);
 
-  function locateTouch({ x, y }: ScreenOffset): Coordinates {
+  function locateTouch({ x, y }: Point): Coordinates {
     return unprojectFromScreen(camera, { x: x - width / 2, y: y - height / 2 });
   }
 

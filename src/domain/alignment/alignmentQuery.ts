@@ -1,6 +1,7 @@
 import { getDistance, getGreatCircleBearing } from 'geolib';
 
 import type { Coordinates } from '../location/coordinates';
+import { formatBearingDigits } from './formatPreciseBearing';
 
 export interface AlignmentTarget {
   /** From the viewpoint, clockwise from true north. */
@@ -20,6 +21,16 @@ const MAX_VIEWPOINT_SHIFT_METERS = 3000;
 
 export function createPointTarget(viewpoint: Coordinates, point: Coordinates): AlignmentTarget {
   return { bearingDeg: getGreatCircleBearing(viewpoint, point), point };
+}
+
+/** Keeps `chosenTarget`, with its point and unrounded bearing, unless the user has typed another bearing over it. */
+export function resolveTarget(
+  typedBearingDeg: number,
+  chosenTarget: AlignmentTarget | null,
+): AlignmentTarget {
+  const isUnchanged =
+    chosenTarget !== null && Number(formatBearingDigits(chosenTarget.bearingDeg)) === typedBearingDeg;
+  return isUnchanged ? chosenTarget : { bearingDeg: typedBearingDeg, point: null };
 }
 
 /** Returns `query` as seen from `viewpoint`, or null if it was made for a viewpoint that is far from it. */

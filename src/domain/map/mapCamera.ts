@@ -1,3 +1,4 @@
+import type { Point } from '../charts/geometry';
 import type { Coordinates } from '../location/coordinates';
 import { getSignedAngleDifference, RADIANS_PER_DEGREE } from '../math/angles';
 import { clampNumber } from '../math/interpolation';
@@ -6,18 +7,6 @@ import { clampNumber } from '../math/interpolation';
 export interface MapCamera {
   center: Coordinates;
   zoom: number;
-}
-
-/** In points; `y` grows downwards. */
-export interface ScreenOffset {
-  x: number;
-  y: number;
-}
-
-/** In points. */
-export interface ViewportSize {
-  width: number;
-  height: number;
 }
 
 export const MIN_ZOOM = 3;
@@ -52,7 +41,7 @@ export function getMetersPerPoint(latitude: number, zoom: number): number {
 }
 
 /** Returns where `coordinates` appear relative to the centre of the view, by the shorter way round the globe. */
-export function projectToScreen({ center, zoom }: MapCamera, coordinates: Coordinates): ScreenOffset {
+export function projectToScreen({ center, zoom }: MapCamera, coordinates: Coordinates): Point {
   const pointsPerDegree = getWorldWidth(zoom) / 360;
   return {
     x: getSignedAngleDifference(center.longitude, coordinates.longitude) * pointsPerDegree,

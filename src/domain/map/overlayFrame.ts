@@ -1,10 +1,11 @@
 import { computeDestinationPoint, getDistance } from 'geolib';
 import range from 'lodash/range';
 
+import type { Size } from '../charts/geometry';
 import type { Coordinates } from '../location/coordinates';
 import { RADIANS_PER_DEGREE } from '../math/angles';
 import type { SunPosition } from '../solar';
-import { getMetersPerPoint, type ViewportSize } from './mapCamera';
+import { getMetersPerPoint } from './mapCamera';
 
 /** The ground distances at which the overlays keep their size on screen at one zoom. */
 export interface OverlayFrame {
@@ -26,7 +27,7 @@ const RAY_SEGMENT_COUNT = 8;
 export function createOverlayFrame(
   { latitude, longitude }: Coordinates,
   zoom: number,
-  { width, height }: ViewportSize,
+  { width, height }: Size,
 ): OverlayFrame {
   const viewpoint = { latitude, longitude };
   const metersPerPoint = getMetersPerPoint(latitude, zoom);

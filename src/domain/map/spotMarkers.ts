@@ -1,7 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
 
+import type { Size } from '../charts/geometry';
 import type { Spot } from '../spots/spot';
-import { createCamera, type MapCamera, projectToScreen, type ViewportSize } from './mapCamera';
+import { createCamera, type MapCamera, projectToScreen } from './mapCamera';
 import type { MapMarker } from './mapOverlays';
 
 /** Markers within one square of this many points cover each other. */
@@ -11,11 +12,7 @@ const CELL_SIZE = 16;
  * Returns the markers that can be seen: those within half a screen of the view, and one for each group that
  * would be drawn on top of each other. Each marker is a native view, so 500 spots must not mount 500 of them.
  */
-export function listSpotMarkers(
-  spots: readonly Spot[],
-  camera: MapCamera,
-  viewport: ViewportSize,
-): MapMarker[] {
+export function listSpotMarkers(spots: readonly Spot[], camera: MapCamera, viewport: Size): MapMarker[] {
   // The grid is fixed to the world, so that panning does not change which spot represents a group.
   const gridCamera = createCamera({ latitude: 0, longitude: 0 }, camera.zoom);
 

@@ -9,7 +9,7 @@ import { type OverlayFrame, projectSunPosition, traceRay } from './overlayFrame'
 import type { HourMark, SunPath } from './sunPath';
 
 /** Points from an hour mark to the centre of its label. A label is wider than it is tall. */
-const LABEL_DISTANCE = { vertical: 14, horizontal: 25 };
+const LABEL_DISTANCE = { vertical: 15, horizontal: 29 };
 
 function buildCones({ viewpoint, rayLengthMeters }: OverlayFrame, sunDay: SunDay): MapCone[] {
   return listHorizonEvents(sunDay).map(({ kind, bearingDeg }) => ({

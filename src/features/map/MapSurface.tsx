@@ -14,7 +14,7 @@ import { BASE_MAP_COLORS } from '@/theme/mapColors';
 import { CoordinatesPanel } from './CoordinatesPanel';
 import { isMapVisible, type MapStatus } from './useMapStatus';
 
-interface MapSurfaceProps extends Omit<MapViewProps, 'layer'>, PropsWithChildren {
+export interface MapSurfaceProps extends Omit<MapViewProps, 'layer'>, PropsWithChildren {
   /** Where the recentre button moves the map, and what the panel shows when there is no map. */
   homeCoordinates: Coordinates;
   status: MapStatus;

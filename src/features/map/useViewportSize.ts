@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { ViewportSize } from '@/domain/map/mapCamera';
+import type { Size } from '@/domain/charts/geometry';
 
 /** The map card on a 390 pt screen. */
-export const CARD_VIEWPORT: ViewportSize = { width: 358, height: 296 };
+export const CARD_VIEWPORT: Size = { width: 358, height: 296 };
 
 /** Returns the size of the view that receives `onLayout`; `CARD_VIEWPORT` until the first layout. */
-export function useViewportSize(): { viewport: ViewportSize; onLayout(event: LayoutChangeEvent): void } {
+export function useViewportSize(): { viewport: Size; onLayout(event: LayoutChangeEvent): void } {
   const [viewport, setViewport] = useState(CARD_VIEWPORT);
   return {
     viewport,

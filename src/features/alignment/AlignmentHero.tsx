@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SkyScene } from '@/components/sky/SkyScene';
+import { Text } from '@/components/Text';
+import type { AlignmentHeadline } from '@/domain/alignment/describeAlignments';
+import { createThemedStyles, RADII } from '@/theme';
+import { SKIES } from '@/theme/skyColors';
+
+import { Lighthouse, LIGHTHOUSE_WIDTH } from './Lighthouse';
+
+interface AlignmentHeroProps {
+  headline: AlignmentHeadline;
+  /** Draws the sun behind the lighthouse rather than beside it. */
+  isAligned: boolean;
+}
+
+const LIGHTHOUSE_X = 0.8;
+const UNALIGNED_SUN_X = 0.42;
+
+export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.hero}>
+      <SkyScene
+        skyColors={isAligned ? SKIES.sunset : SKIES.blue}
+        sunAltitudeDeg={isAligned ? 2 : 0}
+        sunX={isAligned ? LIGHTHOUSE_X : UNALIGNED_SUN_X}
+        sunRadius={isAligned ? 30 : 18}
+        ridgeHeight={36}
+        groundHeight={4}
+        textExtent={0.6}
+      />
+      <View aria-hidden style={styles.lighthouse}>
+        <Lighthouse />
+      </View>
+      <View accessible aria-live="polite" style={styles.texts}>
+        <Text variant="overline" color="onSkySecondary">
+          {headline.overline}
+        </Text>
+        <Text variant="title" color="onSky">
+          {headline.title}
+        </Text>
+        <Text color="onSky">{headline.detail}</Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hero: {
+    padding: 20,
+    paddingBottom: 92,
+    borderRadius: RADII.hero,
+    backgroundColor: colors.ground,
+    overflow: 'hidden',
+  },
+  lighthouse: {
+    position: 'absolute',
+    bottom: 4,
+    left: `${LIGHTHOUSE_X * 100}%`,
+    marginLeft: -LIGHTHOUSE_WIDTH / 2,
+  },
+  texts: { gap: 2 },
+}));

@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/FormTextField';
+import { SPACING } from '@/theme';
+
+import { HeadingSheet } from './HeadingSheet';
+import type { AlignmentForm } from './useAlignmentForm';
+
+interface TargetCardProps {
+  form: AlignmentForm;
+  onOpenMap(): void;
+}
+
+export function TargetCard({ form, onOpenMap }: TargetCardProps): ReactElement {
+  const { control, submitSearch, applyTarget } = form;
+  const [isCompassOpen, setIsCompassOpen] = useState(false);
+
+  return (
+    <Card title="Choose a target">
+      <View style={styles.sources}>
+        <Button
+          label="Map"
+          accessibilityLabel="Choose the target on the map"
+          icon="map-outline"
+          variant="tonal"
+          onPress={onOpenMap}
+          style={styles.source}
+        />
+        <Button
+          label="Compass"
+          accessibilityLabel="Take the compass heading"
+          icon="compass-outline"
+          variant="tonal"
+          onPress={() => setIsCompassOpen(true)}
+          style={styles.source}
+        />
+      </View>
+      <View style={styles.fields}>
+        <View style={styles.field}>
+          <FormTextField
+            control={control}
+            name="bearingDeg"
+            label="Bearing (°)"
+            placeholder="0 to 360"
+            hint="From true north"
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            onSubmitEditing={submitSearch}
+          />
+        </View>
+        <View style={styles.field}>
+          <FormTextField
+            control={control}
+            name="sunAltitudeDeg"
+            label="Sun height (°)"
+            placeholder="Optional"
+            hint="Above the horizon"
+            keyboardType="decimal-pad"
+            returnKeyType="done"
+            onSubmitEditing={submitSearch}
+          />
+        </View>
+      </View>
+      <Button label="Find dates" onPress={submitSearch} />
+      {isCompassOpen && (
+        <HeadingSheet
+          onConfirm={(bearingDeg) => applyTarget({ bearingDeg, point: null })}
+          onClose={() => setIsCompassOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  source: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.sm },
+  fields: { flexDirection: 'row', gap: SPACING.sm },
+  field: { flex: 1 },
+});

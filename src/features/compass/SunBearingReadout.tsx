@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { isSunUp } from '@/domain/horizon/isSunUp';
+import { formatAltitude, formatBearing } from '@/domain/location/bearing';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { computeSunPosition } from '@/domain/solar';
+import { formatClockTime } from '@/domain/time/formatClockTime';
+import { MINUTE_MS } from '@/domain/time/units';
+import { useNowMs } from '@/state/hooks/useClock';
+import { useDisplayedInstantMs } from '@/state/hooks/useDisplayedInstantMs';
+import { useClockFormat } from '@/state/hooks/usePreferences';
+import { getSunMarkerColor } from '@/theme/mapColors';
+
+import { BearingReadout } from './BearingReadout';
+
+export function SunBearingReadout({ location }: { location: ZonedCoordinates }): ReactElement {
+  const clockFormat = useClockFormat(location.timeZone);
+  const nowMs = useNowMs(MINUTE_MS);
+  const instantMs = useDisplayedInstantMs(location);
+  const sunPosition = computeSunPosition(location, instantMs);
+
+  return (
+    <BearingReadout
+      color={getSunMarkerColor(sunPosition)}
+      label={instantMs === nowMs ? 'Sun now' : `Sun at ${formatClockTime(instantMs, clockFormat)}`}
+      value={formatBearing(sunPosition.azimuthDeg)}
+      note={isSunUp(sunPosition) ? `Height ${formatAltitude(sunPosition.altitudeDeg)}` : 'Below the horizon'}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { HORIZON_EVENT_LABELS, type HorizonEvent } from '@/domain/horizon/horizonEvents';
+import { formatBearing } from '@/domain/location/bearing';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { formatClockTime, formatDayOffset } from '@/domain/time/formatClockTime';
+import { useClockFormat } from '@/state/hooks/usePreferences';
+import { SPACING } from '@/theme';
+
+import { Countdown } from '../countdown/Countdown';
+import { EventBadge } from './EventBadge';
+
+interface EventSummaryProps {
+  location: ZonedCoordinates;
+  event: HorizonEvent;
+  hasCountdown: boolean;
+}
+
+export function EventSummary({ location, event, hasCountdown }: EventSummaryProps): ReactElement {
+  const { kind, timestampMs, bearingDeg, isoDate, source } = event;
+  const clockTime = formatClockTime(timestampMs, useClockFormat(location.timeZone));
+  const dayOffset = formatDayOffset(timestampMs, isoDate, location.timeZone);
+
+  return (
+    <>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="label" color="onSky">
+          {HORIZON_EVENT_LABELS[kind]}
+          {hasCountdown && ' in'}
+        </Text>
+        <EventBadge
+          location={location}
+          eventMs={timestampMs}
+          detail={hasCountdown ? clockTime : formatBearing(bearingDeg)}
+        />
+      </View>
+      {hasCountdown ? (
+        <Countdown targetMs={timestampMs} />
+      ) : (
+        <Text variant="display" color="onSky" isTabular>
+          {clockTime}
+          {dayOffset !== null && (
+            <Text variant="label" color="onSky" style={styles.dayOffset}>
+              {` ${dayOffset}`}
+            </Text>
+          )}
+        </Text>
+      )}
+      {source === 'computed' && (
+        <Text variant="micro" color="onSkySecondary" style={styles.source}>
+          computed
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  dayOffset: { letterSpacing: 0 },
+  source: { position: 'absolute', right: SPACING.xl, bottom: 3 },
+});

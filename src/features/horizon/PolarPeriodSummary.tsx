@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import type { PolarSummary } from '@/domain/horizon/horizonSummary';
+import { POLAR_MESSAGES } from '@/domain/solar';
+import { formatClockTime } from '@/domain/time/formatClockTime';
+import { formatDate } from '@/domain/time/formatDate';
+import { getLocalIsoDate } from '@/domain/time/isoDate';
+import { roundToMinute } from '@/domain/time/units';
+import { useClockFormat } from '@/state/hooks/usePreferences';
+import { SPACING } from '@/theme';
+
+interface PolarPeriodSummaryProps {
+  summary: PolarSummary;
+  timeZone: string;
+}
+
+export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProps): ReactElement {
+  const { polarState, nextEventKind, nextEventMs } = summary;
+  const clockFormat = useClockFormat(timeZone);
+
+  function describeNextEvent(eventMs: number): string {
+    const date = formatDate(getLocalIsoDate(roundToMinute(eventMs), timeZone), 'dayMonth');
+    return `Next ${nextEventKind} ${date}, ${formatClockTime(eventMs, clockFormat)}`;
+  }
+
+  return (
+    <View style={styles.summary}>
+      <Text role="heading" variant="title" color="onSky" style={styles.title}>
+        {POLAR_MESSAGES[polarState]}
+      </Text>
+      {nextEventMs !== null && <Badge tone="sky" label={describeNextEvent(nextEventMs)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'flex-start', gap: SPACING.sm, paddingTop: SPACING.xs },
+  title: { fontSize: 21 },
+});

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import {
+  findLastEventMs,
+  type HorizonSummary,
+  summarizeDate,
+  summarizeToday,
+} from '@/domain/horizon/horizonSummary';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { addDays } from '@/domain/time/isoDate';
+import { SECOND_MS } from '@/domain/time/units';
+import { useAppStore } from '@/state/AppContext';
+import { useClockSelector } from '@/state/hooks/useClock';
+import { useSelectedDate } from '@/state/hooks/useSelectedDate';
+import { useSunDay, useSunDays } from '@/state/hooks/useSunDays';
+
+/** Yesterday to the day after tomorrow. Tomorrow's only event can be a sunrise before tonight's midnight. */
+const SEARCHED_DAY_COUNT = 4;
+
+/** Re-renders when an event passes, not on each second of the countdown. */
+export function useHorizonSummary(location: ZonedCoordinates): HorizonSummary {
+  const { isoDate, todayIsoDate, isToday } = useSelectedDate(location.timeZone);
+  const selectedDay = useSunDay(location, isoDate);
+  const sunDays = useSunDays(location, addDays(todayIsoDate, -1), SEARCHED_DAY_COUNT);
+  const lastEventMs = useClockSelector(SECOND_MS, (nowMs) => findLastEventMs(sunDays, nowMs));
+  const isPlanningMorning = useAppStore(
+    'selection',
+    ({ cursorMs }) => !isToday && cursorMs !== null && cursorMs < selectedDay.solarNoonMs,
+  );
+
+  return useMemo(() => {
+    if (isToday) return summarizeToday(location, sunDays, lastEventMs);
+    return summarizeDate(location, selectedDay, isPlanningMorning ? 'sunrise' : 'sunset');
+  }, [isPlanningMorning, isToday, lastEventMs, location, selectedDay, sunDays]);
+}
