@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { formatCount } from '@/domain/units/formatMeasurement';
+import { useAppStore } from '@/state/AppContext';
+
+import { useLastBackupText } from './useLastBackupText';
+
+export function ExportCard({ onExport }: { onExport(): void }): ReactElement {
+  const lastBackupText = useLastBackupText();
+  const spotCount = useAppStore('spots', (state) => state.spots.length);
+  const photoCount = useAppStore('photos', (state) => state.photos.length);
+
+  return (
+    <Card title="Back up">
+      <ListRow
+        icon="archive-outline"
+        title={lastBackupText}
+        subtitle={`${formatCount(photoCount, 'photo')} and ${formatCount(spotCount, 'spot')} on this phone`}
+      />
+      <Text color="textSecondary">
+        To keep your photos on this phone, your journal is left out of its cloud backup. Save a copy to a
+        folder of your choice to keep it safe or move it to a new phone.
+      </Text>
+      <Button label="Back up to a folder" icon="folder-outline" onPress={onExport} />
+      <Text variant="caption" color="textSecondary">
+        A backup isn’t encrypted, and includes where your photos were taken.
+      </Text>
+    </Card>
+  );
+}

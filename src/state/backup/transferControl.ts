@@ -1,0 +1,6 @@
+/** Observes and stops a backup or a restore. */
+export interface TransferControl {
+  /** Checked between files. */
+  signal: AbortSignal;
+  onProgress(completedCount: number, totalCount: number): void;
+}
