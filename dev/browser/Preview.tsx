@@ -3,6 +3,7 @@ import { type ReactElement, use } from 'react';
 import { App } from '@/App';
 
 import { SystemDialogHost } from '../stand-ins/SystemDialogHost';
+import { BackgroundPanel } from './BackgroundPanel';
 import type { PreviewLaunch } from './launchPreview';
 import { ScenarioPicker } from './ScenarioPicker';
 
@@ -21,6 +22,7 @@ export function Preview({ launch }: { launch: Promise<PreviewLaunch> }): ReactEl
           Sample data: the position, weather, search, map and camera are stand-ins. Sun times are calculated.
         </p>
         <ScenarioPicker scenario={scenario} launchQuery={query} />
+        <BackgroundPanel standIns={standIns} />
       </aside>
     </div>
   );

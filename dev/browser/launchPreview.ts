@@ -7,6 +7,7 @@ import type { AppDependencies } from '@/state/AppDependencies';
 import type { ScenarioName } from '../scenarios';
 import { prepareLaunch } from '../scenarios/prepareLaunch';
 import { createStandIns, type StandIns, toAppDependencies } from '../stand-ins/createStandIns';
+import { connectBrowserFiles } from './connectBrowserFiles';
 import { readLaunchOptions } from './readLaunchOptions';
 
 export interface PreviewLaunch {
@@ -22,6 +23,7 @@ export async function launchPreview(query: URLSearchParams): Promise<PreviewLaun
     ? createStandIns(() => openDatabaseAsync(':memory:'))
     : createStandIns(() => openDatabaseAsync('longlight.db'), AsyncStorage);
 
+  await connectBrowserFiles(standIns, { isPersistent: options.scenario === null });
   await prepareLaunch(standIns, options);
   appStateLifecycleService.subscribeToForeground(standIns.device.setForeground);
   // The browser console and the e2e flows control the stand-ins through this global.

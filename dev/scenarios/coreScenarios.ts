@@ -6,6 +6,8 @@ import { getOvercastWeather } from '../sample-data/weatherPatterns';
 import type { StandIns } from '../stand-ins/createStandIns';
 import { FAILURE_RESPONSES } from '../stand-ins/network/networkStandIn';
 import type { Scenario } from './Scenario';
+import { seedDemoPhotos, seedSamplePhotos } from './seedPhotos';
+import { seedEarnedProgress } from './seedProgress';
 import { seedActiveLocation, seedForecastCache, seedSpots } from './seedStorage';
 
 const LONG_NAME_SPOT = createSampleSpot(3, {
@@ -16,6 +18,8 @@ const LONG_NAME_SPOT = createSampleSpot(3, {
 async function prepareDemo(standIns: StandIns): Promise<void> {
   await seedSpots(standIns, DEMO_SPOTS);
   await seedActiveLocation(standIns, GRACA_SPOT);
+  await seedDemoPhotos(standIns);
+  await seedEarnedProgress(standIns);
 }
 
 function createOfflineCacheScenario(ageHours: number): Scenario {
@@ -33,6 +37,8 @@ function createJournalScenario(photoCount: number, spotCount: number): Scenario 
     description: `${photoCount} photos and ${spotCount} spots`,
     async prepareStandIns(standIns) {
       await seedSpots(standIns, createSampleSpots(spotCount));
+      await seedSamplePhotos(standIns, photoCount);
+      await seedEarnedProgress(standIns);
     },
   };
 }

@@ -6,13 +6,22 @@ import { createSunriseSunsetOrgService } from '@/services/sun-times/sunriseSunse
 import { createOpenMeteoWeatherService } from '@/services/weather/openMeteoWeatherService';
 import type { AppDependencies } from '@/state/AppDependencies';
 
+import { type CameraStandIn, createCameraStandIn } from './cameraStandIn';
 import { type ClockStandIn, createClockStandIn } from './clockStandIn';
 import { createDeviceStandIn, type DeviceStandIn } from './deviceStandIn';
+import { createDirectoryPickerStandIn, type DirectoryPickerStandIn } from './directoryPickerStandIn';
+import { createFileStorageStandIn, type FileStorageStandIn } from './fileStorageStandIn';
+import { createHeadingStandIn, type HeadingStandIn } from './headingStandIn';
+import { createLiveActivityStandIn, type LiveActivityStandIn } from './liveActivityStandIn';
 import { createLocationStandIn, type LocationStandIn } from './locationStandIn';
+import { createMapStandIn, type MapStandIn } from './map/mapStandIn';
 import { createNetworkStandIn, type NetworkStandIn } from './network/networkStandIn';
+import { createNotificationStandIn, type NotificationStandIn } from './notificationStandIn';
+import { createPhotoPickerStandIn, type PhotoPickerStandIn } from './photoPickerStandIn';
 import { StandInDatePicker } from './StandInDatePicker';
 import { createMemoryKeyValueStore, createStorageStandIn, type StorageStandIn } from './storageStandIn';
 import { createSystemUiStandIn, type SystemUiStandIn } from './systemUiStandIn';
+import { createWidgetStandIn, type WidgetStandIn } from './widgetStandIn';
 
 /** The simulated phone and network. Scenarios and tests set their fields, before or during a run. */
 export interface StandIns {
@@ -22,6 +31,15 @@ export interface StandIns {
   location: LocationStandIn;
   device: DeviceStandIn;
   systemUi: SystemUiStandIn;
+  map: MapStandIn;
+  heading: HeadingStandIn;
+  files: FileStorageStandIn;
+  directoryPicker: DirectoryPickerStandIn;
+  photoPicker: PhotoPickerStandIn;
+  camera: CameraStandIn;
+  notifications: NotificationStandIn;
+  liveActivity: LiveActivityStandIn;
+  widgets: WidgetStandIn;
 }
 
 export function createStandIns(
@@ -30,11 +48,20 @@ export function createStandIns(
 ): StandIns {
   const clock = createClockStandIn();
   const storage = createStorageStandIn(keyValueStore, openDatabase);
-  const systemUi = createSystemUiStandIn();
+  const files = createFileStorageStandIn(storage);
   return {
     clock,
     storage,
-    systemUi,
+    systemUi: createSystemUiStandIn(),
+    map: createMapStandIn(),
+    heading: createHeadingStandIn(),
+    files,
+    directoryPicker: createDirectoryPickerStandIn(files),
+    photoPicker: createPhotoPickerStandIn(files),
+    camera: createCameraStandIn(files),
+    notifications: createNotificationStandIn(clock),
+    liveActivity: createLiveActivityStandIn(clock),
+    widgets: createWidgetStandIn(),
     network: createNetworkStandIn(clock),
     location: createLocationStandIn(),
     device: createDeviceStandIn(),
@@ -55,7 +82,17 @@ export function toAppDependencies(standIns: StandIns): AppDependencies {
     locationService: standIns.location,
     localeService: standIns.device,
     lifecycleService: standIns.device,
+    headingService: standIns.heading,
+    fileStorage: standIns.files,
+    directoryPicker: standIns.directoryPicker,
+    photoPicker: standIns.photoPicker,
+    cameraService: standIns.camera,
+    notificationService: standIns.notifications,
+    liveActivityService: standIns.liveActivity,
+    widgetService: standIns.widgets,
     systemUi: standIns.systemUi,
+    MapView: standIns.map.MapView,
+    CameraView: standIns.camera.CameraView,
     DatePicker: StandInDatePicker,
   };
 }

@@ -6,13 +6,19 @@ import { sunTimesCache } from '@/data/storage/serviceCaches';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 
 import type { AppDependencies } from './AppDependencies';
+import { type AlignmentState, createAlignmentStore } from './stores/alignmentStore';
 import { createDeviceStore, type DeviceState } from './stores/deviceStore';
 import { createForecastStore, type ForecastsState } from './stores/forecastStore';
+import { createLiveSessionStore, type LiveSessionState } from './stores/liveSessionStore';
 import { createLocationStore, type LocationState } from './stores/locationStore';
+import { createPhotoStore, type PhotosState } from './stores/photoStore';
+import { createProgressStore, type ProgressState } from './stores/progressStore';
+import { createReminderStore, type RemindersState } from './stores/reminderStore';
 import { createSelectionStore, type SelectionState } from './stores/selectionStore';
 import { createSettingsStore, type SettingsState } from './stores/settingsStore';
 import { createSnackbarStore, type SnackbarState } from './stores/snackbarStore';
 import { createSpotStore, type SpotsState } from './stores/spotStore';
+import { createSunsetScoreStore, type SunsetScoresState } from './stores/sunsetScoreStore';
 import { createSunTimesStore, type SunTimesState } from './stores/sunTimesStore';
 
 export interface AppStates {
@@ -23,6 +29,12 @@ export interface AppStates {
   sunTimes: SunTimesState;
   forecasts: ForecastsState;
   spots: SpotsState;
+  photos: PhotosState;
+  sunsetScores: SunsetScoresState;
+  progress: ProgressState;
+  alignment: AlignmentState;
+  reminders: RemindersState;
+  liveSession: LiveSessionState;
   snackbar: SnackbarState;
 }
 
@@ -48,6 +60,12 @@ export async function createAppStores(
     sunTimes: createSunTimesStore(dependencies, remoteSunTimes),
     forecasts: createForecastStore(dependencies),
     spots: createSpotStore(dependencies, repositories),
+    photos: createPhotoStore(dependencies, repositories),
+    sunsetScores: createSunsetScoreStore(repositories),
+    progress: createProgressStore(dependencies, repositories),
+    alignment: createAlignmentStore(),
+    reminders: createReminderStore(dependencies),
+    liveSession: createLiveSessionStore(dependencies),
     snackbar: createSnackbarStore(),
   };
 }

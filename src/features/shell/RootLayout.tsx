@@ -1,14 +1,17 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider, Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ThemeProvider, useTheme } from '@/theme';
 
+import { UnlockBanner } from '../achievements/UnlockBanner';
+import { useReminderNavigation } from '../reminders/useReminderNavigation';
 import { Snackbar } from './Snackbar';
 
 export function RootLayout(): ReactElement {
+  useReminderNavigation();
   const { colors, colorScheme } = useTheme();
   const navigationTheme = useMemo(() => {
     const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -23,6 +26,7 @@ export function RootLayout(): ReactElement {
             <Stack screenOptions={{ headerShown: false }} />
           </NavigationThemeProvider>
         </BottomSheetModalProvider>
+        <UnlockBanner />
         <ThemeProvider colorScheme="dark">
           <Snackbar />
         </ThemeProvider>

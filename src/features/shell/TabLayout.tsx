@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 
 import { useSetting } from '@/state/hooks/usePreferences';
 
+import { usePendingLibraryImport } from '../photo-import/usePendingLibraryImport';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
 export function TabLayout(): ReactElement {
+  usePendingLibraryImport();
   const [hasCompletedOnboarding] = useSetting('hasCompletedOnboarding');
   if (!hasCompletedOnboarding) return <Redirect href="/onboarding" />;
 

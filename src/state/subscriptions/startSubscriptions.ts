@@ -1,10 +1,15 @@
 import type { AppRuntime } from '../createAppRuntime';
 import { loadJournal } from '../loadJournal';
 import { runOnEachOpen } from '../stores/deviceStore';
+import { startAchievementTracking } from './startAchievementTracking';
 import { startActiveSpotSync } from './startActiveSpotSync';
 import { startCursorReset } from './startCursorReset';
+import { startLiveSessionSync } from './startLiveSessionSync';
 import { startPreferencePersistence } from './startPreferencePersistence';
+import { startReminderSync } from './startReminderSync';
+import { startSunsetScoreRecording } from './startSunsetScoreRecording';
 import { startTimeZoneCorrection } from './startTimeZoneCorrection';
+import { startWidgetSync } from './startWidgetSync';
 import { combineUnsubscribes, type Unsubscribe } from './unsubscribe';
 
 /** Loads the journal and starts the work that continues on every screen. */
@@ -19,5 +24,10 @@ export function startSubscriptions(runtime: AppRuntime): Unsubscribe {
     startActiveSpotSync(runtime),
     startTimeZoneCorrection(runtime),
     startCursorReset(runtime),
+    startSunsetScoreRecording(runtime),
+    startAchievementTracking(runtime),
+    startReminderSync(runtime),
+    startWidgetSync(runtime),
+    startLiveSessionSync(runtime),
   ]);
 }
