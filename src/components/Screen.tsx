@@ -9,6 +9,8 @@ export function Screen({ children }: PropsWithChildren): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>{children}</View>
+    <View testID="screen" style={{ flex: 1, paddingTop: insets.top, backgroundColor: colors.background }}>
+      {children}
+    </View>
   );
 }

@@ -65,8 +65,8 @@ export const SERVICE_TOPICS: readonly Topic[] = [
   },
   {
     icon: 'search-outline',
-    title: 'OpenStreetMap Nominatim, for search',
-    text: 'The words you search for, when you press Search. Coordinates that you type are not sent to it.',
+    title: 'Nominatim, for search',
+    text: 'The words you search for, when you press Search. OpenStreetMap runs it, unless you choose another server. Coordinates that you type are not sent to it.',
   },
   {
     icon: 'map-outline',

@@ -12,18 +12,10 @@ import { useOpenUrl } from '../attribution/useOpenUrl';
 import { SearchServerSheet } from './SearchServerSheet';
 
 const SOURCE_ROWS = [
-  {
-    ...DATA_SOURCES.weather,
-    icon: 'cloud-outline',
-    terms: 'CC BY 4.0. Longlight derives its scores from it.',
-  },
-  {
-    ...DATA_SOURCES.sunTimes,
-    icon: 'sunny-outline',
-    terms: 'Calculated on your phone when it can’t be reached.',
-  },
-  { ...DATA_SOURCES.placeSearch, icon: 'search-outline', terms: 'Open Database Licence, through Nominatim.' },
-  { ...DATA_SOURCES.map, icon: 'map-outline', terms: 'Under the Google Maps terms of service.' },
+  { ...DATA_SOURCES.weather, icon: 'cloud-outline', title: 'Forecast' },
+  { ...DATA_SOURCES.sunTimes, icon: 'sunny-outline', title: 'Sunrise and sunset' },
+  { ...DATA_SOURCES.placeSearch, icon: 'search-outline', title: 'Places' },
+  { ...DATA_SOURCES.map, icon: 'map-outline', title: 'Map' },
 ] as const;
 
 export function DataSourcesScreen(): ReactElement {
@@ -35,16 +27,20 @@ export function DataSourcesScreen(): ReactElement {
   return (
     <StackScreen title="Data sources">
       <Card title="With thanks to">
-        {SOURCE_ROWS.map(({ credit, url, icon, terms }) => (
+        {SOURCE_ROWS.map(({ credit, url, icon, title }) => (
           <ListRow
             key={url}
             icon={icon}
-            title={credit}
-            subtitle={terms}
+            title={title}
+            subtitle={credit}
             trailing={linkIcon}
             onPress={() => openUrl(url)}
           />
         ))}
+        <Text variant="caption" color="textSecondary">
+          Scores are derived from Open-Meteo’s data, licensed under CC BY 4.0. OpenStreetMap’s data is under
+          the Open Database Licence.
+        </Text>
       </Card>
       <Card title="Place search">
         <Text color="textSecondary">
