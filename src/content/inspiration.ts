@@ -1,3 +1,5 @@
+import { countDaysBetween, type IsoDate, MIN_SELECTABLE_DATE } from '@/domain/time/isoDate';
+
 export const INSPIRATION_TAGS = ['Composition', 'Light', 'Mood', 'Technique'] as const;
 
 export type InspirationTag = (typeof INSPIRATION_TAGS)[number];
@@ -151,3 +153,9 @@ export const INSPIRATION_CARDS = [
 ] as const satisfies readonly { id: string; tag: InspirationTag; title: string; tip: string }[];
 
 export type InspirationCard = (typeof INSPIRATION_CARDS)[number];
+
+/** Steps through the cards, one a day, so that none repeats until all have been shown. */
+export function getPickOfTheDay(isoDate: IsoDate): InspirationCard {
+  const cardIndex = countDaysBetween(MIN_SELECTABLE_DATE, isoDate) % INSPIRATION_CARDS.length;
+  return INSPIRATION_CARDS[cardIndex] ?? INSPIRATION_CARDS[0];
+}

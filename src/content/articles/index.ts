@@ -1,3 +1,5 @@
+import type { IsoDate } from '@/domain/time/isoDate';
+
 import type { Article } from './Article';
 import { MIDNIGHT_SUN_ARTICLE } from './midnightSun';
 import { POLAR_NIGHT_ARTICLE } from './polarNight';
@@ -23,6 +25,13 @@ const WORDS_PER_MINUTE = 150;
 
 export function countArticleWords({ introduction, sections }: Article): number {
   return [introduction, ...sections.flatMap(({ paragraphs }) => paragraphs)].join(' ').split(' ').length;
+}
+
+/** Returns the next occurrence of the article's example day, which can be `todayIsoDate` itself. */
+export function getExampleIsoDate({ example }: Article, todayIsoDate: IsoDate): IsoDate {
+  const year = Number(todayIsoDate.slice(0, 4));
+  const isoDateThisYear = `${year}-${example.monthDay}`;
+  return isoDateThisYear >= todayIsoDate ? isoDateThisYear : `${year + 1}-${example.monthDay}`;
 }
 
 /** Returns "3 min read". */

@@ -32,6 +32,14 @@ export type AchievementState = { achievement: Achievement } & (
   { status: 'unlocked'; unlockedAtMs: number } | ({ status: 'locked' } & RuleProgress)
 );
 
+/** Ignores a read of an unknown article, which a backup from another version can contain. */
+export function countReadArticles(
+  articleIds: readonly string[],
+  articleReads: readonly ArticleRead[],
+): number {
+  return articleReads.filter(({ id }) => articleIds.includes(id)).length;
+}
+
 function measureCondition(isMet: boolean): RuleProgress {
   return { count: isMet ? 1 : 0, targetCount: 1 };
 }
@@ -77,7 +85,7 @@ export const ACHIEVEMENTS: readonly Achievement[] = [
     title: 'Polar Scholar',
     rule: 'Read every polar article',
     measureProgress: ({ articleIds, articleReads }) => ({
-      count: articleReads.filter(({ id }) => articleIds.includes(id)).length,
+      count: countReadArticles(articleIds, articleReads),
       targetCount: articleIds.length,
     }),
   },

@@ -10,7 +10,7 @@ import { getIsoDateAtOffset } from '../time/isoDate';
 
 export type PhotoCapture = Pick<Photo, 'takenAtMs' | 'utcOffsetMinutes' | 'latitude' | 'longitude'>;
 
-export const MAX_SCORE_DISTANCE_METERS = 50_000;
+const MAX_SCORE_DISTANCE_METERS = 50_000;
 
 function isVivid({ score }: SunsetScoreRecord): boolean {
   return getScoreLabel(score) === 'Vivid';

@@ -10,14 +10,14 @@ import { type LoadStatus, toLoadFailure } from './loadStatus';
 export interface ProgressState {
   unlocks: readonly AchievementUnlock[];
   articleReads: readonly ArticleRead[];
-  /** Ids of the new unlocks that the banner has yet to show, oldest first. */
-  celebrationQueue: readonly string[];
+  /** Ids of the achievements that the banner is celebrating. */
+  celebratedIds: readonly string[];
   loadStatus: LoadStatus;
   loadProgress(): Promise<void>;
   /** An unlock that is already stored, by a restore for example, keeps its date and is not celebrated. */
   saveUnlock(unlock: AchievementUnlock): Promise<void>;
   markArticleRead(articleId: string): Promise<void>;
-  dismissCelebration(achievementId: string): void;
+  dismissCelebration(): void;
 }
 
 export function createProgressStore(
@@ -27,7 +27,7 @@ export function createProgressStore(
   return createStore<ProgressState>((set, get) => ({
     unlocks: [],
     articleReads: [],
-    celebrationQueue: [],
+    celebratedIds: [],
     loadStatus: 'loading',
 
     async loadProgress() {
@@ -45,10 +45,10 @@ export function createProgressStore(
     async saveUnlock(unlock) {
       const insertedCount = await repository.insertMissingUnlocks([unlock]);
       const unlocks = await repository.listUnlocks();
-      const { celebrationQueue } = get();
+      const { celebratedIds } = get();
       set({
         unlocks,
-        celebrationQueue: insertedCount > 0 ? [...celebrationQueue, unlock.id] : celebrationQueue,
+        celebratedIds: insertedCount > 0 ? [...celebratedIds, unlock.id] : celebratedIds,
       });
     },
 
@@ -57,7 +57,6 @@ export function createProgressStore(
       set({ articleReads: await repository.listArticleReads() });
     },
 
-    dismissCelebration: (achievementId) =>
-      set({ celebrationQueue: get().celebrationQueue.filter((id) => id !== achievementId) }),
+    dismissCelebration: () => set({ celebratedIds: [] }),
   }));
 }

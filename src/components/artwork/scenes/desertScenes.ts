@@ -1,4 +1,4 @@
-import { drawClouds, drawShape, drawWithReflection, fillPath, strokePath } from '../layers';
+import { drawClouds, drawShape, drawWithReflection, fillPath } from '../layers';
 import { traceBand, traceEllipse, traceFoliage, traceGrass, traceHills, traceRock } from '../paths';
 import { NO_SUN, type SceneFactory } from '../scene';
 import { ACACIA, CAMEL, OAK, PERSON, TRIPOD } from '../shapes';

@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+
+import { REYKJAVIK, SVALBARD } from '../../dev/sample-data/locations';
+import { defineScreenStates } from '../support/defineScreenStates';
+
+function clickButton(name: string | RegExp) {
+  return (page: Page) => page.getByRole('button', { name }).click();
+}
+
+defineScreenStates('explore', [
+  { name: 'tab', route: '/explore' },
+  { name: 'no-location', route: '/explore', scenario: 'location-denied' },
+  {
+    name: 'polar-day-database-error',
+    route: '/explore',
+    scenario: 'database-error',
+    position: SVALBARD,
+    now: '2027-06-21T12:00:00Z',
+  },
+  { name: 'achievement-locked', route: '/explore', reachState: clickButton(/^Scout/) },
+  { name: 'achievement-unlocked', route: '/explore', reachState: clickButton(/^First Light/) },
+  {
+    name: 'unlock-banner',
+    route: '/famous-locations/chobe-river',
+    scenario: 'near-unlock',
+    reachState: clickButton('Save spot'),
+  },
+  { name: 'rest-light', route: '/rest-light', now: '2027-10-12T18:15:00Z' },
+  { name: 'rest-light-late-sunset', route: '/rest-light', position: REYKJAVIK, now: '2027-06-21T22:30:00Z' },
+  { name: 'rest-light-polar-night', route: '/rest-light', position: SVALBARD, now: '2027-12-21T18:00:00Z' },
+  { name: 'famous-locations', route: '/famous-locations' },
+  { name: 'famous-location', route: '/famous-locations/oia' },
+  { name: 'famous-location-polar-day', route: '/famous-locations/north-cape', now: '2027-06-21T12:00:00Z' },
+  { name: 'inspiration', route: '/inspiration' },
+  { name: 'article-altitude-diagram', route: '/articles/midnight-sun' },
+  { name: 'article-year-diagram', route: '/articles/polar-night' },
+  {
+    name: 'article-write-error',
+    route: '/articles/polar-twilights',
+    scenario: 'disk-full',
+    reachState: (page) => page.getByText('Read next').scrollIntoViewIfNeeded(),
+  },
+]);

@@ -1,0 +1,1 @@
+export { FamousLocationScreen as default } from '@/features/famous-locations/FamousLocationScreen';

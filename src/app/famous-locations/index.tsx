@@ -1,0 +1,1 @@
+export { FamousLocationsScreen as default } from '@/features/famous-locations/FamousLocationsScreen';

@@ -1,0 +1,1 @@
+export { RestLightScreen as default } from '@/features/rest-light/RestLightScreen';

@@ -1,0 +1,5 @@
+import { useAppStore } from '@/state/AppContext';
+
+export function useIsArticleRead(articleId: string): boolean {
+  return useAppStore('progress', ({ articleReads }) => articleReads.some(({ id }) => id === articleId));
+}

@@ -1,0 +1,81 @@
+import { colord } from 'colord';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Artwork } from '@/components/artwork/Artwork';
+import { FAMOUS_LOCATION_SCENES } from '@/components/artwork/scenes/famousLocationScenes';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { FamousLocation } from '@/content/famous-locations';
+import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
+
+import { useFamousSpot } from './useFamousSpot';
+import { useTodaySunset } from './useTodaySunset';
+
+const ARTWORK_HEIGHT_RATIO = 1.2;
+
+export function FamousLocationCard({
+  location,
+  width,
+}: {
+  location: FamousLocation;
+  width: number;
+}): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { spot, saveSpot } = useFamousSpot(location);
+  const { sunsetText } = useTodaySunset(location);
+
+  return (
+    <View style={[styles.card, { width }]}>
+      <Touchable
+        aria-label={`${location.name}, ${location.country}. ${sunsetText.title}`}
+        onPress={() => router.navigate(`/famous-locations/${location.id}`)}
+        style={styles.link}
+      >
+        <View>
+          <Artwork
+            createScene={FAMOUS_LOCATION_SCENES[location.id]}
+            height={Math.round(width * ARTWORK_HEIGHT_RATIO)}
+          />
+          <LinearGradient
+            colors={[colord(colors.ground).alpha(0).toRgbString(), colors.ground]}
+            locations={[0, 0.7]}
+            style={styles.scrim}
+          />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="label" color="onSky">
+            {location.name}
+          </Text>
+          <Text variant="caption" color="onSkySecondary">
+            {location.country}
+          </Text>
+          <Text variant="captionBold" color="skyAccent" isTabular>
+            {sunsetText.title}
+          </Text>
+        </View>
+      </Touchable>
+      <View style={styles.saveButton}>
+        <IconButton
+          icon={spot ? 'bookmark' : 'bookmark-outline'}
+          label={spot ? `${location.name} is saved` : `Save ${location.name} as a spot`}
+          variant="plain"
+          color="onSky"
+          onPress={saveSpot}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexGrow: 1, borderRadius: RADII.card, overflow: 'hidden', backgroundColor: colors.ground },
+  link: { flexGrow: 1 },
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 64 },
+  texts: { marginTop: -36, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  saveButton: { position: 'absolute', top: 0, right: 0 },
+}));
