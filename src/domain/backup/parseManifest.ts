@@ -1,3 +1,4 @@
+import findKey from 'lodash/findKey';
 import { z } from 'zod';
 
 import type { BackupProblem } from './backupProblem';
@@ -13,6 +14,7 @@ const headerSchema = z.object({
   format: z.literal(MANIFEST_FORMAT),
   version: z.number().catch(0),
   photos: z.array(z.object({ file: z.string() })).catch([]),
+  settings: z.record(z.string(), z.unknown()).catch({}),
 });
 
 function createFailure(problem: BackupProblem): ParsedManifest {
@@ -45,6 +47,13 @@ export function parseManifest(bytes: Uint8Array): ParsedManifest {
       cause: 'invalid-field',
       fieldPath: z.core.toDotPath(error.issues[0]?.path ?? []),
     });
+
+  // The settings schema replaces an invalid value with the default, which here would hide the damage.
+  const replacedKey = findKey(
+    manifest.settings,
+    (value, key) => key in header.settings && header.settings[key] !== value,
+  );
+  if (replacedKey) return createFailure({ cause: 'invalid-field', fieldPath: `settings.${replacedKey}` });
 
   for (const listName of ['spots', 'photos'] as const) {
     const duplicateIndex = findDuplicateIdIndex(manifest[listName]);

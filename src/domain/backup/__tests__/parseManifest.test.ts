@@ -61,6 +61,7 @@ describe('parseManifest', () => {
     ['photos[0].id', '../SQLite/longlight'],
     ['photos[0].file', 'photos-001/script.sh'],
     ['photos[0].title', ''],
+    ['settings.appearance', 'darker'],
     ['photos[0].takenAtMs', 1e18],
   ])('names the invalid field %s', (fieldPath, value) => {
     expect(parseWithField(fieldPath, value).problem).toEqual({ cause: 'invalid-field', fieldPath });
