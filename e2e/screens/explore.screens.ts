@@ -9,6 +9,7 @@ function clickButton(name: string | RegExp) {
 
 defineScreenStates('explore', [
   { name: 'tab', route: '/explore' },
+  { name: 'long-text', route: '/explore', scenario: 'long-text' },
   { name: 'no-location', route: '/explore', scenario: 'location-denied' },
   {
     name: 'polar-day-database-error',

@@ -1,4 +1,5 @@
-import { countDaysBetween, type IsoDate, MIN_SELECTABLE_DATE } from '@/domain/time/isoDate';
+import type { IsoDate } from '@/domain/time/isoDate';
+import { DAY_MS } from '@/domain/time/units';
 
 export const INSPIRATION_TAGS = ['Composition', 'Light', 'Mood', 'Technique'] as const;
 
@@ -106,7 +107,7 @@ export const INSPIRATION_CARDS = [
     id: 'negative-space',
     tag: 'Composition',
     title: 'Leave it almost empty',
-    tip: 'A cloudless evening is a clean backdrop. Choose one small subject, put it near a corner and let the gradient fill the rest. Leave the space on the side that the subject is heading for.',
+    tip: 'A cloudless evening is a clean backdrop. Choose one small subject, put it near a corner and let the gradient fill the rest. Keep the space ahead of the subject, not behind it.',
   },
   {
     id: 'rim-light',
@@ -156,6 +157,6 @@ export type InspirationCard = (typeof INSPIRATION_CARDS)[number];
 
 /** Steps through the cards, one a day, so that none repeats until all have been shown. */
 export function getPickOfTheDay(isoDate: IsoDate): InspirationCard {
-  const cardIndex = countDaysBetween(MIN_SELECTABLE_DATE, isoDate) % INSPIRATION_CARDS.length;
+  const cardIndex = (Date.parse(isoDate) / DAY_MS) % INSPIRATION_CARDS.length;
   return INSPIRATION_CARDS[cardIndex] ?? INSPIRATION_CARDS[0];
 }

@@ -3,13 +3,13 @@ import type { FamousLocationEntry } from './FamousLocation';
 export const SAVANNA_LOCATIONS = [
   {
     id: 'avenue-of-the-baobabs',
-    name: 'Avenue of the Baobabs',
+    name: 'Baobab Avenue',
     country: 'Madagascar',
     continent: 'Africa',
     latitude: -20.2508,
     longitude: 44.4183,
     timeZone: 'Indian/Antananarivo',
-    viewpoint: 'The dirt road near Morondava',
+    viewpoint: 'Allée des Baobabs, near Morondava',
     blurb:
       'Step off to the east of the road to set the whole row against the sunset, and move until no two trunks overlap. Passing carts raise dust that glows in the backlight. In the dry season, about May to October, the branches are bare.',
   },

@@ -25,7 +25,7 @@ const NEXT_STEPS: Record<AchievementId, NextStep> = {
   'first-dusk': { hint: 'Any photo in your gallery that is marked Sunset counts.', link: GALLERY_LINK },
   collector: { hint: 'Take them here, or bring them in from your library.', link: GALLERY_LINK },
   scout: {
-    hint: 'Your own viewpoints count, and so do famous ones.',
+    hint: 'Famous viewpoints count too.',
     link: { label: 'Browse famous sunsets', route: '/famous-locations' },
   },
   'vivid-chaser': {

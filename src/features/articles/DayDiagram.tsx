@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { AltitudeChart } from '@/components/charts/AltitudeChart';
@@ -8,6 +8,7 @@ import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSunPosition } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import type { IsoDate } from '@/domain/time/isoDate';
+import { DAY_MS } from '@/domain/time/units';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { useSunDay } from '@/state/hooks/useSunDays';
 
@@ -23,6 +24,14 @@ export function DayDiagram({
   const { width, onLayout } = useMeasuredWidth();
   const clockFormat = useClockFormat(location.timeZone);
   const sunDay = useSunDay(location, isoDate);
+  // The chart is centred on the sun's closest approach to the horizon, which in polar day is at solar midnight.
+  const interval = useMemo(
+    () =>
+      sunDay.polarState === 'polar-day'
+        ? { startMs: sunDay.solarNoonMs, endMs: sunDay.solarNoonMs + DAY_MS }
+        : sunDay,
+    [sunDay],
+  );
   const describeAltitudeAt = (timestampMs: number): string =>
     `${formatAltitude(computeSunPosition(location, timestampMs).altitudeDeg)} at ${formatClockTime(timestampMs, clockFormat)}`;
 
@@ -35,7 +44,7 @@ export function DayDiagram({
     >
       <AltitudeChart
         coordinates={location}
-        interval={sunDay}
+        interval={interval}
         clockFormat={clockFormat}
         width={width}
         height={CHART_HEIGHT}

@@ -38,6 +38,8 @@ export function FamousLocationCard({
       >
         <View>
           <Artwork
+            // A recycled list cell gets new native paths, instead of those of an unrelated scene.
+            key={location.id}
             createScene={FAMOUS_LOCATION_SCENES[location.id]}
             height={Math.round(width * ARTWORK_HEIGHT_RATIO)}
           />

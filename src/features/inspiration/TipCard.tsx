@@ -17,7 +17,7 @@ export function TipCard({ card, isPickOfTheDay }: TipCardProps): ReactElement {
   return (
     <Card>
       <View style={styles.illustration}>
-        <FullWidthArtwork createScene={INSPIRATION_SCENES[card.id]} />
+        <FullWidthArtwork key={card.id} createScene={INSPIRATION_SCENES[card.id]} />
       </View>
       <View accessible style={styles.texts}>
         <Text variant="overline" color="primary">
