@@ -6,6 +6,11 @@ function openSpotEditor(page: Page) {
   return page.getByTestId('spot-card').first().getByRole('button').first().click();
 }
 
+async function openRidgeEditor(page: Page) {
+  await openSpotEditor(page);
+  await page.getByRole('radio', { name: 'Ridges' }).click();
+}
+
 defineScreenStates('spots', [
   { name: 'list', route: '/spots', scenario: 'varied-spots', now: '2027-06-21T19:45:00Z' },
   { name: 'long-name', route: '/spots', scenario: 'long-text' },
@@ -39,16 +44,17 @@ defineScreenStates('spots', [
     route: '/spots',
     scenario: 'ridge',
     now: '2027-10-15T10:00:00Z',
-    reachState: openSpotEditor,
+    reachState: openRidgeEditor,
   },
   {
     name: 'ridge-calculator',
     route: '/spots',
     scenario: 'ridge',
     async reachState(page) {
-      await openSpotEditor(page);
+      await openRidgeEditor(page);
       await page.getByRole('button', { name: 'Work out the western ridge' }).click();
-      await page.getByLabel('Height above you (m)').fill('620');
+      await page.getByLabel('Height above you (m)').click();
+      await page.keyboard.type('620');
       await page.getByLabel('Distance from you (km)').fill('2.4');
     },
   },

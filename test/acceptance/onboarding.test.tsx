@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp, restartApp } from '../support/renderApp';
+import { pressControl, renderApp, restartApp, suspendAndResume } from '../support/renderApp';
 
 describe('onboarding', () => {
   it('explains the use of location before any permission dialog', async () => {
@@ -17,6 +17,36 @@ describe('onboarding', () => {
 
     expect(getPathname()).toBe('/horizon');
     expect(screen.getByText('Current location')).toBeVisible();
+  });
+
+  it('leads to "Choose a place" and shows no second dialog after a denial', async () => {
+    const { standIns } = await renderApp({ scenario: null });
+    standIns.location.permission.dialogResult = 'denied';
+
+    await pressControl('Continue');
+    await suspendAndResume(standIns);
+    await restartApp(standIns);
+
+    expect(screen.getByText('Choose a place')).toBeVisible();
+    expect(standIns.location.permission.dialogCount).toBe(1);
+  });
+
+  it('opens Place Search without a dialog when the user chooses a place instead', async () => {
+    const { standIns, getPathname } = await renderApp({ scenario: null });
+
+    await pressControl('Choose a place instead');
+
+    expect(getPathname()).toBe('/place-search');
+    expect(standIns.location.permission.dialogCount).toBe(0);
+  });
+
+  it('goes back from that Place Search to Horizon', async () => {
+    const { getPathname } = await renderApp({ scenario: null });
+    await pressControl('Choose a place instead');
+
+    await pressControl('Back');
+
+    expect(getPathname()).toBe('/horizon');
   });
 
   it('does not appear again after a restart', async () => {

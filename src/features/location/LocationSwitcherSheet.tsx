@@ -5,17 +5,18 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Sheet } from '@/components/sheet/Sheet';
 import { TextButton } from '@/components/TextButton';
-import { formatCoordinates } from '@/domain/location/coordinates';
 import type { Spot } from '@/domain/spots/spot';
+import { limitSpots } from '@/domain/spots/spotLists';
 import { useAppStore } from '@/state/AppContext';
 
+import { SpotChoiceRow } from '../spots/SpotChoiceRow';
 import { CurrentPositionRow } from './CurrentPositionRow';
 
 const MAX_LISTED_SPOT_COUNT = 5;
 
 export function LocationSwitcherSheet({ onClose }: { onClose(): void }): ReactElement {
   const spots = useAppStore('spots', (state) => state.spots);
-  const activeSpotId = useAppStore('location', (state) => state.activeLocation?.spotId);
+  const activeSpotId = useAppStore('location', (state) => state.activeLocation?.spotId ?? null);
   const selectSpot = useAppStore('location', (state) => state.selectSpot);
 
   function openRoute(route: string): void {
@@ -43,14 +44,12 @@ export function LocationSwitcherSheet({ onClose }: { onClose(): void }): ReactEl
           accessory={<TextButton label="See all" onPress={() => openRoute('/spots')} />}
         />
       )}
-      {spots.slice(0, MAX_LISTED_SPOT_COUNT).map((spot) => (
-        <ListRow
+      {limitSpots(spots, MAX_LISTED_SPOT_COUNT, activeSpotId).map((spot) => (
+        <SpotChoiceRow
           key={spot.id}
-          icon="bookmark-outline"
-          title={spot.name}
-          subtitle={formatCoordinates(spot)}
+          spot={spot}
           isSelected={spot.id === activeSpotId}
-          onPress={() => handleSpotPress(spot)}
+          onSelect={handleSpotPress}
         />
       ))}
     </Sheet>

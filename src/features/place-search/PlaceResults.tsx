@@ -29,7 +29,7 @@ export function PlaceResults({ search, onSubmit, onSelect }: PlaceResultsProps):
         <EmptyState
           icon="cloud-offline-outline"
           title="Search needs a connection"
-          message="Saved spots and typed coordinates still work."
+          message="Saved spots and coordinates still work."
         >
           <Button label="Try again" icon="refresh" variant="tonal" onPress={onSubmit} />
         </EmptyState>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { Sheet } from '@/components/sheet/Sheet';
 import type { ActiveLocation } from '@/domain/location/location';
 import type { SpotDetails } from '@/domain/spots/spotForm';
-import { useStores } from '@/state/AppContext';
+import { useAppStore, useStores } from '@/state/AppContext';
 
+import { JournalUnavailable } from '../shell/JournalUnavailable';
 import { SpotFormSheet } from './SpotFormSheet';
 
 interface SaveSpotSheetProps {
@@ -11,9 +13,12 @@ interface SaveSpotSheetProps {
   onClose(): void;
 }
 
+const TITLE = 'Save this spot';
+
 /** Saves `location` as a spot, which becomes the active location. */
 export function SaveSpotSheet({ location, onClose }: SaveSpotSheetProps): ReactElement {
   const stores = useStores();
+  const loadStatus = useAppStore('spots', (state) => state.loadStatus);
 
   async function saveSpot(details: SpotDetails): Promise<void> {
     const spot = await stores.spots.getState().addSpot({ ...location, ...details });
@@ -21,9 +26,16 @@ export function SaveSpotSheet({ location, onClose }: SaveSpotSheetProps): ReactE
     stores.snackbar.getState().showSnackbar({ text: `Saved “${spot.name}” to your spots` });
   }
 
+  if (loadStatus === 'failed' || loadStatus === 'newer-version') {
+    return (
+      <Sheet title={TITLE} onClose={onClose}>
+        <JournalUnavailable failure={loadStatus} />
+      </Sheet>
+    );
+  }
   return (
     <SpotFormSheet
-      title="Save this spot"
+      title={TITLE}
       location={location}
       // A position or a pin has only a generated name.
       initialDetails={location.source === 'place' ? { name: location.name } : {}}

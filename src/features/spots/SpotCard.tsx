@@ -64,13 +64,19 @@ export function SpotCard({ spot, origin, nowMs, onEdit, onActivate }: SpotCardPr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
-  body: { flexDirection: 'row', gap: SPACING.sm, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    minHeight: 57,
-    paddingVertical: 6,
+    minHeight: 61,
+    paddingVertical: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.outline,
   },

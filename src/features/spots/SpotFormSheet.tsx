@@ -1,16 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type FieldErrors, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
 import { Sheet } from '@/components/sheet/Sheet';
 import { WrapRow } from '@/components/WrapRow';
 import { formatCoordinates, type ZonedCoordinates } from '@/domain/location/coordinates';
-import { type SpotDetails, spotFormSchema, toSpotFormValues } from '@/domain/spots/spotForm';
+import {
+  type SpotDetails,
+  spotFormSchema,
+  type SpotFormValues,
+  toSpotFormValues,
+} from '@/domain/spots/spotForm';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useDiscardConfirmation } from '@/state/hooks/useDiscardConfirmation';
 
@@ -26,6 +30,14 @@ interface SpotFormSheetProps {
   onClose(): void;
 }
 
+type FormSection = 'details' | 'ridges';
+
+/** One section shows at a time, which keeps the sheet short enough to fit above the keyboard. */
+const SECTION_OPTIONS: readonly SegmentOption<FormSection>[] = [
+  { value: 'details', label: 'Details' },
+  { value: 'ridges', label: 'Ridges' },
+];
+
 export function SpotFormSheet({
   title,
   location,
@@ -37,51 +49,50 @@ export function SpotFormSheet({
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(spotFormSchema),
     defaultValues: toSpotFormValues(initialDetails),
+    shouldFocusError: false,
   });
   const { isDirty, isSubmitting, errors } = formState;
   const confirmDiscard = useDiscardConfirmation(isDirty);
-  const [isRidgeEditorOpen, setIsRidgeEditorOpen] = useState(
-    Boolean(initialDetails.eastRidgeDeg || initialDetails.westRidgeDeg),
-  );
+  const [section, setSection] = useState<FormSection>('details');
 
-  const saveSpot = handleSubmit(async (details) => {
+  async function saveSpot(details: SpotDetails): Promise<void> {
     try {
       await onSave(details);
       playSuccessHaptic();
       onClose();
     } catch {
-      setError('root', { message: 'Check that your phone has free storage, then try again.' });
+      setError('root', { message: 'Free up some storage, then try again.' });
     }
-  });
+  }
+
+  function showInvalidSection(fieldErrors: FieldErrors<SpotFormValues>): void {
+    setSection(fieldErrors.name || fieldErrors.note ? 'details' : 'ridges');
+  }
 
   return (
     <Sheet title={title} hasUnsavedChanges={isDirty} onClose={() => confirmDiscard(onClose)}>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="What do you call this place?"
-        hint={formatCoordinates(location)}
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
-      <FormTextField
-        control={control}
-        name="note"
-        label="Note (optional)"
-        placeholder="Where to park, which lens, best season"
-        multiline
-      />
-      {isRidgeEditorOpen ? (
-        <RidgeEditor control={control} location={location} />
+      <SegmentedControl label="Section" options={SECTION_OPTIONS} value={section} onChange={setSection} />
+      {section === 'details' ? (
+        <>
+          <FormTextField
+            control={control}
+            name="name"
+            label="Name"
+            placeholder="What do you call this place?"
+            hint={formatCoordinates(location)}
+            autoCapitalize="words"
+            enterKeyHint="done"
+          />
+          <FormTextField
+            control={control}
+            name="note"
+            label="Note (optional)"
+            placeholder="Where to park, which lens, best season"
+            multiline
+          />
+        </>
       ) : (
-        <ListRow
-          icon="triangle-outline"
-          title="Add a ridge"
-          subtitle="When hills or buildings hide a low sun"
-          trailing={<Icon name="add" size={22} color="primary" />}
-          onPress={() => setIsRidgeEditorOpen(true)}
-        />
+        <RidgeEditor control={control} location={location} />
       )}
       {errors.root?.message !== undefined && (
         <Notice
@@ -101,7 +112,12 @@ export function SpotFormSheet({
             onPress={onDelete}
           />
         )}
-        <Button label="Save" icon="checkmark" isBusy={isSubmitting} onPress={saveSpot} />
+        <Button
+          label="Save"
+          icon="checkmark"
+          isBusy={isSubmitting}
+          onPress={handleSubmit(saveSpot, showInvalidSection)}
+        />
       </WrapRow>
     </Sheet>
   );

@@ -20,7 +20,7 @@ interface SpotSummaryProps {
 /** The spot's sky as it is now, beside its name, distance, ridges and note. */
 export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactElement {
   const unitSystem = useUnitSystem();
-  const locationText = origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot);
+  const ridgeText = describeSpotRidges(spot);
 
   return (
     <View style={styles.summary}>
@@ -35,8 +35,13 @@ export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactEle
       <View style={styles.texts}>
         <Text variant="heading">{spot.name}</Text>
         <Text variant="captionBold" color="textSecondary">
-          {[locationText, describeSpotRidges(spot)].filter(Boolean).join(' · ')}
+          {origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot)}
         </Text>
+        {ridgeText !== null && (
+          <Text variant="caption" color="textSecondary">
+            {ridgeText}
+          </Text>
+        )}
         {spot.note !== null && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {spot.note}
@@ -49,6 +54,6 @@ export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactEle
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', gap: SPACING.md },
-  thumbnail: { width: 68, minHeight: 68, maxHeight: 96, borderRadius: RADII.tile, overflow: 'hidden' },
+  thumbnail: { width: 68, height: 68, borderRadius: RADII.tile, overflow: 'hidden' },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
 });

@@ -13,7 +13,7 @@ interface RidgeAngleFieldProps {
   control: Control<SpotFormValues, unknown, SpotDetails>;
   name: keyof RidgeAngles;
   title: string;
-  hint: string | undefined;
+  hint: string;
 }
 
 export function RidgeAngleField({ control, name, title, hint }: RidgeAngleFieldProps): ReactElement {

@@ -14,10 +14,11 @@ import { SKIES } from '@/theme/skyColors';
 const SKY_HEIGHT = 108;
 const SIGHT_LINE_LENGTH = 116;
 const SUN_RADIUS = 11;
+const GLOW_RADII = [15, 20, 26];
 const VIEWER_RADIUS = 4.5;
 
 /** Draws the ridge to the right of a viewer at the origin, with the sun half hidden by its crest. */
-function RidgeProfile({ angleDeg, sunColor }: { angleDeg: number; sunColor: string }): ReactElement {
+function RidgeProfile({ angleDeg }: { angleDeg: number }): ReactElement {
   const { colors } = useTheme();
   const crestX = SIGHT_LINE_LENGTH * Math.cos(angleDeg * RADIANS_PER_DEGREE);
   const crestY = -SIGHT_LINE_LENGTH * Math.sin(angleDeg * RADIANS_PER_DEGREE);
@@ -26,7 +27,9 @@ function RidgeProfile({ angleDeg, sunColor }: { angleDeg: number; sunColor: stri
 
   return (
     <>
-      <Circle cx={crestX} cy={crestY} r={SUN_RADIUS * 1.7} fill={sunColor} opacity={0.4} />
+      {GLOW_RADII.map((radius) => (
+        <Circle key={radius} cx={crestX} cy={crestY} r={radius} fill={SUN_COLORS.glow} opacity={0.14} />
+      ))}
       <Circle cx={crestX} cy={crestY} r={SUN_RADIUS} fill={SUN_COLORS.disc} />
       <Path d={`${nearSlope}${farSlope}V1H0Z`} fill={colors.ground} />
       <Line
@@ -59,9 +62,9 @@ export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg }: RidgeAngles): React
         <Svg width={width} height={SKY_HEIGHT + VIEWER_RADIUS}>
           <G transform={`translate(${width / 2} ${SKY_HEIGHT})`}>
             <G transform="scale(-1 1)">
-              <RidgeProfile angleDeg={eastRidgeDeg ?? 0} sunColor={SUN_COLORS.sunrise} />
+              <RidgeProfile angleDeg={eastRidgeDeg ?? 0} />
             </G>
-            <RidgeProfile angleDeg={westRidgeDeg ?? 0} sunColor={SUN_COLORS.sunset} />
+            <RidgeProfile angleDeg={westRidgeDeg ?? 0} />
             <Rect x={-width / 2} width={width} height={SKY_HEIGHT} fill={colors.ground} />
             <Circle r={VIEWER_RADIUS} fill={colors.onSky} />
           </G>

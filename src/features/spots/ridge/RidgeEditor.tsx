@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { describeRidgeCrossing, type RidgeSide } from '@/domain/ridge/describeRidgeCrossing';
@@ -35,19 +34,18 @@ export function RidgeEditor({ control, location }: RidgeEditorProps): ReactEleme
   };
   const directSun = computeDirectSun({ ...location, ...angles }, sunDay);
 
-  function describeSide(side: RidgeSide): string | undefined {
+  function describeSide(side: RidgeSide): string {
     const crossing = directSun[side];
     return crossing
-      ? `${describeRidgeCrossing(side, crossing, sunDay, clockFormat).sentence} today`
-      : undefined;
+      ? describeRidgeCrossing(side, crossing, sunDay, clockFormat).sentence
+      : 'Type it or work it out';
   }
 
   return (
     <View style={styles.editor}>
-      <SectionHeader title="Ridges" />
       <RidgeDiagram {...angles} />
       <Text variant="caption" color="textSecondary">
-        A fist at arm’s length is about 10°. Or tap the calculator to use a ridge’s height and distance.
+        How high hills or buildings look from here: a fist at arm’s length is about 10°. Times are for today.
       </Text>
       <View style={styles.fields}>
         <View style={styles.field}>
@@ -72,7 +70,7 @@ export function RidgeEditor({ control, location }: RidgeEditorProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  editor: { gap: SPACING.sm, marginTop: SPACING.xs },
+  editor: { gap: SPACING.sm },
   fields: { flexDirection: 'row', gap: SPACING.md },
   field: { flex: 1 },
 });
