@@ -84,7 +84,7 @@ export function describeAlignments(
       return {
         overline: `No match at ${bearing}`,
         title: `The sun never climbs to ${query.sunAltitudeDeg}°`,
-        detail: `Its highest here is about ${Math.floor(highestDeg)}°. Try a lower height.`,
+        detail: `It peaks at about ${Math.floor(highestDeg)}° here. Try lower.`,
       };
     }
   }

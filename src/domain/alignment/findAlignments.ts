@@ -13,6 +13,7 @@ import { getLocalIsoDate, type IsoDate } from '../time/isoDate';
 import { toZonedDateTime } from '../time/timeZone';
 import { DAY_MS } from '../time/units';
 import type { AlignmentQuery } from './alignmentQuery';
+import { roundOffsetSizeDeg } from './describeOffset';
 
 /** One crossing of the requested altitude. */
 interface SunPassage extends AltitudeCrossing {
@@ -29,6 +30,7 @@ export interface AlignmentMatch extends SunPassage {
 /** Matches on consecutive days. */
 export interface AlignmentRun {
   matches: AlignmentMatch[];
+  /** The earliest of the matches with the smallest displayed offset. */
   closest: AlignmentMatch;
 }
 
@@ -76,7 +78,8 @@ function groupIntoRuns(matches: readonly AlignmentMatch[]): AlignmentRun[] {
     const run = runs.at(-1);
     if (run && match.timestampMs - previousMs < MAX_CONSECUTIVE_GAP_MS) {
       run.matches.push(match);
-      if (getOffsetSizeDeg(match) < getOffsetSizeDeg(run.closest)) run.closest = match;
+      if (roundOffsetSizeDeg(match.offsetDeg) < roundOffsetSizeDeg(run.closest.offsetDeg))
+        run.closest = match;
     } else {
       runs.push({ matches: [match], closest: match });
     }

@@ -14,6 +14,9 @@ export interface PolarSummary {
 /** What the countdown card shows: a countdown today, and a clock time on any other date. */
 export type HorizonSummary = { status: 'countdown' | 'planned'; event: HorizonEvent } | PolarSummary;
 
+/** Yesterday to the day after tomorrow. Tomorrow's only event can be a sunrise before tonight's midnight. */
+export const SUMMARY_DAY_COUNT = 4;
+
 function summarizePolarPeriod(
   coordinates: Coordinates,
   polarState: PolarSummary['polarState'],

@@ -8,6 +8,7 @@ import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { MapPointPicker } from '../map-picker/MapPointPicker';
 import { AlignmentHero } from './AlignmentHero';
 import { AlignmentResults } from './AlignmentResults';
+import { AlignmentTips } from './AlignmentTips';
 import { TargetCard } from './TargetCard';
 import { useAlignmentForm } from './useAlignmentForm';
 import { useAlignmentSearch } from './useAlignmentSearch';
@@ -25,7 +26,7 @@ export function AlignmentFinder({ location }: { location: ZonedCoordinates }): R
 
   return (
     <>
-      <ScreenScrollView hasTextFields>
+      <ScreenScrollView hasTextFields importantForAccessibility={isMapOpen ? 'no-hide-descendants' : 'auto'}>
         <AlignmentHero
           headline={search?.headline ?? INTRODUCTION}
           isAligned={!search || search.result.status === 'aligned'}
@@ -38,6 +39,7 @@ export function AlignmentFinder({ location }: { location: ZonedCoordinates }): R
             sunAltitudeDeg={search.query.sunAltitudeDeg}
           />
         )}
+        {!search && <AlignmentTips />}
       </ScreenScrollView>
       {isMapOpen && (
         <MapPointPicker

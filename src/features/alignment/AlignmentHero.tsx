@@ -50,7 +50,7 @@ export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): Reac
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: {
     padding: 20,
-    paddingBottom: 92,
+    paddingBottom: 100,
     borderRadius: RADII.hero,
     backgroundColor: colors.ground,
     overflow: 'hidden',

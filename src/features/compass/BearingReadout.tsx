@@ -14,7 +14,7 @@ interface BearingReadoutProps {
 
 export function BearingReadout({ color, label, value, note }: BearingReadoutProps): ReactElement {
   return (
-    <View accessible>
+    <View accessible testID="bearing-readout">
       <View style={styles.labelRow}>
         <View style={[styles.swatch, { backgroundColor: color }]} />
         <Text variant="caption" color="textSecondary" style={styles.label}>

@@ -28,7 +28,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
           icon="infinite-outline"
           tone="primary"
           title="The compass needs calibrating"
-          message="Move your phone in a figure of eight, away from your tripod and other metal, then hold it flat."
+          message="Move your phone in a figure of eight, away from metal, then hold it flat."
         />
       ) : null;
     case 'no-magnetometer':
@@ -36,7 +36,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
         <Notice
           icon="compass-outline"
           title="This phone has no compass sensor"
-          message="The dial stays north up. Turn it to match the map, and the bearings hold."
+          message="The dial stays north up. Point the top of your phone north to use it."
         />
       );
     case 'no-true-heading':
@@ -44,7 +44,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
         <Notice
           icon="compass-outline"
           title="Can’t find true north yet"
-          message="The dial stays north up until your phone has a position. Check that location services are on."
+          message="The dial stays north up for now. Check that location services are on."
         />
       );
     case 'no-permission':

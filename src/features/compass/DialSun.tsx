@@ -15,7 +15,12 @@ export function DialSun({ location }: { location: ZonedCoordinates }): ReactElem
   const sunPosition = useDisplayedSunPosition(location);
   const { x, y } = getDialPoint(sunPosition.azimuthDeg, DIAL_RADIUS - 3);
   const transform = [{ translateX: x }, { translateY: y }];
-  return <View style={[styles.sun, { backgroundColor: getSunMarkerColor(sunPosition), transform }]} />;
+  return (
+    <View
+      testID="dial-sun"
+      style={[styles.sun, { backgroundColor: getSunMarkerColor(sunPosition), transform }]}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

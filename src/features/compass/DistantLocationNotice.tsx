@@ -40,7 +40,7 @@ export function DistantLocationNotice({ store, location }: DistantLocationNotice
     <Notice
       icon="navigate-outline"
       tone="blue"
-      message={`You’re ${formatDistance(distanceMeters, unitSystem)} from this place. The bearings are for there, not for where you stand.`}
+      message={`You’re ${formatDistance(distanceMeters, unitSystem)} from this place. These bearings apply there, not here.`}
     />
   );
 }

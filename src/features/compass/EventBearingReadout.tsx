@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { formatEventTime } from '@/domain/horizon/formatEventTime';
 import {
   findHorizonEvent,
   HORIZON_EVENT_LABELS,
@@ -8,6 +7,7 @@ import {
 } from '@/domain/horizon/horizonEvents';
 import { formatBearing } from '@/domain/location/bearing';
 import type { SunDay } from '@/domain/solar';
+import { formatClockTime, formatDayOffset } from '@/domain/time/formatClockTime';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { SUN_COLORS } from '@/theme';
 
@@ -23,12 +23,14 @@ export function EventBearingReadout({ kind, sunDay, timeZone }: EventBearingRead
   const clockFormat = useClockFormat(timeZone);
   const event = findHorizonEvent(sunDay, kind);
   const eventLabel = HORIZON_EVENT_LABELS[kind];
+  if (!event) return <BearingReadout color={SUN_COLORS[kind]} label={eventLabel} value="None" />;
 
   return (
     <BearingReadout
       color={SUN_COLORS[kind]}
-      label={event ? `${eventLabel} ${formatEventTime(event, clockFormat)}` : eventLabel}
-      value={event ? formatBearing(event.bearingDeg) : 'None'}
+      label={`${eventLabel} ${formatClockTime(event.timestampMs, clockFormat)}`}
+      value={formatBearing(event.bearingDeg)}
+      note={formatDayOffset(event.timestampMs, event.isoDate, timeZone)}
     />
   );
 }

@@ -21,6 +21,7 @@ export function HeadingReadout({ store }: { store: CompassStore }): ReactElement
     <View
       accessible
       role="img"
+      testID="heading-readout"
       aria-label={isStatic ? 'Compass, fixed with north up' : `Compass, heading ${formatBearing(headingDeg)}`}
       style={styles.hub}
     >

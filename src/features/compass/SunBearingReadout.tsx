@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { isSunUp } from '@/domain/horizon/isSunUp';
-import { formatAltitude, formatBearing } from '@/domain/location/bearing';
+import { describeSunHeight } from '@/domain/horizon/describeSunHeight';
+import { formatBearing } from '@/domain/location/bearing';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSunPosition } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
@@ -24,7 +24,7 @@ export function SunBearingReadout({ location }: { location: ZonedCoordinates }):
       color={getSunMarkerColor(sunPosition)}
       label={instantMs === nowMs ? 'Sun now' : `Sun at ${formatClockTime(instantMs, clockFormat)}`}
       value={formatBearing(sunPosition.azimuthDeg)}
-      note={isSunUp(sunPosition) ? `Height ${formatAltitude(sunPosition.altitudeDeg)}` : 'Below the horizon'}
+      note={describeSunHeight(sunPosition)}
     />
   );
 }

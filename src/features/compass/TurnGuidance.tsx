@@ -50,7 +50,12 @@ export function TurnGuidance({
 
   if (headingDeg === null) return null;
   return (
-    <Text variant="captionBold" color={proximity === 'aligned' ? 'success' : 'textSecondary'} align="center">
+    <Text
+      testID="turn-readout"
+      variant="captionBold"
+      color={proximity === 'aligned' ? 'success' : 'textSecondary'}
+      align="center"
+    >
       {describeTurn(headingDeg, goal)}
     </Text>
   );

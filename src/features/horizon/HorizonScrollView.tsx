@@ -22,7 +22,8 @@ export function HorizonScrollView({ children }: PropsWithChildren): ReactElement
   }, [isMapRequested, isScreenActive, setMapRequested]);
 
   return (
-    <ScreenScrollView ref={scrollViewRef} scrollEnabled={!isLocked}>
+    // Any finished touch releases the lock, in case the native map has consumed the end of its own.
+    <ScreenScrollView ref={scrollViewRef} scrollEnabled={!isLocked} onTouchEnd={() => setIsLocked(false)}>
       <ScrollLockContext value={setIsLocked}>{children}</ScrollLockContext>
     </ScreenScrollView>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SkyScene } from '@/components/sky/SkyScene';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
@@ -10,13 +11,15 @@ const MAX_DRAWN_ALTITUDE_DEG = 18;
 export function HorizonSky({ location }: { location: ZonedCoordinates }): ReactElement {
   const { altitudeDeg } = useDisplayedSunPosition(location);
   return (
-    <SkyScene
-      sunAltitudeDeg={Math.min(altitudeDeg, MAX_DRAWN_ALTITUDE_DEG)}
-      sunX={0.86}
-      sunRadius={14}
-      ridgeHeight={24}
-      groundHeight={6}
-      textExtent={0.6}
-    />
+    <View testID="horizon-sky" style={StyleSheet.absoluteFill}>
+      <SkyScene
+        sunAltitudeDeg={Math.min(altitudeDeg, MAX_DRAWN_ALTITUDE_DEG)}
+        sunX={0.86}
+        sunRadius={14}
+        ridgeHeight={24}
+        groundHeight={6}
+        textExtent={0.6}
+      />
+    </View>
   );
 }

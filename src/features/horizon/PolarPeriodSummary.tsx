@@ -38,5 +38,6 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start', gap: SPACING.sm, paddingTop: SPACING.xs },
-  title: { fontSize: 21 },
+  // The margin keeps a second line clear of the sun.
+  title: { marginRight: 44, fontSize: 20 },
 });

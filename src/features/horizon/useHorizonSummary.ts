@@ -5,6 +5,7 @@ import {
   type HorizonSummary,
   summarizeDate,
   summarizeToday,
+  SUMMARY_DAY_COUNT,
 } from '@/domain/horizon/horizonSummary';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { addDays } from '@/domain/time/isoDate';
@@ -14,14 +15,11 @@ import { useClockSelector } from '@/state/hooks/useClock';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
 import { useSunDay, useSunDays } from '@/state/hooks/useSunDays';
 
-/** Yesterday to the day after tomorrow. Tomorrow's only event can be a sunrise before tonight's midnight. */
-const SEARCHED_DAY_COUNT = 4;
-
 /** Re-renders when an event passes, not on each second of the countdown. */
 export function useHorizonSummary(location: ZonedCoordinates): HorizonSummary {
   const { isoDate, todayIsoDate, isToday } = useSelectedDate(location.timeZone);
   const selectedDay = useSunDay(location, isoDate);
-  const sunDays = useSunDays(location, addDays(todayIsoDate, -1), SEARCHED_DAY_COUNT);
+  const sunDays = useSunDays(location, addDays(todayIsoDate, -1), SUMMARY_DAY_COUNT);
   const lastEventMs = useClockSelector(SECOND_MS, (nowMs) => findLastEventMs(sunDays, nowMs));
   const isPlanningMorning = useAppStore(
     'selection',

@@ -30,11 +30,16 @@ export function MapPointPicker({
 }: MapPointPickerProps): ReactElement {
   const { MapView } = useDependencies();
   const [point, setPoint] = useState(initialCoordinates);
-  const [isTyping, setIsTyping] = useState(MapView === null);
+  const [isTyping, setIsTyping] = useState(false);
   const homeCoordinates = point ?? viewpoint;
 
+  function goBack(): void {
+    if (isTyping) setIsTyping(false);
+    else onClose();
+  }
+
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    goBack();
     return true;
   });
 
@@ -59,12 +64,12 @@ export function MapPointPicker({
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={goBack}
       style={StyleSheet.absoluteFill}
     >
       <Screen>
-        <StackHeader title={title} onBack={onClose} />
-        {isTyping || !homeCoordinates ? (
+        <StackHeader title={title} onBack={goBack} />
+        {isTyping || !MapView || !homeCoordinates ? (
           <PointForm
             initialPoint={point}
             viewpoint={viewpoint}

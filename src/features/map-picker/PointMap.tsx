@@ -12,7 +12,7 @@ import { useUnitSystem } from '@/state/hooks/usePreferences';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { MapSurface } from '../map/MapSurface';
-import { useMapStatus } from '../map/useMapStatus';
+import { isMapVisible, useMapStatus } from '../map/useMapStatus';
 
 interface PointMapProps {
   /** Where the map opens, and where its recentre button returns. */
@@ -39,7 +39,8 @@ export function PointMap({
   const overlays = useMemo(() => buildPickerOverlays(viewpoint, point), [viewpoint, point]);
 
   function getCaption(): string {
-    if (!point) return 'Zoom in to place it exactly.';
+    if (!isMapVisible(status)) return 'You can type the coordinates instead.';
+    if (!point) return 'Tap the map to set the marker.';
     if (isTooClose(viewpoint, point)) return TOO_CLOSE_MESSAGE;
     return viewpoint ? describePointTarget(viewpoint, point, unitSystem) : 'Tap the map to move the marker.';
   }
@@ -59,7 +60,7 @@ export function PointMap({
       <View style={[styles.footer, { paddingBottom }]}>
         <View accessible aria-live="polite" style={styles.readout}>
           <Text variant="heading" align="center" isTabular>
-            {point ? formatCoordinates(point) : 'Tap the map to set the marker'}
+            {point ? formatCoordinates(point) : 'No point chosen yet'}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
             {getCaption()}

@@ -15,7 +15,7 @@ interface CoordinatesPanelProps {
 
 const PROBLEM_MESSAGES: Record<MapProblem, string> = {
   'no-key': 'This version of the app has no map. Everything else works without it.',
-  'timed-out': 'The map hasn’t loaded. Check your connection; it appears here as soon as it does.',
+  'timed-out': 'The map hasn’t loaded, so check your connection. Everything else still works.',
   'out-of-range': 'The map doesn’t reach this close to the pole. Everything else works without it.',
 };
 

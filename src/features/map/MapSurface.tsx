@@ -22,7 +22,7 @@ export interface MapSurfaceProps extends Omit<MapViewProps, 'layer'>, PropsWithC
   onTouchChange?(isTouched: boolean): void;
 }
 
-/** The map with its layer and recentre buttons, or the coordinates panel. `children` are further buttons. */
+/** The map with its layer and recentre buttons, or the coordinates panel. `children` is a third button. */
 export function MapSurface({
   homeCoordinates,
   status,
@@ -50,19 +50,23 @@ export function MapSurface({
         </View>
       )}
       {isMapVisible(status) ? (
-        <View style={styles.controls}>
-          <IconButton
-            icon={layer === 'satellite' ? 'layers' : 'layers-outline'}
-            label={`Show the ${otherLayer} map`}
-            onPress={() => setLayer(otherLayer)}
-          />
-          <IconButton
-            icon="locate-outline"
-            label="Recentre the map"
-            onPress={() => mapProps.onCameraChange(createCamera(homeCoordinates, mapProps.camera.zoom))}
-          />
-          {children}
-        </View>
+        <>
+          <View style={[styles.corner, styles.topLeft]}>
+            <IconButton
+              icon={layer === 'satellite' ? 'layers' : 'layers-outline'}
+              label={`Show the ${otherLayer} map`}
+              onPress={() => setLayer(otherLayer)}
+            />
+          </View>
+          <View style={[styles.corner, styles.topRight]}>{children}</View>
+          <View style={[styles.corner, styles.bottomRight]}>
+            <IconButton
+              icon="locate-outline"
+              label="Recentre the map"
+              onPress={() => mapProps.onCameraChange(createCamera(homeCoordinates, mapProps.camera.zoom))}
+            />
+          </View>
+        </>
       ) : (
         <CoordinatesPanel coordinates={homeCoordinates} problem={status} />
       )}
@@ -78,7 +82,10 @@ export function MapSurface({
 const useStyles = createThemedStyles(({ colorScheme }) => ({
   surface: { flexGrow: 1, backgroundColor: BASE_MAP_COLORS[colorScheme].land },
   map: { position: 'absolute', inset: 0 },
-  controls: { position: 'absolute', top: 10, right: 10, flexDirection: 'row', gap: SPACING.sm },
-  // The bottom left corner is reserved for Google's logo.
-  loadingBadge: { position: 'absolute', right: 10, bottom: 10, pointerEvents: 'none' },
+  // The sun path can fill a circle, which leaves only the corners free. The bottom left one has Google's logo.
+  corner: { position: 'absolute', margin: SPACING.sm },
+  topLeft: { top: 0, left: 0 },
+  topRight: { top: 0, right: 0 },
+  bottomRight: { bottom: 0, right: 0 },
+  loadingBadge: { position: 'absolute', top: SPACING.lg, alignSelf: 'center', pointerEvents: 'none' },
 }));

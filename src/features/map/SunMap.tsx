@@ -40,7 +40,7 @@ export function SunMap({ location, ...surfaceProps }: SunMapProps): ReactElement
   );
 
   return (
-    <View onLayout={onLayout} style={{ flexGrow: 1 }}>
+    <View testID="sun-map" onLayout={onLayout} style={{ flexGrow: 1 }}>
       <MapSurface
         {...surfaceProps}
         homeCoordinates={location}

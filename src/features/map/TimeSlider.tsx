@@ -47,7 +47,7 @@ export function TimeSlider({ location }: { location: ZonedCoordinates }): ReactE
   );
 
   return (
-    <View style={styles.row}>
+    <View testID="time-slider-row" style={styles.row}>
       <SliderTime
         clockTime={clockTime}
         dayOffset={formatDayOffset(instantMs, isoDate, timeZone)}

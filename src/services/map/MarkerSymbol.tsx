@@ -32,9 +32,12 @@ function renderShape({ kind, label }: MapMarker, palette: Palette): ReactElement
       return <View style={[styles.circle, { backgroundColor: palette.primary }]} />;
     case 'hour-label':
       return (
-        <Text allowFontScaling={false} style={[TEXT_VARIANTS.micro, { color: palette.text }]}>
-          {label}
-        </Text>
+        <>
+          <View style={[styles.circle, styles.labelBackground, { backgroundColor: palette.surface }]} />
+          <Text allowFontScaling={false} style={[TEXT_VARIANTS.micro, { color: palette.text }]}>
+            {label}
+          </Text>
+        </>
       );
     case 'viewpoint':
       return renderDisc(20, MARKER_COLORS.viewpoint);
@@ -71,6 +74,7 @@ export function MarkerSymbol({ marker, palette }: MarkerSymbolProps): ReactEleme
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },
   circle: { position: 'absolute', inset: 0, borderRadius: RADII.pill },
+  labelBackground: { opacity: 0.7 },
   glow: { backgroundColor: MARKER_COLORS.sun, opacity: 0.35 },
   disc: {
     alignItems: 'center',
