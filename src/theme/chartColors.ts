@@ -33,8 +33,8 @@ export const CHART_COLORS = {
   curve: '#FFFFFF',
   curveOutline: 'rgba(22, 26, 61, 0.45)',
   horizonLine: 'rgba(58, 29, 2, 0.6)',
-  ridge: '#3B2A5E',
-  cursorLine: 'rgba(255, 255, 255, 0.9)',
+  ridge: '#33265F',
+  cursorLine: 'rgba(255, 255, 255, 0.65)',
   markerOutline: '#191436',
   markerHalo: 'rgba(255, 217, 160, 0.45)',
 };

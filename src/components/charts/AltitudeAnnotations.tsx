@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { AltitudePlot } from '@/domain/charts/altitudePlot';
-import { type Box, getBoxCenter, type Point } from '@/domain/charts/geometry';
+import { getBoxCenter, type Point } from '@/domain/charts/geometry';
 import type { RidgeShape } from '@/domain/charts/ridgeShapes';
 import { THRESHOLDS_DEG } from '@/domain/solar';
 import { ALTITUDE_LABEL_COLORS, CHART_COLORS } from '@/theme/chartColors';
 
 import { ChartLabel } from './ChartLabel';
+import { LabelledBracket } from './LabelledBracket';
 
 interface AltitudeAnnotationsProps {
   plot: AltitudePlot;
@@ -17,23 +18,10 @@ interface AltitudeAnnotationsProps {
 }
 
 /** The curve stays faintly visible behind a ridge. */
-const RIDGE_OPACITY = 0.72;
-const BRACKET_ARM_LENGTH = 4;
+const RIDGE_OPACITY = 0.74;
 
-function buildRidgePath({ crest, box: { left, right, top, bottom } }: RidgeShape): string {
-  const leftSlopeX = (left + crest.left) / 2;
-  const rightSlopeX = (crest.right + right) / 2;
-  return [
-    `M ${left} ${bottom}`,
-    `C ${leftSlopeX} ${bottom} ${leftSlopeX} ${top} ${crest.left} ${top}`,
-    `H ${crest.right}`,
-    `C ${rightSlopeX} ${top} ${rightSlopeX} ${bottom} ${right} ${bottom}`,
-    'Z',
-  ].join(' ');
-}
-
-function buildBracketPath({ right, top, bottom }: Box): string {
-  return `M ${right - BRACKET_ARM_LENGTH} ${top} H ${right} V ${bottom - 1} h ${-BRACKET_ARM_LENGTH}`;
+function buildRidgePath({ outline }: RidgeShape): string {
+  return `M ${outline.map(({ x, y }) => `${x} ${y}`).join(' L ')} Z`;
 }
 
 /** What the altitude chart draws over its curve: ridges, event dots, labels and the civil twilight bracket. */
@@ -61,17 +49,20 @@ export function AltitudeAnnotations({ plot, eventPoints }: AltitudeAnnotationsPr
           strokeWidth={1.5}
         />
       ))}
-      {plot.labels.map(({ kind, text, box }, index) => {
-        const color = ALTITUDE_LABEL_COLORS[kind];
-        return kind === 'civil' ? (
-          <G key={index}>
-            <ChartLabel x={box.left} y={civilTextY} text={text} color={color} textAnchor="start" />
-            <Path d={buildBracketPath(box)} fill="none" stroke={color} strokeWidth={1.25} />
-          </G>
+      {plot.labels.map(({ kind, text, box }, index) =>
+        kind === 'civil' ? (
+          <LabelledBracket
+            key={index}
+            box={box}
+            side={box.left < plot.width / 2 ? 'left' : 'right'}
+            text={text}
+            textY={civilTextY}
+            color={ALTITUDE_LABEL_COLORS.civil}
+          />
         ) : (
-          <ChartLabel key={index} {...getBoxCenter(box)} text={text} color={color} />
-        );
-      })}
+          <ChartLabel key={index} {...getBoxCenter(box)} text={text} color={ALTITUDE_LABEL_COLORS[kind]} />
+        ),
+      )}
     </Svg>
   );
 }

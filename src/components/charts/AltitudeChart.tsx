@@ -64,7 +64,7 @@ export function AltitudeChart({
       periods={periods}
       overlay={renderOverlay?.(plot)}
     >
-      <View testID="altitude-plot" style={styles.plot}>
+      <View style={styles.plot}>
         <AltitudeBands plot={plot} />
         <CurveLayer size={plot} rows={rows} series={CURVE_SERIES} />
         <AltitudeAnnotations plot={plot} eventPoints={eventPoints} />

@@ -42,8 +42,9 @@ export const ChartCursor = memo(function ChartCursor({
             lineStyle,
           ]}
         />
+        {isSun && <Animated.View style={[styles.marker, styles.halo, markerStyle]} />}
       </View>
-      <Animated.View testID="chart-marker" style={[styles.marker, isSun && styles.halo, markerStyle]}>
+      <Animated.View testID="chart-marker" style={[styles.marker, markerStyle]}>
         <View
           style={
             isSun ? styles.sun : [styles.dot, { backgroundColor: colors.text, borderColor: colors.surface }]

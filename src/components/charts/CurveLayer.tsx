@@ -14,7 +14,7 @@ interface CurveLayerProps {
 }
 
 /** The padding that `LineChart` keeps around its plot when it has no axis labels. */
-const INSETS = { top: 16, right: 18, bottom: 12, left: 18 };
+const INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
 const TRANSPARENT_THEME = { background: 'transparent', plotBackground: 'transparent' };
 
 function formatEmptyLabel(): string {

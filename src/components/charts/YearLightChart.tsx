@@ -60,7 +60,7 @@ export const YearLightChart = memo(function YearLightChart({
           ))}
         </View>
         <View style={styles.plotColumn}>
-          <View aria-hidden style={styles.plot}>
+          <View aria-hidden testID="year-plot" style={styles.plot}>
             <Svg
               width="100%"
               height="100%"

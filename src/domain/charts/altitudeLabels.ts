@@ -1,7 +1,17 @@
+import maxBy from 'lodash/maxBy';
+import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 
 import { LIGHT_PHASE_LABELS, type LightPhase, THRESHOLDS_DEG } from '../solar';
-import { type Box, getBoxCenter, listPointRuns, type Plot, type VerticalSpan } from './geometry';
+import {
+  type Box,
+  getBoxCenter,
+  listPointRuns,
+  listSegmentBoxes,
+  type Plot,
+  type VerticalSpan,
+} from './geometry';
 import { type LabelRequest, type PlacedLabel, placeLabels } from './labelPlacement';
 import { estimateLabelSize, LABEL_HEIGHT } from './labelSize';
 import type { RidgeShape } from './ridgeShapes';
@@ -22,13 +32,21 @@ export const SHORT_PHASE_LABELS: Record<LightPhase, string> = {
   astronomical: 'Astronomical',
 };
 
+const ABBREVIATED_PHASE_LABELS: Partial<Record<LightPhase, string>> = {
+  day: 'Day',
+  golden: 'Golden',
+  blue: 'Blue',
+  astronomical: 'Astro',
+};
+
 const EDGE_MARGIN = 7;
 /** A band of this height covers the capital letters of its label. */
 const MIN_LABELLED_BAND_HEIGHT = 9;
+const NIGHT_LABEL_OFFSET = 16;
 const BRACKET_WIDTH = 8;
-/** Between the horizon line or a ridge's crest, and the label that names it. */
+/** Between the horizon line or a ridge's summit, and the label that names it. */
 const LINE_GAP = 2;
-const MAX_RIDGE_LABEL_DISTANCE = 70;
+const MAX_RIDGE_LABEL_DISTANCE = 85;
 
 function createRowRegion(plot: Plot, { top, bottom }: VerticalSpan): Box {
   return { left: EDGE_MARGIN, right: plot.width - EDGE_MARGIN, top, bottom };
@@ -48,16 +66,28 @@ function hasRoomForLabel(plot: Plot, { top, bottom }: PhaseBand): boolean {
   return bottom - top >= (isAtEdge ? LABEL_HEIGHT + LINE_GAP : MIN_LABELLED_BAND_HEIGHT);
 }
 
-function listBandRequests(plot: Plot, bands: readonly PhaseBand[], horizonY: number): Request[] {
-  const anchorXs = listColumnXs(plot);
+/** Golden hour is labelled above the horizon line, and night near its top, where the curve's trough is widest. */
+function getBandAnchorY({ phase, top, bottom }: PhaseBand, horizonY: number): number {
+  if (phase === 'golden') return (top + horizonY) / 2;
+  const centerY = (top + bottom) / 2;
+  return phase === 'night' ? Math.min(centerY, top + NIGHT_LABEL_OFFSET) : centerY;
+}
+
+function listBandRequests(
+  plot: Plot,
+  bands: readonly PhaseBand[],
+  horizonY: number,
+  anchorXs: number[],
+): Request[] {
   return bands
     .filter((band) => hasRoomForLabel(plot, band))
     .map((band) => ({
       kind: band.phase,
       text: SHORT_PHASE_LABELS[band.phase],
+      shortText: ABBREVIATED_PHASE_LABELS[band.phase],
       region: createRowRegion(plot, band),
       anchorXs,
-      anchorY: (band.top + (band.phase === 'golden' ? horizonY : band.bottom)) / 2,
+      anchorY: getBandAnchorY(band, horizonY),
     }));
 }
 
@@ -86,21 +116,24 @@ function createCivilRequest(plot: Plot, horizonY: number, civilY: number): Reque
   };
 }
 
-function createRidgeRequest(plot: Plot, { ridgeDeg, crest, box }: RidgeShape): Request {
+function createRidgeRequest(plot: Plot, { ridgeDeg, summit }: RidgeShape): Request {
+  const angleText = `${round(ridgeDeg, 1)}°`;
   return {
     kind: 'ridge',
-    text: `Ridge ${Math.round(ridgeDeg * 10) / 10}°`,
+    text: `Ridge ${angleText}`,
+    shortText: angleText,
     region: {
-      left: Math.max(EDGE_MARGIN, crest.left - MAX_RIDGE_LABEL_DISTANCE),
-      right: Math.min(plot.width - EDGE_MARGIN, crest.right + MAX_RIDGE_LABEL_DISTANCE),
-      top: Math.max(LINE_GAP, box.top - 3 * LABEL_HEIGHT),
-      bottom: box.top,
+      left: Math.max(EDGE_MARGIN, summit.x - MAX_RIDGE_LABEL_DISTANCE),
+      right: Math.min(plot.width - EDGE_MARGIN, summit.x + MAX_RIDGE_LABEL_DISTANCE),
+      top: Math.max(LINE_GAP, summit.y - 3 * LABEL_HEIGHT),
+      bottom: summit.y + LABEL_HEIGHT,
     },
-    anchorXs: [getBoxCenter(box).x],
-    anchorY: box.top - LINE_GAP - LABEL_HEIGHT / 2,
+    anchorXs: [summit.x],
+    anchorY: summit.y - LINE_GAP - LABEL_HEIGHT / 2,
   };
 }
 
+/** Lays the labels out around each candidate column, and returns the layout with the most labels on its column. */
 export function placeAltitudeLabels(
   plot: Plot,
   axis: ValueAxis,
@@ -109,11 +142,25 @@ export function placeAltitudeLabels(
 ): PlacedLabel<AltitudeLabelKind>[] {
   const horizonY = axis.getY(THRESHOLDS_DEG.horizon);
   const horizonLine = { left: 0, right: plot.width, top: horizonY, bottom: horizonY };
-  const requests = [
-    ...ridges.map((ridge) => createRidgeRequest(plot, ridge)),
-    ...listBandRequests(plot, bands, horizonY),
-    createCivilRequest(plot, horizonY, axis.getY(THRESHOLDS_DEG.civil)),
+  const ridgeBoxes = ridges
+    .flatMap(({ outline }) => listSegmentBoxes(outline))
+    .map((box) => ({ ...box, bottom: horizonY }));
+  // The labels with the least freedom to move come first.
+  const annotationRequests = [
     createHorizonRequest(plot, horizonY),
+    ...ridges.map((ridge) => createRidgeRequest(plot, ridge)),
+    createCivilRequest(plot, horizonY, axis.getY(THRESHOLDS_DEG.civil)),
   ];
-  return placeLabels(requests, plot.curve, [horizonLine, ...ridges.map((ridge) => ridge.box)]);
+
+  const columnXs = listColumnXs(plot);
+  const layouts = columnXs.map((columnX) => {
+    const bandRequests = listBandRequests(plot, bands, horizonY, uniq([columnX, ...columnXs]));
+    const labels = placeLabels([...annotationRequests, ...bandRequests], plot.curve, [
+      horizonLine,
+      ...ridgeBoxes,
+    ]);
+    const alignedLabels = labels.filter(({ box }) => Math.abs(getBoxCenter(box).x - columnX) < 1);
+    return { labels, alignedCount: alignedLabels.length };
+  });
+  return maxBy(layouts, 'alignedCount')?.labels ?? [];
 }

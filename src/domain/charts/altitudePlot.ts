@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 
 import { clampNumber } from '../math/interpolation';
 import type { RidgeAngles } from '../ridge/directSun';
+import { findHidingRidgeDeg } from '../ridge/ridgeShade';
 import {
   type AltitudeSample,
   type Coordinates,
@@ -15,7 +16,7 @@ import { createAltitudeAxis } from './altitudeAxis';
 import { type AltitudeLabelKind, type PhaseBand, placeAltitudeLabels } from './altitudeLabels';
 import { getCurveStepMs, getTimeFraction, type Plot, type Size } from './geometry';
 import type { PlacedLabel } from './labelPlacement';
-import { findHidingRidgeDeg, listRidgeShapes, type RidgeShape } from './ridgeShapes';
+import { listRidgeShapes, type RidgeShape } from './ridgeShapes';
 import type { ValueAxis } from './valueAxis';
 
 export interface AltitudePlot extends Plot {

@@ -1,6 +1,7 @@
 import { formatAltitude, formatBearing } from '../location/bearing';
 import { RADIANS_PER_DEGREE } from '../math/angles';
 import type { RidgeAngles } from '../ridge/directSun';
+import { isBehindRidge } from '../ridge/ridgeShade';
 import {
   computeSunPosition,
   type Coordinates,
@@ -17,7 +18,6 @@ import {
   listTimelinePeriods,
 } from './chartTimeline';
 import { getCurveStepMs } from './geometry';
-import { findHidingRidgeDeg } from './ridgeShapes';
 
 interface AltitudeReadout {
   altitude: string;
@@ -40,14 +40,11 @@ export function createAltitudeReadout(
   instantMs: number,
   ridgeAngles: RidgeAngles | null,
 ): AltitudeReadout {
-  const { altitudeDeg, azimuthDeg } = computeSunPosition(coordinates, instantMs);
-  const isInEast = azimuthDeg < 180;
-  const isBehindRidge =
-    findHidingRidgeDeg(ridgeAngles, altitudeDeg, isInEast ? 'rising' : 'setting') !== null;
+  const position = computeSunPosition(coordinates, instantMs);
   return {
-    altitude: formatAltitude(altitudeDeg),
-    direction: formatBearing(azimuthDeg),
-    shadow: isBehindRidge ? 'In shade' : formatShadowLength(altitudeDeg),
+    altitude: formatAltitude(position.altitudeDeg),
+    direction: formatBearing(position.azimuthDeg),
+    shadow: isBehindRidge(ridgeAngles, position) ? 'In shade' : formatShadowLength(position.altitudeDeg),
   };
 }
 

@@ -65,6 +65,12 @@ function findZoomInterval(
   return roundIntervalToMinutes(endMs - startMs >= MIN_ZOOM_DURATION_MS ? { startMs, endMs } : halfDay);
 }
 
+function getEndNearerHorizonMs(coordinates: Coordinates, { startMs, endMs }: TimeInterval): number {
+  const getDistanceDeg = (timestampMs: number): number =>
+    Math.abs(computeSunPosition(coordinates, timestampMs).altitudeDeg);
+  return getDistanceDeg(startMs) < getDistanceDeg(endMs) ? startMs : endMs;
+}
+
 function explainIncompleteTwilight(
   { location, clockFormat }: ChartTimeline,
   sunDay: SunDay,
@@ -78,7 +84,7 @@ function explainIncompleteTwilight(
   const eventName = range === 'dawn' ? 'sunrise' : 'sunset';
 
   if (highestDeg - lowestDeg < MIN_DAILY_VARIATION_DEG)
-    return `No ${range}: the sun circles at about ${formatAltitude(highestDeg)} all day.`;
+    return `No ${range}: the sun stays near ${formatAltitude(highestDeg)} all day.`;
   if (lowestDeg >= horizon) return `No ${eventName}: the sun stays up. Its lowest point is ${lowest}.`;
   if (highestDeg < horizon) return `No ${eventName}: the sun stays down. Its highest point is ${highest}.`;
   if (lowestDeg >= goldenLower) return `No blue hour: the sun only dips to ${lowest}.`;
@@ -103,11 +109,11 @@ function createTwilightView(
   const eventTimesMs = EVENT_THRESHOLDS_DEG.flatMap(listCrossingTimesMs);
   if (ridgeCrossing && isOnChart(interval, ridgeCrossing.timestampMs))
     eventTimesMs.unshift(ridgeCrossing.timestampMs);
-  const midpointMs = (interval.startMs + interval.endMs) / 2;
+  const mainEventMs = listCrossingTimesMs(horizon)[0] ?? eventTimesMs[0];
 
   return {
     interval,
-    initialCursorMs: roundToMinute(listCrossingTimesMs(horizon)[0] ?? eventTimesMs[0] ?? midpointMs),
+    initialCursorMs: roundToMinute(mainEventMs ?? getEndNearerHorizonMs(timeline.location, interval)),
     // A single time gives the axis no scale, so it keeps its round clock times.
     eventTimesMs: eventTimesMs.length > 1 ? eventTimesMs : undefined,
     note: explainIncompleteTwilight(timeline, sunDay, range),

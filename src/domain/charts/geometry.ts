@@ -41,6 +41,14 @@ export function createCenteredBox(center: Point, size: Size): Box {
   };
 }
 
+/** Returns the bounding box of each segment of `polyline`, which must run from left to right. */
+export function listSegmentBoxes(polyline: readonly Point[]): Box[] {
+  return polyline.map((end, index) => {
+    const start = polyline[index - 1] ?? end;
+    return { left: start.x, right: end.x, top: Math.min(start.y, end.y), bottom: Math.max(start.y, end.y) };
+  });
+}
+
 /** Returns 0 at the start of `interval` and 1 at its end, without clamping. */
 export function getTimeFraction(interval: TimeInterval, timestampMs: number): number {
   return (timestampMs - interval.startMs) / (interval.endMs - interval.startMs);

@@ -6,6 +6,7 @@ import {
   type Box,
   createCenteredBox,
   type HorizontalSpan,
+  listSegmentBoxes,
   type Point,
   type Size,
   type VerticalSpan,
@@ -15,6 +16,8 @@ import { estimateLabelSize } from './labelSize';
 export interface LabelRequest<Kind> {
   kind: Kind;
   text: string;
+  /** Replaces `text` where that has no free position. */
+  shortText?: string;
   /** Defaults to the size of `text`. */
   size?: Size;
   /** The area within which the label can move. */
@@ -35,17 +38,15 @@ const HORIZONTAL_CLEARANCE = 5;
 /** More than half the width of the widest curve stroke. */
 const CURVE_VERTICAL_CLEARANCE = 3;
 const ROW_STEP = 4;
+/** A label moves this far from one anchor before it prefers the next. */
+const LATER_ANCHOR_COST = 8;
 
-function listSegmentBoxes(curve: readonly Point[]): Box[] {
-  return curve.map((end, index) => {
-    const start = curve[index - 1] ?? end;
-    return {
-      left: start.x,
-      right: end.x,
-      top: Math.min(start.y, end.y) - CURVE_VERTICAL_CLEARANCE,
-      bottom: Math.max(start.y, end.y) + CURVE_VERTICAL_CLEARANCE,
-    };
-  });
+function listCurveObstacles(curve: readonly Point[]): Box[] {
+  return listSegmentBoxes(curve).map((box) => ({
+    ...box,
+    top: box.top - CURVE_VERTICAL_CLEARANCE,
+    bottom: box.bottom + CURVE_VERTICAL_CLEARANCE,
+  }));
 }
 
 /** Returns the parts of `bounds` in which `row` is clear of all `obstacles`. */
@@ -69,8 +70,8 @@ function listFreeSpans(
   return freeSpans;
 }
 
-function findLabelBox<Kind>(request: LabelRequest<Kind>, obstacles: readonly Box[]): Box | null {
-  const { text, size = estimateLabelSize(text), region, anchorXs, anchorY } = request;
+function placeLabel<Kind>(request: LabelRequest<Kind>, obstacles: readonly Box[]): PlacedLabel<Kind> | null {
+  const { kind, text, shortText, size = estimateLabelSize(text), region, anchorXs, anchorY } = request;
   const halfWidth = size.width / 2;
   const halfHeight = size.height / 2;
   const rowYs = [anchorY, ...range(region.top + halfHeight, region.bottom - halfHeight, ROW_STEP)];
@@ -80,15 +81,16 @@ function findLabelBox<Kind>(request: LabelRequest<Kind>, obstacles: readonly Box
     const spans = listFreeSpans(region, row, obstacles).filter(
       ({ left, right }) => right - left >= size.width,
     );
-    return anchorXs.flatMap((anchorX) =>
+    return anchorXs.flatMap((anchorX, anchorIndex) =>
       spans.map(({ left, right }) => {
         const x = clampNumber(anchorX, left + halfWidth, right - halfWidth);
-        return { x, y, distance: Math.hypot(x - anchorX, y - anchorY) };
+        return { x, y, cost: Math.hypot(x - anchorX, y - anchorY) + anchorIndex * LATER_ANCHOR_COST };
       }),
     );
   });
-  const center = minBy(candidates, 'distance');
-  return center ? createCenteredBox(center, size) : null;
+  const center = minBy(candidates, 'cost');
+  if (center) return { kind, text, box: createCenteredBox(center, size) };
+  return shortText ? placeLabel({ ...request, text: shortText, shortText: undefined }, obstacles) : null;
 }
 
 /**
@@ -100,13 +102,13 @@ export function placeLabels<Kind>(
   curve: readonly Point[],
   fixedObstacles: readonly Box[],
 ): PlacedLabel<Kind>[] {
-  const obstacles = [...listSegmentBoxes(curve), ...fixedObstacles];
+  const obstacles = [...listCurveObstacles(curve), ...fixedObstacles];
   const labels: PlacedLabel<Kind>[] = [];
   for (const request of requests) {
-    const box = findLabelBox(request, obstacles);
-    if (!box) continue;
-    labels.push({ kind: request.kind, text: request.text, box });
-    obstacles.push(box);
+    const label = placeLabel(request, obstacles);
+    if (!label) continue;
+    labels.push(label);
+    obstacles.push(label.box);
   }
   return labels;
 }

@@ -1,42 +1,65 @@
-import type { RidgeAngles } from '../ridge/directSun';
-import { type CrossingDirection, THRESHOLDS_DEG } from '../solar';
-import { type Box, type HorizontalSpan, listPointRuns, type Point } from './geometry';
+import uniqBy from 'lodash/uniqBy';
+
+import { interpolateNumber } from '../math/interpolation';
+import { THRESHOLDS_DEG } from '../solar';
+import { type HorizontalSpan, listPointRuns, type Point } from './geometry';
 import type { ValueAxis } from './valueAxis';
 
-/** A silhouette that stands on the horizon line and covers the part of the curve that a ridge hides. */
+/** A mountain that stands on the horizon line and covers the part of the curve that a ridge hides. */
 export interface RidgeShape {
   ridgeDeg: number;
-  /** The flat top, which spans the time during which the sun is up and hidden. */
-  crest: HorizontalSpan;
-  /** Includes the slopes on both sides of `crest`. */
-  box: Box;
+  /** At the ridge's angle, where the sun meets it or comes nearest to it. The rest of the outline is illustration. */
+  summit: Point;
+  /** From the left foot to the right foot. */
+  outline: Point[];
 }
 
-const SLOPE_WIDTH = 22;
+const VERTEX_SPACING = 16;
+/** How far alternate vertices descend from the summit, as a fraction of the curve's descent. Below 1 they cover it. */
+const SHOULDER_DESCENT = 0.45;
+const SADDLE_DESCENT = 0.65;
+/** The outline beyond each end of the hidden curve: distance in points, and fraction of the remaining descent. */
+const SLOPE_VERTICES = [
+  { distance: 10, descent: 0.4 },
+  { distance: 16, descent: 0.46 },
+  { distance: 30, descent: 1 },
+];
 
-/** Returns the angle of the ridge that hides a risen sun at `altitudeDeg`, or null if no ridge does. */
-export function findHidingRidgeDeg(
-  ridgeAngles: RidgeAngles | null,
-  altitudeDeg: number,
-  direction: CrossingDirection,
-): number | null {
-  const ridgeDeg = direction === 'rising' ? ridgeAngles?.eastRidgeDeg : ridgeAngles?.westRidgeDeg;
-  return ridgeDeg && altitudeDeg >= THRESHOLDS_DEG.horizon && altitudeDeg < ridgeDeg ? ridgeDeg : null;
+function createRidgeShape(
+  points: readonly Point[],
+  run: HorizontalSpan,
+  ridgeDeg: number,
+  axis: ValueAxis,
+): RidgeShape {
+  const hiddenPoints = points.filter(({ x }) => x >= run.left && x <= run.right);
+  const highestPoint = hiddenPoints.reduce((highest, point) => (point.y < highest.y ? point : highest));
+  const summit = { x: highestPoint.x, y: axis.getY(ridgeDeg) };
+  const horizonY = axis.getY(THRESHOLDS_DEG.horizon);
+
+  const spacedPoints = uniqBy(hiddenPoints, ({ x }) => Math.floor((x - run.left) / VERTEX_SPACING));
+  const crest = hiddenPoints
+    .filter((point) => spacedPoints.includes(point) || point === highestPoint || point.x === run.right)
+    .map(({ x, y }, index) => ({
+      x,
+      y: summit.y + (y - highestPoint.y) * (index % 2 === 0 ? SADDLE_DESCENT : SHOULDER_DESCENT),
+    }));
+  const listSlopePoints = (start: Point, direction: 1 | -1): Point[] =>
+    SLOPE_VERTICES.map(({ distance, descent }) => ({
+      x: start.x + direction * distance,
+      y: interpolateNumber(start.y, horizonY, descent),
+    }));
+
+  const leftSlope = listSlopePoints(crest[0] ?? summit, -1).reverse();
+  const rightSlope = listSlopePoints(crest.at(-1) ?? summit, 1);
+  return { ridgeDeg, summit, outline: [...leftSlope, ...crest, ...rightSlope] };
 }
 
+/** Returns one shape for each run of `points` that the ridge of `ridgeDeg` hides. */
 export function listRidgeShapes(
   points: readonly (Point & { hidingRidgeDeg: number | null })[],
   ridgeDeg: number,
   axis: ValueAxis,
 ): RidgeShape[] {
-  return listPointRuns(points, (point) => point.hidingRidgeDeg === ridgeDeg).map((crest) => ({
-    ridgeDeg,
-    crest,
-    box: {
-      left: crest.left - SLOPE_WIDTH,
-      right: crest.right + SLOPE_WIDTH,
-      top: axis.getY(ridgeDeg),
-      bottom: axis.getY(THRESHOLDS_DEG.horizon),
-    },
-  }));
+  const hiddenRuns = listPointRuns(points, (point) => point.hidingRidgeDeg === ridgeDeg);
+  return hiddenRuns.map((run) => createRidgeShape(points, run, ridgeDeg, axis));
 }

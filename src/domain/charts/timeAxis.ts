@@ -29,6 +29,8 @@ export interface TimeTick {
 }
 
 const LABEL_GAP = 5;
+const MAX_LABEL_SHIFT = 26;
+const REQUIRED_EVENT_COUNT = 3;
 const MIN_ROUND_TICK_SPACING = 52;
 const ROUND_STEPS_MS = [15, 30, 60, 120, 180, 360, 720].map((minutes) => minutes * MINUTE_MS);
 
@@ -88,6 +90,17 @@ function getRequiredWidth(ticks: readonly TimeTick[]): number {
   return sumBy(ticks, (tick) => 2 * getHalfWidth(tick) + LABEL_GAP);
 }
 
+/** Keeps the most important `candidates`, and each further one that leaves every label near its tick. */
+function selectEventTicks(candidates: readonly TimeTick[], width: number): TimeTick[] {
+  const ticks = candidates.slice(0, REQUIRED_EVENT_COUNT);
+  for (const candidate of candidates.slice(REQUIRED_EVENT_COUNT)) {
+    const trialTicks = separateLabels([...ticks, candidate], width);
+    const areLabelsNear = trialTicks.every(({ x, labelX }) => Math.abs(labelX - x) <= MAX_LABEL_SHIFT);
+    if (areLabelsNear && getRequiredWidth(trialTicks) <= width) ticks.push(candidate);
+  }
+  return separateLabels(ticks, width);
+}
+
 /** Returns the ticks of `axis` in time order, with labels that are within `width` and do not overlap. */
 export function layOutTimeAxis(axis: TimeAxis, width: number): TimeTick[] {
   const { interval, clockFormat, startsNow, eventTimesMs } = axis;
@@ -98,11 +111,7 @@ export function layOutTimeAxis(axis: TimeAxis, width: number): TimeTick[] {
     labelX: getX(timestampMs),
   });
 
-  if (eventTimesMs) {
-    const eventTicks = uniq(eventTimesMs.map(roundToMinute)).map(createTick);
-    while (getRequiredWidth(eventTicks) > width) eventTicks.pop();
-    return separateLabels(eventTicks, width);
-  }
+  if (eventTimesMs) return selectEventTicks(uniq(eventTimesMs.map(roundToMinute)).map(createTick), width);
 
   const stepMs =
     ROUND_STEPS_MS.find((candidateMs) => getX(interval.startMs + candidateMs) >= MIN_ROUND_TICK_SPACING) ??

@@ -45,10 +45,11 @@ function describeTwilight(lux: number): string {
   return 'Like starlight';
 }
 
-/** Describes `light` in everyday words. */
-export function describeLight(light: LightEstimate): string {
+/** Describes `light` in everyday words. The estimate is for open ground, which matters if `isBehindRidge`. */
+export function describeLight(light: LightEstimate, isBehindRidge: boolean): string {
   switch (light.source) {
     case 'sunlight':
+      if (isBehindRidge) return 'In the open; less in the ridge’s shade';
       return describeSunlight(light.altitudeDeg, light.cloudLoss ?? 0);
     case 'twilight':
       return describeTwilight(light.lux);

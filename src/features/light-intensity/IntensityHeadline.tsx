@@ -5,6 +5,9 @@ import { Text } from '@/components/Text';
 import { formatTimelineInstant } from '@/domain/charts/chartTimeline';
 import { describeLight, formatLux, formatLuxDigits } from '@/domain/light-intensity/describeLight';
 import { LIGHT_SOURCE_LABELS } from '@/domain/light-intensity/lightEstimate';
+import { isBehindRidge } from '@/domain/ridge/ridgeShade';
+import { computeSunPosition } from '@/domain/solar';
+import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import { LIGHT_SOURCE_COLOR_NAMES } from '@/theme/chartColors';
 
@@ -14,8 +17,10 @@ import { type LightReadoutProps, useCursorLight } from './useCursorLight';
 /** Leads with the larger estimate. Where that is twilight, the sunlight figure is beneath it. */
 export function IntensityHeadline({ timeline, forecast }: LightReadoutProps): ReactElement {
   const { instantMs, light } = useCursorLight(timeline, forecast);
+  const spot = useActiveSpot();
   const sourceLabel = LIGHT_SOURCE_LABELS[light.source];
   const timeText = formatTimelineInstant(timeline, instantMs);
+  const isShaded = isBehindRidge(spot, computeSunPosition(timeline.location, instantMs));
   const isNight = light.source === 'night';
 
   return (
@@ -27,14 +32,14 @@ export function IntensityHeadline({ timeline, forecast }: LightReadoutProps): Re
           isTabular
           style={styles.source}
         >
-          {isNight ? `At ${timeText}` : `${sourceLabel} at ${timeText}`}
+          {isNight ? timeText : `${sourceLabel} · ${timeText}`}
         </Text>
         <View style={styles.figure}>
           <Text variant="display">{isNight ? sourceLabel : formatLuxDigits(light.lux)}</Text>
           {!isNight && <Text variant="heading">lux</Text>}
         </View>
         <Text variant="caption" color="textSecondary">
-          {describeLight(light)}
+          {describeLight(light, isShaded)}
           {light.source === 'twilight' && ` · sunlight ${formatLux(light.sunlightLux)}`}
         </Text>
       </View>

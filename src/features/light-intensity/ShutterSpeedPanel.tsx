@@ -18,7 +18,7 @@ export function ShutterSpeedPanel({ timeText, exposure }: ShutterSpeedPanelProps
   return (
     <View accessible aria-live="polite" style={styles.panel}>
       <Text variant="captionBold" color="primary" align="center">
-        Shutter speed at {timeText}
+        Shutter speed · {timeText}
       </Text>
       <Text variant={hasShutterSpeed ? 'display' : 'title'} align="center">
         {exposure?.shutterSpeed ?? 'Night'}
