@@ -46,6 +46,7 @@ export const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
       targetCellWidth: 4,
       targetCellHeight: 2,
       resizeMode: 'horizontal',
+      previewImage: './assets/widget-preview.png',
       // The shortest period that Android allows.
       updatePeriodMillis: 30 * MINUTE_MS,
     },

@@ -35,7 +35,11 @@ defineScreenStates(
     { name: 'polar-night', position: TROMSO, now: '2027-12-18T20:00:00Z' },
     { name: 'android', scenario: 'android-background', now: '2027-10-12T18:10:00Z' },
     { name: 'no-location', scenario: 'location-denied' },
-  ].map((state) => ({ route: '/settings/widget', ...state })),
+  ].map((state) => ({
+    route: '/settings/widget',
+    reachState: (page) => page.getByTestId('medium-widget-preview').waitFor(),
+    ...state,
+  })),
 );
 
 defineScreenStates(

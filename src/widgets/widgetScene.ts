@@ -41,15 +41,15 @@ const TEXT_EXTENT = 2 / 3;
 
 /** `groundShare` is how far the colour has darkened towards the ground. */
 const RIDGES = [
-  { x: 0.04, y: 47, width: 1, height: 44, groundShare: 0.2 },
-  { x: 0.94, y: 43, width: 1.1, height: 44, groundShare: 0.2 },
-  { x: 0.62, y: 37, width: 1.3, height: 44, groundShare: 0.62 },
+  { x: 0.06, y: 33, width: 1.15, height: 80, groundShare: 0.2 },
+  { x: 0.9, y: 35, width: 1.35, height: 64, groundShare: 0.2 },
+  { x: 0.5, y: 30, width: 1.15, height: 66, groundShare: 0.62 },
   { x: 0.16, y: 33, width: 1.4, height: 44, groundShare: 1 },
   { x: 1, y: 31, width: 1.2, height: 44, groundShare: 1 },
 ];
 
 // Both positions are clear of the text.
-const LOW_SUN_Y_BY_SIZE = { small: 70, medium: 72 };
+const LOW_SUN_Y_BY_SIZE = { small: 72, medium: 76 };
 const HIGH_SUN_Y_BY_SIZE = { small: 136, medium: 100 };
 
 /** expo-widgets has no gradient stop positions, so the sky and its scrim are sampled at even steps. */

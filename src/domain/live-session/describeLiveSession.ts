@@ -2,6 +2,7 @@ import capitalize from 'lodash/capitalize';
 
 import { getBackgroundLocationName } from '../background/backgroundLocation';
 import { formatClockRange, formatClockTime } from '../time/formatClockTime';
+import { DAY_MS } from '../time/units';
 import type { LiveSession } from './liveSession';
 
 /** What the Lock Screen shows for a session. */
@@ -26,6 +27,9 @@ export function describeLiveSession(
 ): LiveActivityContent {
   const { location, startedAtMs, goldenStartMs, endsAtMs, sunEvent } = session;
   const clockFormat = { timeZone: location.timeZone, uses24HourClock };
+  const endText = formatClockTime(endsAtMs, clockFormat);
+  // Near a pole a golden hour lasts for days, and the clock time of its start would mislead.
+  const isMultiDay = endsAtMs - goldenStartMs >= DAY_MS;
   return {
     startedAtMs,
     goldenStartMs,
@@ -33,9 +37,11 @@ export function describeLiveSession(
     spotId: location.spotId,
     locationName: getBackgroundLocationName(location),
     hasGoldenHourStarted: nowMs >= goldenStartMs,
-    startText: formatClockTime(goldenStartMs, clockFormat),
-    endText: formatClockTime(endsAtMs, clockFormat),
-    rangeText: formatClockRange({ startMs: goldenStartMs, endMs: endsAtMs }, clockFormat),
+    startText: isMultiDay ? 'Earlier' : formatClockTime(goldenStartMs, clockFormat),
+    endText,
+    rangeText: isMultiDay
+      ? `until ${endText}`
+      : formatClockRange({ startMs: goldenStartMs, endMs: endsAtMs }, clockFormat),
     sunEventText:
       sunEvent && `${capitalize(sunEvent.name)} ${formatClockTime(sunEvent.timestampMs, clockFormat)}`,
   };

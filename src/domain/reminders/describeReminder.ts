@@ -10,7 +10,7 @@ import { DAY_MS } from '../time/units';
 import type { Reminder, ReminderKind } from './reminder';
 import type { ReminderEvent } from './reminderEvents';
 
-export const REMINDER_LABELS: Record<ReminderKind, string> = {
+const REMINDER_LABELS: Record<ReminderKind, string> = {
   golden: 'Golden hour',
   sunset: 'Sunset',
   rest: 'Rest Light',
@@ -48,6 +48,6 @@ function listSentences(event: ReminderEvent, { location, clockFormat }: Planning
 export function describeReminder(event: ReminderEvent, days: PlanningDays): Pick<Reminder, 'title' | 'body'> {
   return {
     title: `${REMINDER_LABELS[event.kind]} at ${formatClockTime(event.startMs, days.clockFormat)}`,
-    body: `${getBackgroundLocationName(days.location)} · ${compact(listSentences(event, days)).join('. ')}.`,
+    body: `${getBackgroundLocationName(days.location)}\n${compact(listSentences(event, days)).join('. ')}.`,
   };
 }

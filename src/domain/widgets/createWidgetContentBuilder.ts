@@ -25,7 +25,7 @@ function listFormattedPeriods({ periods, clockFormat }: PlanningDays): Formatted
 }
 
 function findSunDay(sunDays: readonly SunDay[], timestampMs: number): SunDay {
-  const sunDay = sunDays.find((candidate) => containsTimestamp(candidate, timestampMs));
+  const sunDay = sunDays.find(({ endMs }) => endMs > timestampMs);
   if (!sunDay) throw new RangeError(`timestampMs must be within sunDays, received ${timestampMs}`);
   return sunDay;
 }

@@ -50,7 +50,7 @@ export const widgetTimelineSchema = z.object({
 export type WidgetHeadline = z.infer<typeof headlineSchema>;
 export type WidgetColumn = z.infer<typeof columnSchema>;
 export type WidgetSunContent = z.infer<typeof sunContentSchema>;
-export type WidgetMessageContent = z.infer<typeof messageContentSchema>;
+type WidgetMessageContent = z.infer<typeof messageContentSchema>;
 export type WidgetContent = WidgetSunContent | WidgetMessageContent;
 export type WidgetTimeline = z.infer<typeof widgetTimelineSchema>;
 

@@ -41,7 +41,7 @@ export function LeadTimeCard(): ReactElement {
   return (
     <Card title="Lead time" style={styles.card}>
       <View style={styles.stepper}>
-        <Text variant="title" isTabular style={styles.value}>
+        <Text variant="heading" isTabular style={styles.value}>
           {valueText}
         </Text>
         <IconButton

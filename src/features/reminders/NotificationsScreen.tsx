@@ -4,20 +4,24 @@ import { Card } from '@/components/Card';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { REMINDER_KINDS } from '@/domain/reminders/reminder';
+import { usePlanningState } from '@/state/hooks/usePlanningState';
 
 import { BackgroundLocationCard } from '../background-location/BackgroundLocationCard';
 import { LeadTimeCard } from './LeadTimeCard';
+import { PolarReminderNotice } from './PolarReminderNotice';
 import { ReminderPreview } from './ReminderPreview';
 import { ReminderProblemNotice } from './ReminderProblemNotice';
 import { ReminderSwitchRow } from './ReminderSwitchRow';
 import { useNextReminders } from './useNextReminders';
 
 export function NotificationsScreen(): ReactElement {
+  const planning = usePlanningState('reminderSpotId');
   const nextReminders = useNextReminders();
   return (
     <StackScreen title="Notifications">
       {nextReminders && <ReminderPreview nextReminders={nextReminders} />}
       <ReminderProblemNotice />
+      {planning.status === 'ready' && <PolarReminderNotice location={planning.input.location} />}
       <Card title="Remind me of">
         {REMINDER_KINDS.map((kind) => (
           <ReminderSwitchRow key={kind} kind={kind} nextReminders={nextReminders} />

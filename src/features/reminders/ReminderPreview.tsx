@@ -30,7 +30,7 @@ export function ReminderPreview({
 
   return (
     <View accessible style={styles.hero}>
-      <SkyScene sunAltitudeDeg={1} sunRadius={16} ridgeHeight={36} textExtent={0.6} />
+      <SkyScene sunAltitudeDeg={0.3} sunRadius={16} ridgeHeight={36} textExtent={0.6} />
       <Text variant="overline" color="onSky">
         {pendingReminder ? `Arrives at ${reminder.triggerText}` : 'A reminder looks like this'}
       </Text>

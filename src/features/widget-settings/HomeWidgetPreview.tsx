@@ -61,7 +61,7 @@ export function HomeWidgetPreview({
         <View style={styles.row}>
           <WidgetText kind="title">{countdown?.label ?? title}</WidgetText>
           {size === 'medium' && (
-            <WidgetText kind="caption" align="right" style={styles.flexible}>
+            <WidgetText kind="caption" align="right" style={styles.location}>
               {content.locationName}
             </WidgetText>
           )}
@@ -74,7 +74,7 @@ export function HomeWidgetPreview({
       </View>
       <View style={styles.row}>
         {columns.map(({ label, value }) => (
-          <View key={label + value} style={layout !== 'android' && styles.flexible}>
+          <View key={label + value} style={styles.column}>
             <WidgetText kind="label" color="onSkySecondary">
               {label}
             </WidgetText>
@@ -88,5 +88,6 @@ export function HomeWidgetPreview({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.sm },
-  flexible: { flex: 1 },
+  location: { flex: 1, marginLeft: SPACING.sm },
+  column: { flexShrink: 1 },
 });

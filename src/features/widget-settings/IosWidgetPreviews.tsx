@@ -32,6 +32,12 @@ export function IosWidgetPreviews({ content }: { content: WidgetContent }): Reac
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, marginTop: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  caption: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.lg,
+    rowGap: SPACING.sm,
+  },
+  caption: { flexGrow: 1, flexBasis: 140 },
 });

@@ -24,7 +24,7 @@ export function LockScreenPreview({ content }: { content: WidgetContent }): Reac
   const countdown = content.status === 'ready' ? content.lightHeadline.countdown : undefined;
 
   return (
-    <View accessible style={styles.screen}>
+    <View accessible testID="lock-screen-widget-preview" style={styles.screen}>
       <View style={styles.inlineWidget}>
         <Icon name="sunny" size={15} color="onSky" />
         <WidgetText kind="title">

@@ -117,20 +117,16 @@ export function SunWidgetLayout(props: Partial<WidgetProps>, environment: Widget
     return <Text timerInterval={timerInterval} modifiers={styleText(timerSize, 'heavy', 1)} />;
   }
 
-  function renderColumn(column: WidgetColumn, index: number): ReactElement {
-    return (
-      <VStack
-        key={index}
-        alignment="leading"
-        spacing={1}
-        modifiers={[frame({ maxWidth: Infinity, alignment: 'leading' })]}
-      >
+  function renderColumn(column: WidgetColumn, index: number): ReactElement[] {
+    const texts = (
+      <VStack key={index} alignment="leading" spacing={1}>
         <Text modifiers={styleText(11, 'medium', 1).concat(foregroundStyle(secondaryTextColor))}>
           {column.label}
         </Text>
         <Text modifiers={styleText(13, 'bold', 1)}>{column.value}</Text>
       </VStack>
     );
+    return index === 0 ? [texts] : [<Spacer key={-index} />, texts];
   }
 
   function renderHomeScreen(content: WidgetSunContent): ReactElement {
@@ -147,7 +143,7 @@ export function SunWidgetLayout(props: Partial<WidgetProps>, environment: Widget
         </HStack>
         {renderValue(headline, isSmall ? 28 : 32)}
         <Spacer minLength={0} />
-        <HStack>{columns.map(renderColumn)}</HStack>
+        <HStack spacing={0}>{columns.flatMap(renderColumn)}</HStack>
       </VStack>
     );
   }

@@ -1,0 +1,27 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Notice } from '@/components/Notice';
+import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { POLAR_MESSAGES } from '@/domain/solar';
+import { describePolarSun } from '@/domain/widgets/describeWidgetSun';
+import { useTodayIsoDate } from '@/state/hooks/useClock';
+import { useSunDay } from '@/state/hooks/useSunDays';
+
+/** In polar day or polar night, explains why there are fewer reminders, and until when. */
+export function PolarReminderNotice({ location }: { location: ZonedCoordinates }): ReactElement | null {
+  const { polarState, startMs } = useSunDay(location, useTodayIsoDate(location.timeZone));
+  const nextEventText = useMemo(
+    () => (polarState === 'none' ? null : describePolarSun(polarState, location, startMs).sunSummary),
+    [polarState, location, startMs],
+  );
+  if (polarState === 'none') return null;
+
+  return (
+    <Notice
+      icon={polarState === 'polar-day' ? 'sunny-outline' : 'moon-outline'}
+      tone="blue"
+      title={POLAR_MESSAGES[polarState]}
+      message={`${nextEventText}. Until then, you only hear about the light that does happen there.`}
+    />
+  );
+}
