@@ -75,6 +75,11 @@ export function getSkyColors(sunAltitudeDeg: number): SkyColors {
   return sampleSkies(KEYFRAME_ALTITUDES_DEG, KEYFRAME_SKIES, sunAltitudeDeg);
 }
 
+/** Returns a ridge's colour: the sky's haze at `groundShare` 0 and the ground at 1. */
+export function getRidgeColor(skyColors: SkyColors, groundShare: number): string {
+  return blendColors(blendColors(skyColors[1], skyColors[2], 0.6), DARK_PALETTE.ground, groundShare);
+}
+
 /** Stars fade in through nautical twilight. */
 export function getStarOpacity(sunAltitudeDeg: number): number {
   return clampNumber((-5 - sunAltitudeDeg) / 8, 0, 1);

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/theme';
-import { blendColors, type SkyColors } from '@/theme/skyColors';
+import { getRidgeColor, type SkyColors } from '@/theme/skyColors';
 
 /** Farthest first, in a 400 × 50 box. `groundShare` is how far the colour has darkened towards the ground. */
 const RIDGES = [
@@ -17,15 +16,13 @@ interface RidgesProps {
 }
 
 export function Ridges({ skyColors, height }: RidgesProps): ReactElement {
-  const { colors } = useTheme();
-  const hazeColor = blendColors(skyColors[1], skyColors[2], 0.6);
   return (
     <Svg width="100%" height={height} viewBox="0 0 400 50" preserveAspectRatio="none">
       {RIDGES.map(({ crest, groundShare }) => (
         <Path
           key={crest}
           d={`${crest}V${groundShare === 1 ? 50 : 46}H0Z`}
-          fill={blendColors(hazeColor, colors.ground, groundShare)}
+          fill={getRidgeColor(skyColors, groundShare)}
         />
       ))}
     </Svg>

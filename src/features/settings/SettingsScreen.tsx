@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
+import { listEnabledReminderKinds } from '@/domain/reminders/reminder';
 import { formatCount } from '@/domain/units/formatMeasurement';
 import { useAppStore } from '@/state/AppContext';
 
@@ -17,12 +18,7 @@ export function SettingsScreen(): ReactElement {
     state.spots.find((spot) => spot.id === settings.widgetSpotId),
   );
   const lastBackupText = useLastBackupText();
-  const reminderCount = [
-    settings.notifyGolden,
-    settings.notifyMorningGolden,
-    settings.notifySunset,
-    settings.notifyRest,
-  ].filter(Boolean).length;
+  const reminderCount = listEnabledReminderKinds(settings).length;
 
   return (
     <StackScreen title="Settings">
