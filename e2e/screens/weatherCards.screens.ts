@@ -4,7 +4,8 @@ import { defineScreenStates } from '../support/defineScreenStates';
 const route = '/golden-hour';
 
 defineScreenStates('weather-cards', [
-  { name: 'extreme-uv', route, position: QUITO, now: '2027-10-12T14:20:00Z' },
+  { name: 'morning', route, position: QUITO, now: '2027-10-12T14:20:00Z' },
+  { name: 'offline', route, scenario: 'offline' },
   { name: 'stale', route, scenario: 'offline-recent-cache' },
   {
     name: 'next-day',

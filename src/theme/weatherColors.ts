@@ -3,7 +3,7 @@ import type { UvCategory } from '@/domain/weather/uvIndex';
 
 import { SKIES, type SkyColors } from './skyColors';
 
-export interface ScoreAppearance {
+interface ScoreAppearance {
   skyColors: SkyColors;
   sunOpacity: number;
   cloudColor: string;

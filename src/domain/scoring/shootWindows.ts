@@ -16,7 +16,7 @@ export interface ShootWindow extends TimeInterval {
   phaseDurationMs: number;
 }
 
-export const SHOOT_WINDOW_COUNT = 3;
+const SHOOT_WINDOW_COUNT = 3;
 const SOFT_LIGHT_PHASES: readonly LightPhase[] = ['golden', 'blue'];
 
 export function hasSoftLight({ phase }: ShootWindow): boolean {

@@ -8,12 +8,12 @@ import { getUvCategory, type UvCategory, type UvHour } from './uvIndex';
 export const UV_ADVICE: Record<UvCategory, string> = {
   Low: 'No sun protection needed.',
   Moderate: 'Wear a hat and sunscreen.',
-  High: 'Wear a hat and sunscreen, and find shade at midday.',
-  'Very high': 'Cover up, and keep out of the midday sun.',
-  Extreme: 'Skin burns in minutes, so stay in the shade.',
+  High: 'Use sunscreen and find some shade.',
+  'Very high': 'Cover up and avoid the midday sun.',
+  Extreme: 'Skin burns in minutes. Stay in the shade.',
 };
 
-export interface UvPeak extends UvHour {
+interface UvPeak extends UvHour {
   uvIndex: number;
 }
 

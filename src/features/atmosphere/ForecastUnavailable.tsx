@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
@@ -13,15 +12,9 @@ export function ForecastUnavailable({ location }: { location: Coordinates }): Re
     <EmptyState
       icon="cloud-offline-outline"
       title="Forecast unavailable offline"
-      message="Scores need a forecast from the last 48 hours, and come back by themselves once you’re connected. Sun times work without a signal."
+      message="Scores need a forecast from the last 48 hours, and come back by themselves once you’re connected. Horizon and Golden Hour work without a signal."
     >
       <Button label="Try again" icon="refresh" isBusy={isRefreshing} onPress={refreshForecast} />
-      <Button
-        label="See sun times"
-        icon="sunny-outline"
-        variant="tonal"
-        onPress={() => router.navigate('/golden-hour')}
-      />
     </EmptyState>
   );
 }

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import {
   findNextOutlookDay,
@@ -20,7 +21,6 @@ import { FactorList } from './FactorList';
 import { OutlookCard } from './OutlookCard';
 import { OutlookDaySheet } from './OutlookDaySheet';
 import { ScoreHero } from './ScoreHero';
-import { SpotComparisonSheet } from './SpotComparisonSheet';
 
 interface OutlookProps {
   location: ZonedCoordinates;
@@ -32,7 +32,6 @@ interface OutlookProps {
 /** The cards of the tab: the next sunrise or sunset, its factors, and the week. */
 export function Outlook({ location, forecast, event, onEventChange }: OutlookProps): ReactElement {
   const [openIsoDate, setOpenIsoDate] = useState<IsoDate | null>(null);
-  const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const remoteByKey = useAppStore('sunTimes', (state) => state.remoteByKey);
   const nowMs = useNowMs(MINUTE_MS);
   const todayIsoDate = getLocalIsoDate(nowMs, location.timeZone);
@@ -53,6 +52,14 @@ export function Outlook({ location, forecast, event, onEventChange }: OutlookPro
           <FactorList skyScore={nextDay.skyScore} event={event} />
         </Card>
       )}
+      {nextDay.status === 'no-event' && (
+        <Notice
+          icon="camera-outline"
+          tone="primary"
+          message={`The light can be good without a ${event}. Golden Hour scores the next three hours.`}
+          action={{ label: 'Open Golden Hour', onPress: () => router.navigate('/golden-hour') }}
+        />
+      )}
       <OutlookCard
         days={days}
         event={event}
@@ -61,27 +68,12 @@ export function Outlook({ location, forecast, event, onEventChange }: OutlookPro
         onEventChange={onEventChange}
         onDayPress={setOpenIsoDate}
       />
-      <Button
-        label="Compare my spots"
-        icon="podium-outline"
-        variant="tonal"
-        onPress={() => setIsComparisonOpen(true)}
-      />
-
       {openIsoDate !== null && (
         <OutlookDaySheet
           day={getOutlookDay(source, openIsoDate)}
           location={location}
           nowMs={nowMs}
           onClose={() => setOpenIsoDate(null)}
-        />
-      )}
-      {isComparisonOpen && (
-        <SpotComparisonSheet
-          origin={location}
-          event={event}
-          nowMs={nowMs}
-          onClose={() => setIsComparisonOpen(false)}
         />
       )}
     </>

@@ -9,7 +9,7 @@ import type { OutlookDay } from '@/domain/scoring/outlook';
 export function OutlookResult({ day }: { day: OutlookDay }): ReactElement {
   const skyScore = day.status === 'scored' ? day.skyScore : null;
   return (
-    <View style={styles.result}>
+    <View style={[styles.result, !skyScore && styles.emptyResult]}>
       {skyScore && (
         <Text variant="label" align="right" style={styles.score}>
           {skyScore.score}
@@ -24,5 +24,6 @@ export function OutlookResult({ day }: { day: OutlookDay }): ReactElement {
 
 const styles = StyleSheet.create({
   result: { flexDirection: 'row', alignItems: 'baseline', gap: 6, minWidth: 60 },
+  emptyResult: { justifyContent: 'flex-end' },
   score: { minWidth: 20 },
 });

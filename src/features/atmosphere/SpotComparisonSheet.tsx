@@ -7,7 +7,9 @@ import { Sheet } from '@/components/sheet/Sheet';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import type { SkyEvent } from '@/domain/scoring/outlook';
 import type { Spot } from '@/domain/spots/spot';
+import { MINUTE_MS } from '@/domain/time/units';
 import { useAppStore } from '@/state/AppContext';
+import { useNowMs } from '@/state/hooks/useClock';
 
 import { JournalUnavailable } from '../shell/JournalUnavailable';
 import { SpotRanking } from './SpotRanking';
@@ -15,16 +17,11 @@ import { SpotRanking } from './SpotRanking';
 interface SpotComparisonSheetProps {
   origin: ZonedCoordinates;
   event: SkyEvent;
-  nowMs: number;
   onClose(): void;
 }
 
-export function SpotComparisonSheet({
-  origin,
-  event,
-  nowMs,
-  onClose,
-}: SpotComparisonSheetProps): ReactElement {
+export function SpotComparisonSheet({ origin, event, onClose }: SpotComparisonSheetProps): ReactElement {
+  const nowMs = useNowMs(MINUTE_MS);
   const loadStatus = useAppStore('spots', (state) => state.loadStatus);
   const hasSpots = useAppStore('spots', (state) => state.spots.length > 0);
   const selectSpot = useAppStore('location', (state) => state.selectSpot);

@@ -38,6 +38,13 @@ export function ShootWindowTile({ shootWindow, startText, isBest }: ShootWindowT
       aria-label={spokenParts.filter(Boolean).join(', ')}
       style={[styles.tile, isBest && styles.bestTile]}
     >
+      {isBest && (
+        <View style={styles.bestMark}>
+          <Text variant="micro" color="onPrimary">
+            Best
+          </Text>
+        </View>
+      )}
       <RingGauge
         fraction={(score ?? 0) / 100}
         size={60}
@@ -49,7 +56,7 @@ export function ShootWindowTile({ shootWindow, startText, isBest }: ShootWindowT
       </RingGauge>
       <View>
         <Text variant="captionBold" color={isBest ? 'primary' : 'text'} align="center">
-          {isBest ? `${startText} · Best` : startText}
+          {startText}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
           {PHASE_LABELS[phase]}
@@ -70,9 +77,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.md,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.md,
     borderRadius: RADII.tile,
     backgroundColor: colors.surfaceVariant,
+  },
+  bestMark: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    paddingHorizontal: 10,
+    paddingVertical: 1,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.primary,
   },
   bestTile: { backgroundColor: colors.primaryContainer },
 }));

@@ -8,33 +8,40 @@ import { SPACING } from '@/theme';
 
 interface UvHeadlineProps {
   uvIndex: number;
-  /** A sentence that follows the advice. */
+  /** A sentence on when the index is highest. */
   peakText: string;
 }
 
 export function UvHeadline({ uvIndex, peakText }: UvHeadlineProps): ReactElement {
   const category = getUvCategory(uvIndex);
   const roundedIndex = Math.round(uvIndex);
-  const caption = `${UV_ADVICE[category]} ${peakText}`;
   return (
     <View
       accessible
       role="group"
-      aria-label={`UV index ${roundedIndex}, ${category}. ${caption}`}
-      style={styles.headline}
+      aria-label={`UV index ${roundedIndex}, ${category}. ${UV_ADVICE[category]} ${peakText}`}
     >
-      <Text variant="display">{roundedIndex}</Text>
-      <View style={styles.texts}>
-        <Text variant="heading">{category}</Text>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
+      <View style={styles.reading}>
+        <Text variant="display">{roundedIndex}</Text>
+        <View style={styles.category}>
+          <Text variant="heading">{category}</Text>
+          <Text variant="caption" color="textSecondary">
+            {UV_ADVICE[category]}
+          </Text>
+        </View>
       </View>
+      <Text variant="caption">{peakText}</Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  texts: { flex: 1, paddingTop: 2 },
+  reading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: -SPACING.xs,
+    marginBottom: SPACING.xs,
+  },
+  category: { flex: 1 },
 });

@@ -15,7 +15,7 @@ export function UvIndexCard({ location }: { location: ActiveLocation }): ReactEl
       title="UV index"
       accessory={
         <Text variant="caption" color="textSecondary">
-          {isToday ? 'Now and next hours' : 'Peak of the day'}
+          {isToday ? 'Coming hours' : 'Peak of the day'}
         </Text>
       }
     >
