@@ -7,7 +7,13 @@ import { DAY_MS } from '../time/units';
 import { type BandPeriod, findBandPeriod, getPeriodKind, LIGHT_BAND_LABELS } from './bandPeriods';
 import type { RingCaption, RingCountdown } from './heroRings';
 import { findNextCrossing, type LightDay } from './lightTimeline';
-import { describeInstant, formatOtherDay, formatPeriodDuration, joinTimeText, type TimeText } from './timeText';
+import {
+  describeInstant,
+  formatOtherDay,
+  formatPeriodDuration,
+  joinTimeText,
+  type TimeText,
+} from './timeText';
 
 export interface LiveHeadline {
   /** "Golden hour starts in" */
@@ -15,7 +21,7 @@ export interface LiveHeadline {
   targetMs: number;
   /** "at 18:27 · lasts 52 min" */
   caption: string;
-  /** "Sunset 19:03". Null when the sun does not reach the horizon within a day. */
+  /** "Sunset 19:03". Null when the sun does not cross the horizon before tomorrow's solar noon. */
   badge: string | null;
 }
 
@@ -76,7 +82,7 @@ function buildHeadline(
     title: `${LIGHT_BAND_LABELS[period.band]} ${isInProgress ? 'ends' : 'starts'} in`,
     targetMs: edgeMs,
     caption: formatCaption(edgeMs, detail, today),
-    badge: horizonMs - nowMs < DAY_MS ? formatHorizonBadge(horizonCrossing, today) : null,
+    badge: horizonMs < today.sunDay.solarNoonMs + DAY_MS ? formatHorizonBadge(horizonCrossing, today) : null,
   };
 }
 

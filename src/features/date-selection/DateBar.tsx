@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
@@ -8,6 +8,7 @@ import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays, MAX_SELECTABLE_DATE, MIN_SELECTABLE_DATE } from '@/domain/time/isoDate';
+import { useAppStore } from '@/state/AppContext';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
@@ -17,9 +18,15 @@ export function DateBar({ timeZone }: { timeZone: string }): ReactElement {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { isoDate, todayIsoDate, isToday, selectDate } = useSelectedDate(timeZone);
+  const isStoredDateToday = useAppStore('selection', (state) => state.isoDate === todayIsoDate);
   const dateLabel = isToday
     ? `Today, ${formatDate(isoDate, 'weekdayDayMonth')}`
     : formatDate(isoDate, 'weekdayDayMonthYear');
+
+  // A selected date that becomes today follows today from then on, as it would if it were selected now.
+  useEffect(() => {
+    if (isStoredDateToday) selectDate(todayIsoDate);
+  }, [isStoredDateToday, selectDate, todayIsoDate]);
 
   return (
     <View style={styles.bar}>

@@ -30,7 +30,7 @@ export function CursorDayHeading({
         <Text variant="title" style={styles.title}>
           {formatDate(isoDate, 'weekdayDayMonth')}
         </Text>
-        <TextButton label="Open day" onPress={() => openDay(isoDate)} />
+        <TextButton label="Open" accessibilityLabel="Open this day" onPress={() => openDay(isoDate)} />
       </View>
       <Text variant="caption" color="textSecondary" isTabular>
         {describeSunriseAndSunset(day)}

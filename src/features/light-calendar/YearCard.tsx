@@ -33,7 +33,11 @@ function TodayShortcut({ location, store }: YearCardProps): ReactElement {
       Drag to choose a day
     </Text>
   ) : (
-    <TextButton label="Today" onPress={() => store.setState({ isoDate: todayIsoDate })} />
+    <TextButton
+      label="Today"
+      accessibilityLabel="Back to today"
+      onPress={() => store.setState({ isoDate: todayIsoDate })}
+    />
   );
 }
 

@@ -21,6 +21,7 @@ export function HeroRing({ caption, reading }: { caption: RingCaption; reading: 
     <View
       accessible
       role="img"
+      testID="hero-ring"
       aria-label={`${label}, ${spokenText}, ${joinTimeText(time)}`}
       style={styles.column}
     >

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import { listLightTimeRows } from '@/domain/light-times/lightTimeRows';
 import { buildDayShareText } from '@/domain/light-times/shareText';
 import type { NamedLocation } from '@/domain/location/location';
 import { computeDirectSun } from '@/domain/ridge/directSun';
+import { formatDate } from '@/domain/time/formatDate';
 import { DayHalfControl } from '@/features/date-selection/DayHalfControl';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { useLightDay, useSelectedDayHalf } from '@/state/hooks/useLightDay';
@@ -21,7 +23,7 @@ import { LightTimeRowView } from './LightTimeRowView';
 import { SunTimesSource } from './SunTimesSource';
 
 export function LightTimesCard({ location }: { location: NamedLocation }): ReactElement {
-  const { isoDate } = useSelectedDate(location.timeZone);
+  const { isoDate, isToday } = useSelectedDate(location.timeZone);
   const day = useLightDay(location, isoDate);
   const half = useSelectedDayHalf(location);
   const spot = useActiveSpot();
@@ -31,6 +33,8 @@ export function LightTimesCard({ location }: { location: NamedLocation }): React
 
   return (
     <Card title="Light times" accessory={<DayHalfControl half={half} />}>
+      {/* The date bar is off screen when the calendar returns to this card. */}
+      {!isToday && <Text variant="heading">{formatDate(isoDate, 'full')}</Text>}
       <View role="list" style={styles.rows}>
         {rows.map((row) => (
           <LightTimeRowView key={row.subject} row={row} />
