@@ -6,6 +6,7 @@ import { SVALBARD } from '../sample-data/locations';
 import { getSamplePhotoId } from '../sample-data/photos/demoPhotos';
 import type { Scenario } from './Scenario';
 import { seedDemoPhotos } from './seedPhotos';
+import { seedEarnedProgress } from './seedProgress';
 
 /** Changes to the demo photos, by index. */
 const UNUSUAL_DETAILS: Record<number, Partial<PhotoDetails>> = {
@@ -37,6 +38,7 @@ export const GALLERY_SCENARIOS = {
       const { filePath, thumbnailPath } = getPhotoPaths(getSamplePhotoId(3), 'jpg');
       await standIns.files.deleteFile(filePath);
       await standIns.files.deleteFile(thumbnailPath);
+      await seedEarnedProgress(standIns);
     },
   },
   'photo-access-denied': {

@@ -2,9 +2,13 @@ import { DateTime, FixedOffsetZone } from 'luxon';
 
 import { formatClockTime } from '../time/formatClockTime';
 import { getIsoDateAtOffset, type IsoDate } from '../time/isoDate';
-import { resolveZone } from '../time/timeZone';
+import { getUtcOffsetMinutes, resolveZone } from '../time/timeZone';
 import { MINUTE_MS } from '../time/units';
 import type { CaptureTime } from './photo';
+
+export function createCaptureTime(takenAtMs: number, timeZone: string): CaptureTime {
+  return { takenAtMs, utcOffsetMinutes: getUtcOffsetMinutes(takenAtMs, timeZone) };
+}
 
 /** Interprets the ISO 8601 `localDateTime` at `fixedOffsetMinutes`, or in `timeZone` if that is null. */
 export function resolveCaptureTime(

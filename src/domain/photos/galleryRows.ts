@@ -2,21 +2,15 @@ import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 
 import { MINUTE_MS } from '../time/units';
-import type { CaptureTime, Photo, PhotoKind } from './photo';
+import type { CaptureTime, Photo } from './photo';
 
 export const GRID_COLUMN_COUNT = 2;
-
-export type KindFilter = 'all' | Exclude<PhotoKind, 'other'>;
 
 export interface GalleryRow {
   key: string;
   /** Up to `GRID_COLUMN_COUNT` photos of one month. */
   photos: Photo[];
   startsMonth: boolean;
-}
-
-export function filterPhotos(photos: readonly Photo[], kindFilter: KindFilter): readonly Photo[] {
-  return kindFilter === 'all' ? photos : photos.filter((photo) => photo.kind === kindFilter);
 }
 
 /** Counts months from year 0, by the clock at the location of capture. */

@@ -2,9 +2,8 @@ import round from 'lodash/round';
 import type { z } from 'zod';
 
 import { MAX_SELECTABLE_DATE, MIN_SELECTABLE_DATE } from '../time/isoDate';
-import { getUtcOffsetMinutes } from '../time/timeZone';
 import { parseShutter } from './cameraSettings';
-import { parseUtcOffsetMinutes, resolveCaptureTime } from './captureTime';
+import { createCaptureTime, parseUtcOffsetMinutes, resolveCaptureTime } from './captureTime';
 import type { CaptureTime, PhotoDetails } from './photo';
 import { apertureSchema, focalMmSchema, isoSchema, MAX_EQUIPMENT_NAME_LENGTH } from './photoFields';
 import { suggestPhotoKind } from './photoLight';
@@ -32,10 +31,6 @@ export function readCaptureTime({ metadata, capture }: PrefillSource, timeZone: 
     utcOffset === null ? null : parseUtcOffsetMinutes(utcOffset),
     timeZone,
   );
-}
-
-function createCaptureTime(takenAtMs: number, timeZone: string): CaptureTime {
-  return { takenAtMs, utcOffsetMinutes: getUtcOffsetMinutes(takenAtMs, timeZone) };
 }
 
 /** Returns `value` rounded to `decimalCount` decimals, or null if that fails `rangeSchema`. */

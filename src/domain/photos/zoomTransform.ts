@@ -1,7 +1,4 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Point, Size } from '../charts/geometry';
 
 /** Scales about the centre of the frame, then translates by `x` and `y` points. */
 export interface ZoomTransform {
@@ -17,7 +14,7 @@ const MAX_SCALE = 5;
 export function scaleTransform(
   transform: ZoomTransform,
   factor: number,
-  focus: { x: number; y: number },
+  focus: Point,
   frame: Size,
 ): ZoomTransform {
   'worklet';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { SourceFile } from '@/domain/photos/sourceFile';
 import { useDependencies, useStores } from '@/state/AppContext';
+import { useGuardedExit } from '@/state/hooks/useGuardedExit';
 
 import { PhotoImage } from '../gallery/PhotoImage';
-import { useGuardedExit } from '../gallery/useGuardedExit';
 import { openSourceFiles } from '../photo-import/openSourceFiles';
 import { CameraLayout } from './CameraLayout';
 

@@ -1,33 +1,33 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { formatAltitude } from '@/domain/location/bearing';
-import { computeSunPosition, type Coordinates, getLightPhase, LIGHT_PHASE_LABELS } from '@/domain/solar';
-import { SECOND_MS } from '@/domain/time/units';
-import { useAppStore } from '@/state/AppContext';
+import { addTimeZone } from '@/domain/location/location';
+import { createCaptureTime } from '@/domain/photos/captureTime';
+import { type Coordinates, LIGHT_PHASE_LABELS } from '@/domain/solar';
+import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
 import { createThemedStyles, LIGHT_PHASE_COLORS, RADII, SPACING } from '@/theme';
 
-/** The sun moves at most 0.06° in this time, which is below the displayed precision. */
-const UPDATE_PERIOD_MS = 15 * SECOND_MS;
+import { usePhotoLight } from '../photo-detail/usePhotoLight';
 
-/** The light at `position`. Without one, it shows the light at the active location and names that location. */
-export function CurrentLightBadge({ position }: { position: Coordinates | null }): ReactElement | null {
+interface CurrentLightBadgeProps {
+  coordinates: Coordinates;
+  /** Given when `coordinates` are not the phone's position. */
+  locationName?: string;
+}
+
+export function CurrentLightBadge({ coordinates, locationName }: CurrentLightBadgeProps): ReactElement {
   const styles = useStyles();
-  const nowMs = useNowMs(UPDATE_PERIOD_MS);
-  const activeLocation = useAppStore('location', (state) => state.activeLocation);
-  const coordinates = position ?? activeLocation;
-  if (!coordinates) return null;
+  const nowMs = useNowMs(MINUTE_MS);
+  const location = useMemo(() => addTimeZone(coordinates), [coordinates]);
+  const { phase, summary } = usePhotoLight(createCaptureTime(nowMs, location.timeZone), location);
 
-  const { altitudeDeg } = computeSunPosition(coordinates, nowMs);
-  const phase = getLightPhase(altitudeDeg);
   return (
     <View style={styles.badge}>
       <View style={[styles.swatch, { backgroundColor: LIGHT_PHASE_COLORS[phase] }]} />
       <Text variant="captionBold" color="onSky" numberOfLines={2} style={styles.text}>
-        {LIGHT_PHASE_LABELS[phase]} ·{' '}
-        {position ? `sun at ${formatAltitude(altitudeDeg)}` : activeLocation?.name}
+        {LIGHT_PHASE_LABELS[phase]} · {locationName ?? summary}
       </Text>
     </View>
   );

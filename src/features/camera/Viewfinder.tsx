@@ -6,10 +6,10 @@ import { IconButton } from '@/components/IconButton';
 import type { Coordinates } from '@/domain/location/coordinates';
 import type { SourceFile } from '@/domain/photos/sourceFile';
 import type { CameraHandle, CameraViewProps } from '@/services/camera/CameraViewProps';
-import { useDependencies } from '@/state/AppContext';
+import { useAppStore, useDependencies } from '@/state/AppContext';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
 import { HeaderNotice } from '../gallery/HeaderNotice';
-import { useExclusiveTask } from '../gallery/useExclusiveTask';
 import { CameraLayout } from './CameraLayout';
 import { CurrentLightBadge } from './CurrentLightBadge';
 import { ShutterButton } from './ShutterButton';
@@ -29,6 +29,7 @@ interface ViewfinderProps {
 
 export function Viewfinder({ position, options, onOptionsChange, onCapture }: ViewfinderProps): ReactElement {
   const { CameraView, clock } = useDependencies();
+  const activeLocation = useAppStore('location', (state) => state.activeLocation);
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capture-failed' | 'unavailable'>('starting');
   const { facing, hasGrid } = options;
@@ -82,7 +83,10 @@ export function Viewfinder({ position, options, onOptionsChange, onCapture }: Vi
           onError={() => setStatus('unavailable')}
         />
         {hasGrid && <ThirdsGrid />}
-        <CurrentLightBadge position={position} />
+        {position && <CurrentLightBadge coordinates={position} />}
+        {!position && activeLocation && (
+          <CurrentLightBadge coordinates={activeLocation} locationName={activeLocation.name} />
+        )}
       </CameraLayout>
     </>
   );

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import type { Photo } from '@/domain/photos/photo';
 import { useAppStore, useDependencies } from '@/state/AppContext';
-
-import { useExclusiveTask } from './useExclusiveTask';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
 export function DeletePhotoButton({ photo, onDeleted }: { photo: Photo; onDeleted(): void }): ReactElement {
   const { systemUi } = useDependencies();
@@ -14,7 +13,8 @@ export function DeletePhotoButton({ photo, onDeleted }: { photo: Photo; onDelete
   const { runTask: confirmAndDelete } = useExclusiveTask(async () => {
     const isConfirmed = await systemUi.requestConfirmation({
       title: `Delete “${photo.title}”?`,
-      message: 'This removes it from Longlight for good. Any original in your photo library stays where it is.',
+      message:
+        'This removes it from Longlight for good. Any original in your photo library stays where it is.',
       confirmLabel: 'Delete',
       cancelLabel: 'Cancel',
     });
@@ -29,5 +29,7 @@ export function DeletePhotoButton({ photo, onDeleted }: { photo: Photo; onDelete
     }
   });
 
-  return <Button label="Delete photo" icon="trash-outline" variant="destructive" onPress={confirmAndDelete} />;
+  return (
+    <Button label="Delete photo" icon="trash-outline" variant="destructive" onPress={confirmAndDelete} />
+  );
 }

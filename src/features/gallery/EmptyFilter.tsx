@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import type { KindFilter } from '@/domain/photos/galleryRows';
+import type { PhotoKind } from '@/domain/photos/photo';
 
 interface EmptyFilterProps {
-  kindFilter: KindFilter;
+  kind: PhotoKind;
   onShowAll(): void;
 }
 
-export function EmptyFilter({ kindFilter, onShowAll }: EmptyFilterProps): ReactElement {
+export function EmptyFilter({ kind, onShowAll }: EmptyFilterProps): ReactElement {
   return (
     <ScreenScrollView>
       <EmptyState
         icon="sunny-outline"
-        title={`No ${kindFilter}s yet`}
+        title={`No ${kind}s yet`}
         message="Golden Hour shows when to be out for the next one."
       >
         <Button label="Plan one" onPress={() => router.navigate('/golden-hour')} />

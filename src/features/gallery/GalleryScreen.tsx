@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { FilterChipRow } from '@/components/FilterChipRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
-import { filterPhotos, type KindFilter } from '@/domain/photos/galleryRows';
+import { PHOTO_KIND_LABELS, PHOTO_KINDS } from '@/domain/photos/photo';
 import { formatCount, formatInteger } from '@/domain/units/formatMeasurement';
 import { useAppStore } from '@/state/AppContext';
 
@@ -15,8 +16,9 @@ import { AddPhotoButton } from './AddPhotoButton';
 import { EmptyFilter } from './EmptyFilter';
 import { EmptyGallery } from './EmptyGallery';
 import { GridSkeleton } from './GridSkeleton';
-import { KindFilterChips } from './KindFilterChips';
 import { PhotoGrid } from './PhotoGrid';
+
+const FILTER_LABELS = [PHOTO_KIND_LABELS.sunrise, PHOTO_KIND_LABELS.sunset];
 
 function describePhotoCount(shownCount: number, totalCount: number): string {
   if (totalCount === 0) return 'Your journal';
@@ -29,11 +31,15 @@ export function GalleryScreen(): ReactElement {
   const photos = useAppStore('photos', (state) => state.photos);
   const loadStatus = useAppStore('photos', (state) => state.loadStatus);
   const library = useLibraryImport('push');
-  const [kindFilter, setKindFilter] = useState<KindFilter>('all');
-  const shownPhotos = useMemo(() => filterPhotos(photos, kindFilter), [photos, kindFilter]);
+  const [filterLabel, setFilterLabel] = useState<string | null>(null);
+  const filterKind = PHOTO_KINDS.find((kind) => PHOTO_KIND_LABELS[kind] === filterLabel);
+  const shownPhotos = useMemo(
+    () => (filterKind ? photos.filter((photo) => photo.kind === filterKind) : photos),
+    [photos, filterKind],
+  );
 
   // An empty gallery has no chips, so a remaining filter would hide the next photo without a visible cause.
-  if (photos.length === 0 && kindFilter !== 'all') setKindFilter('all');
+  if (photos.length === 0 && filterLabel !== null) setFilterLabel(null);
 
   function renderContent(): ReactElement {
     if (loadStatus === 'loading') return <GridSkeleton />;
@@ -41,11 +47,16 @@ export function GalleryScreen(): ReactElement {
     if (photos.length === 0) return <EmptyGallery library={library} />;
     return (
       <>
-        <KindFilterChips value={kindFilter} onChange={setKindFilter} />
-        {shownPhotos.length > 0 ? (
-          <PhotoGrid key={kindFilter} photos={shownPhotos} />
+        <FilterChipRow
+          label="Filter photos"
+          options={FILTER_LABELS}
+          selectedOption={filterLabel}
+          onSelect={setFilterLabel}
+        />
+        {filterKind && shownPhotos.length === 0 ? (
+          <EmptyFilter kind={filterKind} onShowAll={() => setFilterLabel(null)} />
         ) : (
-          <EmptyFilter kindFilter={kindFilter} onShowAll={() => setKindFilter('all')} />
+          <PhotoGrid key={filterKind} photos={shownPhotos} />
         )}
         <AddPhotoButton library={library} />
       </>

@@ -18,7 +18,10 @@ export function PhotoPlaceholder({ filePath }: { filePath: string }): ReactEleme
   const { fileStorage } = useDependencies();
   return (
     <Card>
-      <EmptyState icon="image-outline" {...(fileStorage.hasFile(filePath) ? UNDECODABLE_TEXTS : MISSING_TEXTS)} />
+      <EmptyState
+        icon="image-outline"
+        {...(fileStorage.hasFile(filePath) ? UNDECODABLE_TEXTS : MISSING_TEXTS)}
+      />
     </Card>
   );
 }

@@ -34,19 +34,18 @@ export const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): R
           </Text>
         </View>
       )}
-      <LinearGradient colors={CAPTION_SCRIM_COLORS} style={styles.caption}>
-        <Text variant="label" color="onSky" numberOfLines={2}>
+      <View style={styles.caption}>
+        {uri !== null && <LinearGradient colors={CAPTION_SCRIM_COLORS} style={styles.scrim} />}
+        <Text variant="label" color="onSky" numberOfLines={1}>
           {photo.title}
         </Text>
         <Text variant="caption" color="onSky">
           {photo.kind === 'other' ? date : `${PHOTO_KIND_LABELS[photo.kind]} · ${date}`}
         </Text>
-      </LinearGradient>
+      </View>
     </Touchable>
   );
 });
-
-const SCRIM_FADE_HEIGHT = 52;
 
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
@@ -61,7 +60,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    marginBottom: -SCRIM_FADE_HEIGHT,
+    paddingTop: SPACING.lg,
   },
-  caption: { padding: SPACING.md, paddingTop: SCRIM_FADE_HEIGHT },
+  caption: { padding: SPACING.md, paddingRight: SPACING.sm },
+  scrim: { position: 'absolute', top: -52, bottom: 0, left: 0, right: 0 },
 }));

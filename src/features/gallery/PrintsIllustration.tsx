@@ -6,9 +6,13 @@ import { createThemedStyles, RADII } from '@/theme';
 
 /** Rearmost first. */
 const PRINTS = [
-  { sunAltitudeDeg: -5, transform: [{ translateX: -56 }, { translateY: 18 }, { rotate: '-10deg' }] },
-  { sunAltitudeDeg: 11, transform: [{ translateX: 56 }, { translateY: 18 }, { rotate: '10deg' }] },
-  { sunAltitudeDeg: 1.5, transform: [] },
+  {
+    sunAltitudeDeg: -5,
+    sunX: 0.5,
+    transform: [{ translateX: -56 }, { translateY: 18 }, { rotate: '-10deg' }],
+  },
+  { sunAltitudeDeg: 11, sunX: 0.3, transform: [{ translateX: 56 }, { translateY: 18 }, { rotate: '10deg' }] },
+  { sunAltitudeDeg: 1.5, sunX: 0.5, transform: [] },
 ];
 
 /** Three photo prints in a fan. */
@@ -16,12 +20,12 @@ export function PrintsIllustration(): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.illustration}>
-      {PRINTS.map(({ sunAltitudeDeg, transform }) => (
+      {PRINTS.map(({ sunAltitudeDeg, sunX, transform }) => (
         <View key={sunAltitudeDeg} style={[styles.print, { transform }]}>
           <View style={styles.picture}>
             <SkyScene
               sunAltitudeDeg={sunAltitudeDeg}
-              sunX={0.5}
+              sunX={sunX}
               sunRadius={14}
               ridgeHeight={36}
               groundHeight={34}

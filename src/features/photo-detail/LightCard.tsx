@@ -7,24 +7,18 @@ import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import { formatAltitude, formatBearing } from '@/domain/location/bearing';
-import { formatTimeAtOffset, getCaptureIsoDate } from '@/domain/photos/captureTime';
+import { formatTimeAtOffset } from '@/domain/photos/captureTime';
 import { type Photo, PHOTO_KIND_LABELS } from '@/domain/photos/photo';
-import { describePhotoLight } from '@/domain/photos/photoLight';
 import type { PhotoLocation } from '@/domain/photos/photoLocation';
 import { LIGHT_PHASE_LABELS } from '@/domain/solar';
-import { addDays } from '@/domain/time/isoDate';
 import { useAppStore } from '@/state/AppContext';
-import { useSunDays } from '@/state/hooks/useSunDays';
 import { RADII, SPACING } from '@/theme';
+
+import { usePhotoLight } from './usePhotoLight';
 
 export function LightCard({ photo, location }: { photo: Photo; location: PhotoLocation }): ReactElement {
   const uses24HourClock = useAppStore('device', (state) => state.uses24HourClock);
-  const sunDays = useSunDays(location, addDays(getCaptureIsoDate(photo), -1), 3);
-  const { phase, summary, altitudeDeg, azimuthDeg, nearestEvent } = describePhotoLight(
-    photo,
-    location,
-    sunDays,
-  );
+  const { phase, summary, altitudeDeg, azimuthDeg, nearestEvent } = usePhotoLight(photo, location);
 
   return (
     <Card title="The light">

@@ -8,8 +8,8 @@ import { clampNumber } from '@/domain/math/interpolation';
 import type { Photo } from '@/domain/photos/photo';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
-import { PhotoPlaceholder } from '../gallery/PhotoPlaceholder';
 import { PhotoImage } from '../gallery/PhotoImage';
+import { PhotoPlaceholder } from '../gallery/PhotoPlaceholder';
 import { useStoredImage } from '../gallery/useStoredImage';
 import { usePhotoZoom } from './usePhotoZoom';
 

@@ -3,11 +3,11 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point, Size } from '@/domain/charts/geometry';
 import {
   clampTransform,
   IDENTITY_TRANSFORM,
   scaleTransform,
-  type Size,
   type ZoomTransform,
 } from '@/domain/photos/zoomTransform';
 
@@ -18,7 +18,7 @@ interface PhotoZoom {
   gesture: ComposedGesture;
   isZoomed: boolean;
   /** Zooms in at `focus`, which defaults to the centre, or back out. */
-  toggleZoom(focus?: { x: number; y: number }): void;
+  toggleZoom(focus?: Point): void;
 }
 
 /** Pinch, drag and double-tap zoom for an image of `aspectRatio` that fits `frame`. */

@@ -46,7 +46,7 @@ export function CaptureFields({ control, draft, onChooseLocation }: CaptureField
           message="This file doesn’t say when it was taken. Check the date and time."
         />
       )}
-      <FieldPair>
+      <FieldPair minFieldWidth={142}>
         <PickerField
           label="Date"
           text={formatDate(isoDate, 'dayMonthYear')}

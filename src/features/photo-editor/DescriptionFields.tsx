@@ -4,10 +4,12 @@ import { useController } from 'react-hook-form';
 import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { PHOTO_KIND_LABELS, PHOTO_KINDS } from '@/domain/photos/photo';
 
 import { FieldGroup } from './FieldGroup';
-import { KIND_OPTIONS } from './kindOptions';
 import type { PhotoFormControl } from './usePhotoForm';
+
+const KIND_OPTIONS = PHOTO_KINDS.map((kind) => ({ value: kind, label: PHOTO_KIND_LABELS[kind] }));
 
 export function DescriptionFields({ control }: { control: PhotoFormControl }): ReactElement {
   const { field: kindField } = useController({ control, name: 'kind' });

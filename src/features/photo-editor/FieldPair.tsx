@@ -3,15 +3,18 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
-const MIN_FIELD_WIDTH = 120;
+interface FieldPairProps extends PropsWithChildren {
+  /** At the default text size. */
+  minFieldWidth?: number;
+}
 
-/** Two fields of equal width, stacked when the text is too large for both. */
-export function FieldPair({ children }: PropsWithChildren): ReactElement {
+/** Two fields of equal width, stacked when they do not fit side by side. */
+export function FieldPair({ minFieldWidth = 120, children }: FieldPairProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.pair}>
       {Children.map(children, (field) => (
-        <View style={{ flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}>{field}</View>
+        <View style={{ flexGrow: 1, flexBasis: minFieldWidth * fontScale }}>{field}</View>
       ))}
     </View>
   );

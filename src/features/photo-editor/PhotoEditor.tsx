@@ -12,12 +12,12 @@ import type { Photo, PhotoDetails } from '@/domain/photos/photo';
 import type { PhotoDraft } from '@/domain/photos/photoDraft';
 import { IMPORT_FAILURE_TEXTS } from '@/domain/photos/sourceFile';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
+import { useGuardedExit } from '@/state/hooks/useGuardedExit';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { DeletePhotoButton } from '../gallery/DeletePhotoButton';
 import { HeaderNotice } from '../gallery/HeaderNotice';
-import { useExclusiveTask } from '../gallery/useExclusiveTask';
-import { useGuardedExit } from '../gallery/useGuardedExit';
 import { CameraFields } from './CameraFields';
 import { CaptureFields } from './CaptureFields';
 import { DescriptionFields } from './DescriptionFields';

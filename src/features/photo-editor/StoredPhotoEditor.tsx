@@ -20,7 +20,13 @@ export function StoredPhotoEditor({ photo }: { photo: Photo }): ReactElement {
   return (
     <PhotoEditor
       storedPhoto={photo}
-      preview={uri ? <EditorPreview uri={uri} thumbnailUri={thumbnailUri} /> : <PhotoPlaceholder filePath={photo.filePath} />}
+      preview={
+        uri ? (
+          <EditorPreview uri={uri} thumbnailUri={thumbnailUri} />
+        ) : (
+          <PhotoPlaceholder filePath={photo.filePath} />
+        )
+      }
       createDraft={() => createPhotoDraft(photo, spots, phoneClock)}
       onSave={(details) => updatePhoto(photo.id, details)}
     />

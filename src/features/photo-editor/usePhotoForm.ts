@@ -27,7 +27,7 @@ export function usePhotoForm(
         if (type !== 'change') return;
         isKindChosen ||= name === 'kind';
         const captureTime = parseTimeFields(values, timeContext);
-        if (captureTime && !isKindChosen)
+        if (captureTime && values.location && !isKindChosen)
           setValue('kind', suggestPhotoKind(values.location, captureTime.takenAtMs));
       },
     });

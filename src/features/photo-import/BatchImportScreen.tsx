@@ -12,9 +12,9 @@ import { MAX_IMPORT_COUNT } from '@/domain/photos/sourceFile';
 import { formatCount } from '@/domain/units/formatMeasurement';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useAppStore } from '@/state/AppContext';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
+import { useGuardedExit } from '@/state/hooks/useGuardedExit';
 
-import { useExclusiveTask } from '../gallery/useExclusiveTask';
-import { useGuardedExit } from '../gallery/useGuardedExit';
 import { BatchOptionsForm } from './BatchOptionsForm';
 import { BatchProgressView } from './BatchProgressView';
 import { BatchSummaryView } from './BatchSummaryView';

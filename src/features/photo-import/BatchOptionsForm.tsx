@@ -6,18 +6,14 @@ import { Card } from '@/components/Card';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import type { BatchOptions } from '@/domain/photos/batchImport';
 import { MAX_IMPORT_COUNT, type SourceFile } from '@/domain/photos/sourceFile';
 import { formatCount } from '@/domain/units/formatMeasurement';
 
-import { FieldGroup } from '../photo-editor/FieldGroup';
-import { KIND_OPTIONS } from '../photo-editor/kindOptions';
 import { LocationChooser } from '../photo-editor/LocationChooser';
 import { LocationField } from '../photo-editor/LocationField';
+import { BatchKindField } from './BatchKindField';
 import { BatchPreview } from './BatchPreview';
-
-const BATCH_KIND_OPTIONS = [{ value: null, label: 'Auto' }, ...KIND_OPTIONS];
 
 interface BatchOptionsFormProps {
   control: Control<BatchOptions>;
@@ -53,18 +49,11 @@ export function BatchOptionsForm({
             control={control}
             name="title"
             label="Title"
-            placeholder="One title for the whole set"
+            placeholder="Name this set"
             hint="Each photo keeps its own time and camera details."
             returnKeyType="done"
           />
-          <FieldGroup label="Kind" hint="Auto goes by where the sun was in each photo.">
-            <SegmentedControl
-              label="Kind"
-              options={BATCH_KIND_OPTIONS}
-              value={kindField.value}
-              onChange={kindField.onChange}
-            />
-          </FieldGroup>
+          <BatchKindField value={kindField.value} onChange={kindField.onChange} />
           <LocationField
             location={locationField.value}
             hint="Used for photos that don’t record their own."

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { MAX_IMPORT_COUNT } from '@/domain/photos/sourceFile';
 import { useDependencies, useStores } from '@/state/AppContext';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
-import { useExclusiveTask } from '../gallery/useExclusiveTask';
 import { type NavigationMethod, openSourceFiles } from './openSourceFiles';
 
 export interface LibraryImport {

@@ -8,6 +8,7 @@ import { getPhotoPaths } from '@/domain/photos/photoPaths';
 import type { PreparedFile, SourceFile } from '@/domain/photos/sourceFile';
 
 import type { AppDependencies } from '../AppDependencies';
+import { createTaskQueue } from '../createTaskQueue';
 import { type LoadStatus, toLoadFailure } from './loadStatus';
 
 interface PhotoSource {
@@ -41,9 +42,10 @@ export function createPhotoStore(
   repositories: Repositories,
 ): StoreApi<PhotosState> {
   const pendingWrites = createPendingPhotoWrites(keyValueStore);
-  let loadCount = 0;
+  // A load treats every pending write as interrupted, so it must never overlap a write.
+  const enqueueTask = createTaskQueue();
 
-  /** If a file cannot be deleted, the write stays pending and the next launch tries again. */
+  /** If a file cannot be deleted, the write stays pending and the next load tries again. */
   async function deletePhotoFiles({ id, filePath, thumbnailPath }: PendingPhotoWrite): Promise<void> {
     const results = await Promise.allSettled([
       fileStorage.deleteFile(filePath),
@@ -58,7 +60,7 @@ export function createPhotoStore(
       await fileStorage.copyFileIn(file.uri, photo.filePath);
       if (file.thumbnailUri !== null) await fileStorage.copyFileIn(file.thumbnailUri, photo.thumbnailPath);
       const storedPhoto = await repositories.photos.savePhoto(photo);
-      void pendingWrites.removeWrite(photo.id);
+      await pendingWrites.removeWrite(photo.id);
       return storedPhoto;
     } catch (error) {
       await deletePhotoFiles(photo);
@@ -92,44 +94,41 @@ export function createPhotoStore(
       loadStatus: 'loading',
       stagedFiles: [],
       stageFiles: (stagedFiles) => set({ stagedFiles }),
-      writePhoto,
+      writePhoto: (file, photo) => enqueueTask(() => writePhoto(file, photo)),
 
-      async loadPhotos() {
-        // After the first load, a pending write or a restore can be in progress.
-        const isFirstLoad = ++loadCount === 1;
-        try {
-          const photos = await repositories.photos.listPhotos();
-          if (isFirstLoad) await resolveInterruptedWrites(photos);
-          set({ photos, loadStatus: 'ready' });
-        } catch (error) {
-          set({ loadStatus: toLoadFailure(error) });
-        }
-      },
+      loadPhotos: () =>
+        enqueueTask(async () => {
+          try {
+            const photos = await repositories.photos.listPhotos();
+            await resolveInterruptedWrites(photos);
+            set({ photos, loadStatus: 'ready' });
+          } catch (error) {
+            set({ loadStatus: toLoadFailure(error) });
+          }
+        }),
 
-      async addPhoto(file, details) {
-        const id = createId();
-        const photo: Photo = {
-          ...details,
-          ...getPhotoPaths(id, file.extension),
-          id,
-          createdAtMs: clock.getNowMs(),
-        };
-        const storedPhoto = await writePhoto(file, photo);
-        upsertPhoto(storedPhoto);
-        return storedPhoto;
-      },
+      addPhoto: (file, details) =>
+        enqueueTask(async () => {
+          const id = createId();
+          const paths = getPhotoPaths(id, file.extension);
+          const photo = await writePhoto(file, { ...details, ...paths, id, createdAtMs: clock.getNowMs() });
+          upsertPhoto(photo);
+          return photo;
+        }),
 
-      async updatePhoto(photoId, details) {
-        upsertPhoto(await repositories.photos.savePhoto({ ...getPhoto(photoId), ...details }));
-      },
+      updatePhoto: (photoId, details) =>
+        enqueueTask(async () => {
+          upsertPhoto(await repositories.photos.savePhoto({ ...getPhoto(photoId), ...details }));
+        }),
 
-      async deletePhoto(photoId) {
-        const photo = getPhoto(photoId);
-        await pendingWrites.addWrite(photo);
-        await repositories.photos.deletePhoto(photoId);
-        set({ photos: get().photos.filter(({ id }) => id !== photoId) });
-        await deletePhotoFiles(photo);
-      },
+      deletePhoto: (photoId) =>
+        enqueueTask(async () => {
+          const photo = getPhoto(photoId);
+          await pendingWrites.addWrite(photo);
+          await repositories.photos.deletePhoto(photoId);
+          set({ photos: get().photos.filter(({ id }) => id !== photoId) });
+          await deletePhotoFiles(photo);
+        }),
     };
   });
 }

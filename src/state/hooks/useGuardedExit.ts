@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useUnsavedChangesGuard } from '@/state/hooks/useDiscardConfirmation';
+import { useUnsavedChangesGuard } from './useDiscardConfirmation';
 
 /**
  * Like `useUnsavedChangesGuard`, and returns a function that leaves without the confirmation. That function
