@@ -7,6 +7,7 @@ import { SUN_COLORS } from '@/theme/lightColors';
 import { DARK_PALETTE } from '@/theme/palettes';
 import {
   blendColors,
+  getRidgeColor,
   getScrimOpacity,
   getSkyColors,
   sampleGradient,
@@ -66,7 +67,6 @@ function sampleSky(skyColors: SkyColors): string[] {
 /** Returns the scene for `sunAltitudeDeg`, which is a whole number, so that timeline entries share scenes. */
 export const getWidgetScene = memoize((sunAltitudeDeg: number): WidgetScene => {
   const skyColors = getSkyColors(sunAltitudeDeg);
-  const hazeColor = blendColors(skyColors[1], skyColors[2], 0.6);
   const sun = {
     color: SUN_COLORS.disc,
     glowColor: SUN_COLORS.glow,
@@ -80,7 +80,7 @@ export const getWidgetScene = memoize((sunAltitudeDeg: number): WidgetScene => {
     ...(sunAltitudeDeg > THRESHOLDS_DEG.horizon && { sun }),
     ridges: RIDGES.map(({ groundShare, ...ellipse }) => ({
       ...ellipse,
-      color: blendColors(hazeColor, DARK_PALETTE.ground, groundShare),
+      color: getRidgeColor(skyColors, groundShare),
     })),
     groundColor: DARK_PALETTE.ground,
     groundY: 48,

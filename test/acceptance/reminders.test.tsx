@@ -24,7 +24,7 @@ async function listReminderLocationNames(standIns) {
 }
 
 async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
   await advanceTime();
 }
 

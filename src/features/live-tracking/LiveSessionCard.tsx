@@ -25,7 +25,7 @@ export function LiveSessionCard({ session }: { session: LiveSession }): ReactEle
 
   return (
     <Card
-      title="Live on your Lock Screen"
+      title="On your Lock Screen"
       accessory={<Icon name="radio-outline" size={18} color="primary" />}
       style={styles.card}
     >

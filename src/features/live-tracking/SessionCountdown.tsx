@@ -17,7 +17,7 @@ export function SessionCountdown({ session }: { session: LiveSession }): ReactEl
     <>
       <View style={styles.row}>
         <View style={styles.titles}>
-          <Text variant="heading" color="primary">
+          <Text variant="label" color="primary">
             Golden hour
           </Text>
           <Text variant="caption" color="onSkySecondary" numberOfLines={2}>

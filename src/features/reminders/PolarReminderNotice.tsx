@@ -21,7 +21,7 @@ export function PolarReminderNotice({ location }: { location: ZonedCoordinates }
       icon={polarState === 'polar-day' ? 'sunny-outline' : 'moon-outline'}
       tone="blue"
       title={POLAR_MESSAGES[polarState]}
-      message={`${nextEventText}. Until then, you only hear about the light that does happen there.`}
+      message={`${nextEventText}. Until then, there are fewer reminders, or none at all.`}
     />
   );
 }
