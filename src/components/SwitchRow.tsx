@@ -27,7 +27,7 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
       </Pressable>
       <View>
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}
