@@ -11,7 +11,7 @@ interface FullWidthArtworkProps {
 }
 
 const ASPECT_RATIO = CANVAS_WIDTH / CANVAS_HEIGHT;
-/** Covers the widest phone, so that the first frame is cropped instead of leaving a gap. */
+/** Covers a card on a 440 pt screen, so that the first frame is cropped instead of leaving a gap. */
 const INITIAL_WIDTH = 408;
 
 /** The whole of a scene, at the width of its parent. */

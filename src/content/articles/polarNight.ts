@@ -4,7 +4,7 @@ export const POLAR_NIGHT_ARTICLE: Article = {
   id: 'polar-night',
   title: 'Polar night: a winter without sunrise',
   introduction:
-    'Late in October, the sun lifts its upper edge over the horizon at Svalbard’s latitude for the last time that year. The next sunrise is nearly four months away. This is polar night: any stretch of more than 24 hours in which the sun does not come up.',
+    'Late in October, in the middle of Svalbard, the sun lifts its upper edge over the horizon for the last time that year. The next sunrise is nearly four months away. This is polar night: any stretch of more than 24 hours in which the sun does not come up.',
   example: {
     location: {
       name: 'Longyearbyen',

@@ -35,7 +35,7 @@ export const SEA_LOCATIONS = [
     timeZone: 'Europe/Dublin',
     viewpoint: 'O’Brien’s Tower',
     blurb:
-      'The headlands recede south-west towards Hag’s Head. In summer the sun sets in the north-west and lights their faces; in midwinter it sets just beyond the last of them, leaving layered silhouettes. Stay behind the walls, as the gusts are fierce.',
+      'The headlands recede south-west towards Hag’s Head. In summer the sun sets in the north-west and lights their faces; in midwinter it sets just to the right of the last one, leaving layered silhouettes. Stay behind the walls, as the gusts are fierce.',
   },
   {
     id: 'twelve-apostles',

@@ -39,6 +39,6 @@ export function AchievementTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: 2 },
+  tile: { width: '33.33%', alignItems: 'center', paddingHorizontal: SPACING.xs },
   title: { marginTop: SPACING.sm },
 });
