@@ -3,6 +3,7 @@ import { storedActiveLocation } from '@/data/storage/preferences';
 import { LISBON, REYKJAVIK } from '../sample-data/locations';
 import { createSampleSpot, DEMO_SPOTS, GRACA_SPOT } from '../sample-data/sampleSpots';
 import type { Scenario } from './Scenario';
+import { seedEarnedProgress } from './seedProgress';
 import { seedActiveLocation, seedSpots } from './seedStorage';
 
 const VALLEY_SPOT = createSampleSpot(4, {
@@ -28,6 +29,7 @@ export const SPOT_SCENARIOS = {
     async prepareStandIns(standIns) {
       await seedSpots(standIns, [...DEMO_SPOTS, VALLEY_SPOT, createSampleSpot(5, REYKJAVIK)]);
       await seedActiveLocation(standIns, GRACA_SPOT);
+      await seedEarnedProgress(standIns);
     },
   },
   'location-withdrawn': {

@@ -24,6 +24,12 @@ defineScreenStates('spots', [
   { name: 'empty', route: '/spots', scenario: 'empty' },
   { name: 'unavailable', route: '/spots', scenario: 'database-error' },
   {
+    name: 'picker',
+    route: '/settings/widget',
+    scenario: 'medium-journal',
+    reachState: (page) => page.getByRole('button', { name: /Last-used location/ }).click(),
+  },
+  {
     name: 'save',
     route: '/horizon',
     scenario: 'empty',
@@ -52,7 +58,7 @@ defineScreenStates('spots', [
     scenario: 'ridge',
     async reachState(page) {
       await openRidgeEditor(page);
-      await page.getByRole('button', { name: 'Work out the western ridge' }).click();
+      await page.getByRole('button', { name: 'Work out the west ridge' }).click();
       await page.getByLabel('Height above you (m)').click();
       await page.keyboard.type('620');
       await page.getByLabel('Distance from you (km)').fill('2.4');

@@ -113,8 +113,8 @@ describe('editing a spot', () => {
 });
 
 describe('ridge editor', () => {
-  const EAST_LABEL = 'Eastern ridge (°)';
-  const WEST_LABEL = 'Western ridge (°)';
+  const EAST_LABEL = 'East ridge (°)';
+  const WEST_LABEL = 'West ridge (°)';
 
   async function openRidgeEditor(options = {}) {
     const { standIns } = await renderApp({
@@ -164,7 +164,7 @@ describe('ridge editor', () => {
 
   it('computes an angle from a height and a distance in the user’s units', async () => {
     await openRidgeEditor({ prepareStandIns: (standIns) => seedSettings(standIns, { units: 'imperial' }) });
-    await pressControl('Work out the eastern ridge');
+    await pressControl('Work out the east ridge');
     await enterText('Height above you (ft)', '2640');
     await enterText('Distance from you (mi)', '1');
 
@@ -175,7 +175,7 @@ describe('ridge editor', () => {
 
   it('does not read a height of "1,200" as 1.2', async () => {
     await openRidgeEditor();
-    await pressControl('Work out the western ridge');
+    await pressControl('Work out the west ridge');
     await enterText('Height above you (m)', '1,200');
     await enterText('Distance from you (km)', '3');
 

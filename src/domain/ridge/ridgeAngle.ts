@@ -13,7 +13,7 @@ export const RIDGE_UNITS: Record<UnitSystem, { height: LengthUnit; distance: Len
   imperial: { height: 'ft', distance: 'mi' },
 };
 
-export interface RidgeMeasurements {
+interface RidgeMeasurements {
   height: string;
   distance: string;
 }

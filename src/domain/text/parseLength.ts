@@ -11,8 +11,7 @@ const LENGTH_UNITS = {
 
 export type LengthUnit = keyof typeof LENGTH_UNITS;
 
-export type ParsedLength =
-  { status: 'valid'; meters: number } | { status: 'ambiguous' } | { status: 'invalid' };
+type ParsedLength = { status: 'valid'; meters: number } | { status: 'ambiguous' } | { status: 'invalid' };
 
 /** `1,200` and `1.200` are each 1200 in some countries and 1.2 in others. */
 const AMBIGUOUS_SEPARATOR_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;

@@ -26,6 +26,7 @@ export function ChoosePlacePrompt(): ReactElement {
         }
       >
         <View style={styles.actions}>
+          {problem && <PositionProblemNotice problem={problem} />}
           <Button
             label="Search for a place"
             icon="search-outline"
@@ -40,11 +41,10 @@ export function ChoosePlacePrompt(): ReactElement {
           />
         </View>
       </EmptyState>
-      {problem && <PositionProblemNotice problem={problem} />}
     </ScreenScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { minWidth: 240, gap: SPACING.sm },
+  actions: { flex: 1, maxWidth: 300, gap: SPACING.sm },
 });

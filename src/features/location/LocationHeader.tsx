@@ -18,7 +18,7 @@ export function LocationHeader(): ReactElement {
   const caption = useClockSelector(MINUTE_MS, (nowMs) =>
     location ? describeLocationTime(location, positionStatus, device, nowMs) : 'Longlight',
   );
-  const title = location?.name ?? 'No place yet';
+  const title = location?.name ?? 'No place';
 
   return (
     <>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Coordinates } from '@/domain/location/coordinates';
@@ -37,10 +36,9 @@ export function SpotCard({ spot, origin, nowMs, onEdit, onActivate }: SpotCardPr
           style={styles.body}
         >
           <SpotSummary spot={spot} origin={origin} nowMs={nowMs} />
-          <Icon name="create-outline" color="textSecondary" />
         </Touchable>
         <View style={styles.footer}>
-          <SpotSunset spot={spot} nowMs={nowMs} />
+          <SpotSunset spot={spot} />
           {isActive ? (
             <Badge label="In use" tone="success" />
           ) : (
@@ -64,17 +62,14 @@ export function SpotCard({ spot, origin, nowMs, onEdit, onActivate }: SpotCardPr
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { paddingHorizontal: SPACING.lg, borderRadius: RADII.card, backgroundColor: colors.surface },
-  body: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingTop: SPACING.lg,
-    paddingBottom: SPACING.md,
-  },
+  body: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
     minHeight: 61,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
@@ -82,7 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   target: { justifyContent: 'center' },
   pill: {
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.primaryContainer,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import { type Coordinates, formatCoordinates } from '@/domain/location/coordinates';
@@ -34,9 +35,12 @@ export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactEle
       </View>
       <View style={styles.texts}>
         <Text variant="heading">{spot.name}</Text>
-        <Text variant="captionBold" color="textSecondary">
-          {origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot)}
-        </Text>
+        <View style={styles.distanceRow}>
+          <Text variant="captionBold" color="textSecondary" style={styles.distance}>
+            {origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot)}
+          </Text>
+          <Icon name="create-outline" size={18} color="textSecondary" />
+        </View>
         {ridgeText !== null && (
           <Text variant="caption" color="textSecondary">
             {ridgeText}
@@ -53,7 +57,9 @@ export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, flexDirection: 'row', gap: SPACING.md },
+  summary: { flexDirection: 'row', gap: SPACING.md },
   thumbnail: { width: 68, height: 68, borderRadius: RADII.tile, overflow: 'hidden' },
   texts: { flex: 1, justifyContent: 'center', gap: 2 },
+  distanceRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  distance: { flex: 1 },
 });

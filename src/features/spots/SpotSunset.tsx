@@ -2,20 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { describeSpotSunset } from '@/domain/spots/describeSpot';
 import type { Spot } from '@/domain/spots/spot';
-import { getLocalIsoDate } from '@/domain/time/isoDate';
-import { useAppStore } from '@/state/AppContext';
-import { useClockFormat } from '@/state/hooks/usePreferences';
-import { useSunDay } from '@/state/hooks/useSunDays';
 import { RADII, SPACING, SUN_COLORS } from '@/theme';
 
+import { useTodaySunset } from '../famous-locations/useTodaySunset';
+
 /** Today's sunset at `spot`, in the spot's own zone. */
-export function SpotSunset({ spot, nowMs }: { spot: Spot; nowMs: number }): ReactElement {
-  const sunDay = useSunDay(spot, getLocalIsoDate(nowMs, spot.timeZone));
-  const clockFormat = useClockFormat(spot.timeZone);
-  const phoneTimeZone = useAppStore('device', (state) => state.timeZone);
-  const { title, detail } = describeSpotSunset(sunDay, clockFormat, phoneTimeZone);
+export function SpotSunset({ spot }: { spot: Spot }): ReactElement {
+  const { sunDay, sunsetText } = useTodaySunset(spot);
+  const { title, detail } = sunsetText;
 
   return (
     <View accessible style={styles.row}>
@@ -35,7 +30,7 @@ export function SpotSunset({ spot, nowMs }: { spot: Spot; nowMs: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: SUN_COLORS.sunset },
-  texts: { flex: 1 },
+  texts: { flexShrink: 1 },
 });

@@ -52,7 +52,7 @@ export function RidgeEditor({ control, location }: RidgeEditorProps): ReactEleme
           <RidgeAngleField
             control={control}
             name="eastRidgeDeg"
-            title="Eastern ridge"
+            title="East ridge"
             hint={describeSide('first')}
           />
         </View>
@@ -60,7 +60,7 @@ export function RidgeEditor({ control, location }: RidgeEditorProps): ReactEleme
           <RidgeAngleField
             control={control}
             name="westRidgeDeg"
-            title="Western ridge"
+            title="West ridge"
             hint={describeSide('last')}
           />
         </View>
