@@ -12,7 +12,7 @@ export function OutlookSkeleton(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label="Loading the forecast" style={styles.cards}>
       <Skeleton height={314} borderRadius={RADII.hero} />
-      <Card title="Reading the sky">
+      <Card title="Getting the forecast">
         {range(FACTOR_COUNT).map((index) => (
           <View key={index} style={styles.row}>
             <Skeleton width={40} height={40} borderRadius={RADII.pill} />

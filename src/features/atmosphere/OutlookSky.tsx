@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SkyScene } from '@/components/sky/SkyScene';
@@ -7,35 +7,45 @@ import { SCORE_APPEARANCES } from '@/theme/weatherColors';
 
 import { CloudLayers } from './CloudLayers';
 
-const TEXT_EXTENT = 0.7;
-/** These choose a picture; they are not the altitudes at the location. */
-const SUN_ALTITUDES_DEG = { scored: 0.7, noData: -5, polarNight: -10, midnightSun: 3.2 };
+/** Of the clouds, the sun and the ridges. Text stays above them. */
+export const SCENERY_HEIGHT = 92;
+const RIDGE_HEIGHT = 44;
+
+/** Selects a picture; the result is not the altitude at the location. */
+function getPictureAltitudeDeg(day: OutlookDay): number {
+  if (day.status === 'no-data') return -5;
+  return day.status === 'no-event' && day.polarState === 'polar-night' ? -10 : 0.7;
+}
 
 /** The background of the hero: the sky that the score promises, or the polar sky. */
 export function OutlookSky({ day }: { day: OutlookDay }): ReactElement {
-  if (day.status === 'no-data')
-    return <SkyScene sunAltitudeDeg={SUN_ALTITUDES_DEG.noData} textExtent={TEXT_EXTENT} />;
-  if (day.status === 'no-event') {
-    const sunAltitudeDeg =
-      day.polarState === 'polar-night' ? SUN_ALTITUDES_DEG.polarNight : SUN_ALTITUDES_DEG.midnightSun;
-    return <SkyScene sunAltitudeDeg={sunAltitudeDeg} textExtent={TEXT_EXTENT} />;
-  }
+  const [height, setHeight] = useState(0);
+  // Larger text reaches further into the bright part of the gradient, which ends halfway down the ridges.
+  const textExtent = height > SCENERY_HEIGHT ? (height - SCENERY_HEIGHT) / (height - RIDGE_HEIGHT / 2) : 0;
+  const skyScore = day.status === 'scored' ? day.skyScore : null;
+  const appearance = skyScore && SCORE_APPEARANCES[skyScore.label];
 
-  const { skyColors, sunOpacity, cloudColor } = SCORE_APPEARANCES[day.skyScore.label];
   return (
-    <>
+    <View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={StyleSheet.absoluteFill}
+    >
       <SkyScene
-        sunAltitudeDeg={SUN_ALTITUDES_DEG.scored}
-        skyColors={skyColors}
-        sunOpacity={sunOpacity}
+        sunAltitudeDeg={getPictureAltitudeDeg(day)}
+        skyColors={appearance?.skyColors}
+        sunOpacity={appearance?.sunOpacity}
         sunX={0.4}
-        textExtent={TEXT_EXTENT}
+        ridgeHeight={RIDGE_HEIGHT}
+        textExtent={textExtent}
       />
-      <View aria-hidden style={styles.clouds}>
-        <CloudLayers weather={day.skyScore.weather} color={cloudColor} />
-      </View>
-    </>
+      {appearance && (
+        <View style={styles.clouds}>
+          <CloudLayers weather={skyScore.weather} color={appearance.cloudColor} />
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ clouds: { position: 'absolute', left: 0, right: 0, bottom: 32 } });
+const styles = StyleSheet.create({ clouds: { position: 'absolute', left: 0, right: 0, bottom: 30 } });

@@ -12,7 +12,7 @@ import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 import { SCORE_APPEARANCES } from '@/theme/weatherColors';
 
 import { EventConditions } from './EventConditions';
-import { OutlookSky } from './OutlookSky';
+import { OutlookSky, SCENERY_HEIGHT } from './OutlookSky';
 
 interface ScoreHeroProps {
   day: OutlookDay;
@@ -81,8 +81,7 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: { borderRadius: RADII.hero, overflow: 'hidden', backgroundColor: colors.ground },
-  // The bottom padding keeps the text above the clouds and the sun.
-  sky: { minHeight: 260, padding: 20, paddingBottom: 92 },
+  sky: { minHeight: 260, padding: 20, paddingBottom: SCENERY_HEIGHT },
   passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { formatClockRange } from '@/domain/time/formatClockTime';
+import { containsTimestamp } from '@/domain/time/interval';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/units';
 import { describeComingUvPeak, findUvPeak } from '@/domain/weather/describeUv';
 import type { Forecast } from '@/domain/weather/forecast';
@@ -31,7 +32,7 @@ export function UvForecast({ location, forecast }: UvForecastProps): ReactElemen
   const sunDay = useSunDay(location, isoDate);
   const hours = listUvHours(forecast, location, isToday ? { startMs: nowMs, endMs: nowMs + DAY_MS } : sunDay);
   const referenceMs = isToday ? nowMs : sunDay.solarNoonMs;
-  const referenceUvIndex = hours.find((hour) => hour.endMs > referenceMs)?.uvIndex ?? null;
+  const referenceUvIndex = hours.find((hour) => containsTimestamp(hour, referenceMs))?.uvIndex ?? null;
 
   if (referenceUvIndex === null) {
     return (
