@@ -18,7 +18,7 @@ export interface OverlayFrame {
 }
 
 /** Points between the horizon circle and the edge of the view, for the hour labels. */
-const HORIZON_MARGIN = { horizontal: 50, vertical: 24 };
+const HORIZON_MARGIN = { horizontal: 52, vertical: 26 };
 const MAX_RAY_LENGTH_METERS = 3_000_000;
 /** A shape that reaches a pole cannot be drawn in the Mercator projection. */
 const MAX_POLE_DISTANCE_SHARE = 0.9;

@@ -14,7 +14,7 @@ export function AlignmentTips(): ReactElement {
       <ListRow
         icon="footsteps-outline"
         title="A few steps change the date"
-        subtitle="On Horizon, touch and hold the map exactly where you’ll stand."
+        subtitle="On Horizon, long-press the map exactly where you’ll stand."
       />
     </Card>
   );

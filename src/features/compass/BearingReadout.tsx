@@ -2,30 +2,34 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { RADII } from '@/theme';
+import { RADII, SPACING } from '@/theme';
 
 interface BearingReadoutProps {
   /** Of the matching mark on the dial. */
   color: string;
   label: string;
+  clockTime?: string;
   value: string;
   note?: string | null;
 }
 
-export function BearingReadout({ color, label, value, note }: BearingReadoutProps): ReactElement {
+const NO_BREAK_SPACE = '\u00A0';
+
+export function BearingReadout({ color, label, clockTime, value, note }: BearingReadoutProps): ReactElement {
   return (
-    <View accessible testID="bearing-readout">
+    <View accessible testID="bearing-readout" style={styles.readout}>
       <View style={styles.labelRow}>
         <View style={[styles.swatch, { backgroundColor: color }]} />
         <Text variant="caption" color="textSecondary" style={styles.label}>
           {label}
+          {clockTime !== undefined && ` ${clockTime.replace(' ', NO_BREAK_SPACE)}`}
         </Text>
       </View>
       <Text variant="heading" isTabular>
         {value}
       </Text>
       {Boolean(note) && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.note}>
           {note}
         </Text>
       )}
@@ -34,7 +38,17 @@ export function BearingReadout({ color, label, value, note }: BearingReadoutProp
 }
 
 const styles = StyleSheet.create({
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The value is beside the label across a whole card, and wraps below it in the column beside the dial.
+  readout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  note: { width: '100%' },
+  labelRow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
   swatch: { width: 9, height: 9, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function CompassCard({ location }: { location: ActiveLocation }): ReactEl
         <CompassDial store={store} sunDay={sunDay} targetBearingDeg={targetBearingDeg}>
           <DialSun location={location} />
         </CompassDial>
-        <View style={isSideBySide ? styles.readoutColumn : styles.readoutGrid}>
+        <View style={[styles.readouts, isSideBySide && styles.sideBySideReadouts]}>
           {HORIZON_EVENT_KINDS.map((kind) => (
             <EventBearingReadout key={kind} kind={kind} sunDay={sunDay} timeZone={location.timeZone} />
           ))}
@@ -53,6 +53,6 @@ export function CompassCard({ location }: { location: ActiveLocation }): ReactEl
 const styles = StyleSheet.create({
   body: { rowGap: SPACING.lg, columnGap: '7%' },
   sideBySideBody: { flexDirection: 'row', alignItems: 'center' },
-  readoutColumn: { flex: 1, gap: SPACING.md },
-  readoutGrid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.md },
+  readouts: { gap: SPACING.md },
+  sideBySideReadouts: { flex: 1 },
 });

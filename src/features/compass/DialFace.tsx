@@ -14,8 +14,6 @@ export interface DialFaceProps {
 }
 
 export const DIAL_RADIUS = 84;
-/** A cardinal letter stays legible over a cone. */
-const CONE_OPACITY = 0.7;
 const DIAMETER = 2 * DIAL_RADIUS;
 const MINOR_TICKS_PATH = buildRadialLinesPath(range(0, 360, 5), DIAL_RADIUS - 6, DIAL_RADIUS - 2);
 const MAJOR_TICKS_PATH = buildRadialLinesPath(range(0, 360, 30), DIAL_RADIUS - 10, DIAL_RADIUS - 2);
@@ -33,13 +31,10 @@ export const DialFace = memo(function DialFace({ sunDay, targetBearingDeg }: Dia
       <Path d={MAJOR_TICKS_PATH} stroke={colors.textSecondary} strokeWidth={1.75} />
       {sunDay &&
         listHorizonEvents(sunDay).map(({ kind, bearingDeg }) => (
-          <Path
-            key={kind}
-            d={buildConePath(bearingDeg, DIAL_RADIUS)}
-            fill={SUN_COLORS[kind]}
-            fillOpacity={CONE_OPACITY}
-          />
+          <Path key={kind} d={buildConePath(bearingDeg, DIAL_RADIUS)} fill={SUN_COLORS[kind]} />
         ))}
+      {/* Dims the cones inside the ticks, where they pass below the cardinal letters. */}
+      <Circle r={DIAL_RADIUS - 13} fill={colors.surfaceVariant} fillOpacity={0.5} />
       {targetBearingDeg !== undefined && (
         <Path
           d={buildRadialLinesPath([targetBearingDeg], 0, DIAL_RADIUS)}

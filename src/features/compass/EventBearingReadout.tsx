@@ -28,7 +28,8 @@ export function EventBearingReadout({ kind, sunDay, timeZone }: EventBearingRead
   return (
     <BearingReadout
       color={SUN_COLORS[kind]}
-      label={`${eventLabel} ${formatClockTime(event.timestampMs, clockFormat)}`}
+      label={eventLabel}
+      clockTime={formatClockTime(event.timestampMs, clockFormat)}
       value={formatBearing(event.bearingDeg)}
       note={formatDayOffset(event.timestampMs, event.isoDate, timeZone)}
     />

@@ -17,12 +17,14 @@ export function SunBearingReadout({ location }: { location: ZonedCoordinates }):
   const clockFormat = useClockFormat(location.timeZone);
   const nowMs = useNowMs(MINUTE_MS);
   const instantMs = useDisplayedInstantMs(location);
+  const isNow = instantMs === nowMs;
   const sunPosition = computeSunPosition(location, instantMs);
 
   return (
     <BearingReadout
       color={getSunMarkerColor(sunPosition)}
-      label={instantMs === nowMs ? 'Sun now' : `Sun at ${formatClockTime(instantMs, clockFormat)}`}
+      label={isNow ? 'Sun now' : 'Sun at'}
+      clockTime={isNow ? undefined : formatClockTime(instantMs, clockFormat)}
       value={formatBearing(sunPosition.azimuthDeg)}
       note={describeSunHeight(sunPosition)}
     />

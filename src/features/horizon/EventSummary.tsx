@@ -21,6 +21,7 @@ interface EventSummaryProps {
 export function EventSummary({ location, event, hasCountdown }: EventSummaryProps): ReactElement {
   const { kind, timestampMs, bearingDeg, isoDate, source } = event;
   const clockTime = formatClockTime(timestampMs, useClockFormat(location.timeZone));
+  const [digits, meridiem] = clockTime.split(' ');
   const dayOffset = formatDayOffset(timestampMs, isoDate, location.timeZone);
 
   return (
@@ -28,7 +29,7 @@ export function EventSummary({ location, event, hasCountdown }: EventSummaryProp
       <View style={styles.titleRow}>
         <Text role="heading" variant="label" color="onSky">
           {HORIZON_EVENT_LABELS[kind]}
-          {hasCountdown && ' in'}
+          {hasCountdown ? ' in' : dayOffset && ` (${dayOffset})`}
         </Text>
         <EventBadge
           location={location}
@@ -40,12 +41,8 @@ export function EventSummary({ location, event, hasCountdown }: EventSummaryProp
         <Countdown targetMs={timestampMs} />
       ) : (
         <Text variant="display" color="onSky" isTabular>
-          {clockTime}
-          {dayOffset !== null && (
-            <Text variant="label" color="onSky" style={styles.dayOffset}>
-              {` ${dayOffset}`}
-            </Text>
-          )}
+          {digits}
+          {meridiem !== undefined && <Text variant="title" color="onSky">{` ${meridiem}`}</Text>}
         </Text>
       )}
       {source === 'computed' && (
@@ -65,6 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
-  dayOffset: { letterSpacing: 0 },
   source: { position: 'absolute', right: SPACING.xl, bottom: 3 },
 });

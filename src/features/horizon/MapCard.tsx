@@ -25,12 +25,10 @@ export function MapCard({ location }: { location: ActiveLocation }): ReactElemen
     'spots',
     ({ spots, loadStatus }) => loadStatus === 'ready' && spots.length === 0,
   );
-  // A map that can still load keeps its size. Otherwise the panel takes only the height that it needs.
-  const hasMapSize = isMapVisible(status) || status === 'timed-out';
 
   return (
     <Card style={styles.card}>
-      <View style={hasMapSize && styles.map}>
+      <View style={isMapVisible(status) && styles.map}>
         <SunMap
           location={location}
           camera={camera}

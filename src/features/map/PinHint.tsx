@@ -7,7 +7,7 @@ import { SPACING } from '@/theme';
 export function PinHint(): ReactElement {
   return (
     <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-      Touch and hold the map to drop a pin
+      Long-press the map to drop a pin
     </Text>
   );
 }
