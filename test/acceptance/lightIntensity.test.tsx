@@ -42,6 +42,14 @@ describe('the light intensity card', () => {
     expect(intensityCard.queryText('Clear sky')).toBeVisible();
   });
 
+  it('labels the estimate as clear sky on a date outside the forecast', async () => {
+    await renderApp({ route });
+
+    for (let dayCount = 0; dayCount < 3; dayCount++) await pressControl('Previous day');
+
+    expect(intensityCard.queryText('Clear sky')).toBeVisible();
+  });
+
   it('leads with twilight in blue hour, above the sunlight figure', async () => {
     await renderApp({ route, now: BLUE_HOUR });
 

@@ -82,6 +82,15 @@ describe('the sun altitude card', () => {
     expect(altitudeCard.getChart()).toHaveAccessibilityValue({ text: /^18:27, Golden hour/ });
   });
 
+  it('reads out the sunrise of each date while Dawn is selected', async () => {
+    await renderApp({ route });
+    await altitudeCard.pressControl('Dawn', 'radio');
+
+    await pressControl('Next day');
+
+    expect(altitudeCard.getChart()).toHaveAccessibilityValue({ text: /^07:4\d, Golden hour/ });
+  });
+
   it('explains why there is no dusk under the midnight sun', async () => {
     await renderApp({ route, position: TROMSO, now: '2027-06-21T10:00:00Z' });
 

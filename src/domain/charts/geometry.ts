@@ -49,6 +49,12 @@ export function listSegmentBoxes(polyline: readonly Point[]): Box[] {
   });
 }
 
+/** Returns the corner on `side` of `plot` that is farther from the curve. */
+export function getFreeCorner({ curve, height }: Plot, side: keyof HorizontalSpan): keyof VerticalSpan {
+  const curveEnd = curve.at(side === 'left' ? 0 : -1);
+  return curveEnd && curveEnd.y < height / 2 ? 'bottom' : 'top';
+}
+
 /** Returns 0 at the start of `interval` and 1 at its end, without clamping. */
 export function getTimeFraction(interval: TimeInterval, timestampMs: number): number {
   return (timestampMs - interval.startMs) / (interval.endMs - interval.startMs);

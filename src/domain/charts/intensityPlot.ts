@@ -4,7 +4,15 @@ import range from 'lodash/range';
 import { LIGHT_SOURCE_LABELS, type LightSource } from '../light-intensity/lightEstimate';
 import { interpolateNumber } from '../math/interpolation';
 import type { TimeInterval } from '../solar';
-import { getTimeFraction, listPointRuns, type Plot, type Point, type Size } from './geometry';
+import {
+  type Box,
+  getFreeCorner,
+  getTimeFraction,
+  listPointRuns,
+  type Plot,
+  type Point,
+  type Size,
+} from './geometry';
 import type { LightSample } from './intensityView';
 import { type LabelRequest, type PlacedLabel, placeLabels } from './labelPlacement';
 import { LABEL_HEIGHT } from './labelSize';
@@ -32,6 +40,8 @@ const TICK_EXPONENTS = range(-3, 6);
 
 const LIGHT_SOURCES: readonly LightSource[] = ['sunlight', 'twilight', 'night'];
 const LABEL_MARGIN = 2;
+const LABEL_HEIGHT_FRACTION = 0.4;
+const CORNER_BUTTON_SIZE = { width: 150, height: 38 };
 
 function formatLuxTick(exponent: number): string {
   if (exponent >= 3) return `${10 ** (exponent - 3)}k`;
@@ -65,9 +75,20 @@ function listLabelRequests(curve: readonly LightPoint[], height: number): LabelR
       text: LIGHT_SOURCE_LABELS[source],
       region: { left: run.left + LABEL_MARGIN, right: run.right - LABEL_MARGIN, top: 0, bottom: height },
       anchorXs: [(run.left + run.right) / 2],
-      anchorY: height * 0.4,
+      anchorY: height * LABEL_HEIGHT_FRACTION,
     };
   });
+}
+
+/** Returns the area that a button covers while the cursor is later than the chart's interval. */
+function getCornerButtonBox(plot: Plot): Box {
+  const top = getFreeCorner(plot, 'right') === 'top' ? 0 : plot.height - CORNER_BUTTON_SIZE.height;
+  return {
+    left: plot.width - CORNER_BUTTON_SIZE.width,
+    right: plot.width,
+    top,
+    bottom: top + CORNER_BUTTON_SIZE.height,
+  };
 }
 
 /** Returns the geometry of everything that the intensity chart draws inside its axes. */
@@ -91,10 +112,7 @@ export function layOutIntensityPlot(
     top: y - LABEL_MARGIN,
     bottom: y + LABEL_MARGIN,
   }));
-  return {
-    ...size,
-    curve,
-    axis,
-    labels: placeLabels(listLabelRequests(curve, size.height), curve, gridLines),
-  };
+  const plot = { ...size, curve };
+  const obstacles = [...gridLines, getCornerButtonBox(plot)];
+  return { ...plot, axis, labels: placeLabels(listLabelRequests(curve, size.height), curve, obstacles) };
 }

@@ -4,7 +4,7 @@ import type { Size } from './geometry';
 
 export const LABEL_HEIGHT = 12;
 
-/** Upper bounds of the advance widths of Manrope Bold at 11 pt, the font of every chart label. */
+/** Advance widths, rounded up, of Manrope Bold at 11 pt, the font of every chart label. */
 const CHARACTER_WIDTHS = [
   { characters: ' .:il', width: 3.6 },
   { characters: '1rt', width: 5 },

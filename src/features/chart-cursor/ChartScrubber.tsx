@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ChartCursor, type CursorVariant } from '@/components/charts/ChartCursor';
 import { ScrubArea } from '@/components/ScrubArea';
 import { type ChartTimeline, formatTimelineInstant, isOnChart } from '@/domain/charts/chartTimeline';
-import { getTimeFraction, type Plot } from '@/domain/charts/geometry';
+import { getFreeCorner, getTimeFraction, type Plot } from '@/domain/charts/geometry';
 import { clampNumber } from '@/domain/math/interpolation';
 import type { TimeInterval } from '@/domain/time/interval';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/units';
@@ -28,11 +28,6 @@ interface ChartScrubberProps {
 
 function getScreenReaderStepMs({ startMs, endMs }: TimeInterval): number {
   return (endMs - startMs > 6 * HOUR_MS ? 30 : 5) * MINUTE_MS;
-}
-
-function getFreeCorner({ curve, height }: Plot, side: 'left' | 'right'): 'top' | 'bottom' {
-  const curveEnd = curve.at(side === 'left' ? 0 : -1);
-  return curveEnd && curveEnd.y < height / 2 ? 'bottom' : 'top';
 }
 
 /** The interactive layer of a chart, and its only part that re-renders when the cursor moves. */

@@ -8,7 +8,7 @@ import { useClockFormat } from '@/state/hooks/usePreferences';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
 import { useSunDay, useSunDays } from '@/state/hooks/useSunDays';
 
-/** A `SunDay` is offset from its calendar date, so now can be in yesterday's and 24 h ahead in the day after tomorrow's. */
+/** From the day before the selected date to two days after it, since a `SunDay` is offset from its calendar date. */
 const SUN_DAY_COUNT = 4;
 
 /** Re-renders the caller once a minute while the selected date is today, and never for a cursor movement. */

@@ -13,10 +13,10 @@ import {
 } from '@/domain/exposure/exposure';
 import { findOneStopChange, ONE_STOP_SEARCH_DURATION_MS } from '@/domain/light-intensity/lightEstimate';
 import { formatDuration } from '@/domain/time/formatDuration';
+import { ReadoutRow } from '@/features/chart-cursor/ReadoutRow';
 import { useSetting } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
 
-import { ReadoutRow } from '../chart-cursor/ReadoutRow';
 import { ExposureSheet } from './ExposureSheet';
 import { ExposureTile } from './ExposureTile';
 import { type LightReadoutProps, useCursorLight } from './useCursorLight';
@@ -25,7 +25,7 @@ interface IntensityTilesProps extends LightReadoutProps {
   isForecastLoading: boolean;
 }
 
-const TILE_WIDTHS = [114, 188];
+const TILE_WIDTHS = [114, 172];
 
 /** The cloud loss, the time to a one-stop change and the exposure at the cursor. */
 export function IntensityTiles({ timeline, forecast, isForecastLoading }: IntensityTilesProps): ReactElement {
@@ -47,7 +47,10 @@ export function IntensityTiles({ timeline, forecast, isForecastLoading }: Intens
         {change ? (
           <StatTile label={`One stop ${change.direction}`} value={`in ${formatDuration(change.delayMs)}`} />
         ) : (
-          <StatTile label="Steady light" value={`for over ${formatDuration(ONE_STOP_SEARCH_DURATION_MS)}`} />
+          <StatTile
+            label="Within one stop"
+            value={`for over ${formatDuration(ONE_STOP_SEARCH_DURATION_MS)}`}
+          />
         )}
       </ReadoutRow>
       <ReadoutRow tileWidths={TILE_WIDTHS}>

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
+import { ChartCard } from '@/components/charts/ChartCard';
 import { IntensityChart } from '@/components/charts/IntensityChart';
-import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
+import type { SegmentOption } from '@/components/SegmentedControl';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { listTimelinePeriods, startsAtCurrentMinute } from '@/domain/charts/chartTimeline';
 import {
@@ -15,11 +15,11 @@ import {
 import { formatLightEstimate } from '@/domain/light-intensity/describeLight';
 import { estimateLightAt } from '@/domain/light-intensity/lightEstimate';
 import type { ActiveLocation } from '@/domain/location/location';
+import { ChartScrubber } from '@/features/chart-cursor/ChartScrubber';
+import { useChartAnchor } from '@/features/chart-cursor/useChartAnchor';
+import { useChartTimeline } from '@/features/chart-cursor/useChartTimeline';
 import { useForecast } from '@/state/hooks/useForecast';
 
-import { ChartScrubber } from '../chart-cursor/ChartScrubber';
-import { useChartAnchor } from '../chart-cursor/useChartAnchor';
-import { useChartTimeline } from '../chart-cursor/useChartTimeline';
 import { IntensityHeadline } from './IntensityHeadline';
 import { IntensityTiles } from './IntensityTiles';
 
@@ -49,49 +49,43 @@ export function LightIntensityCard({ location }: { location: ActiveLocation }): 
   }
 
   return (
-    <View testID="light-intensity-card">
-      <Card
-        title="Light intensity"
-        accessory={
-          <SegmentedControl
-            label="Light intensity range"
-            options={RANGE_OPTIONS}
-            value={rangeHours}
-            onChange={selectRange}
-          />
-        }
-      >
-        <IntensityHeadline timeline={timeline} forecast={forecast} />
-        <View onLayout={onLayout}>
-          <IntensityChart
-            samples={samples}
-            interval={interval}
-            clockFormat={timeline.clockFormat}
-            startsNow={startsAtCurrentMinute(timeline, interval)}
-            periods={listTimelinePeriods(timeline)}
-            width={width}
-            renderOverlay={(plot) => (
-              <ChartScrubber
-                timeline={timeline}
-                interval={interval}
-                plot={plot}
-                cursorVariant="dot"
-                label={describeIntensityChart(timeline, interval, samples)}
-                testID="intensity-chart"
-                describeInstant={(instantMs) =>
-                  formatLightEstimate(estimateLightAt(location, forecast, instantMs))
-                }
-                onShowCursor={moveAnchorToCursor}
-              />
-            )}
-          />
-        </View>
-        <IntensityTiles
-          timeline={timeline}
-          forecast={forecast}
-          isForecastLoading={forecastState.status === 'loading'}
+    <ChartCard
+      title="Light intensity"
+      testID="light-intensity-card"
+      rangeOptions={RANGE_OPTIONS}
+      range={rangeHours}
+      onRangeChange={selectRange}
+    >
+      <IntensityHeadline timeline={timeline} forecast={forecast} />
+      <View onLayout={onLayout}>
+        <IntensityChart
+          samples={samples}
+          interval={interval}
+          clockFormat={timeline.clockFormat}
+          startsNow={startsAtCurrentMinute(timeline, interval)}
+          periods={listTimelinePeriods(timeline)}
+          width={width}
+          renderOverlay={(plot) => (
+            <ChartScrubber
+              timeline={timeline}
+              interval={interval}
+              plot={plot}
+              cursorVariant="dot"
+              label={describeIntensityChart(timeline, interval, samples)}
+              testID="intensity-chart"
+              describeInstant={(instantMs) =>
+                formatLightEstimate(estimateLightAt(location, forecast, instantMs))
+              }
+              onShowCursor={moveAnchorToCursor}
+            />
+          )}
         />
-      </Card>
-    </View>
+      </View>
+      <IntensityTiles
+        timeline={timeline}
+        forecast={forecast}
+        isForecastLoading={forecastState.status === 'loading'}
+      />
+    </ChartCard>
   );
 }

@@ -18,7 +18,7 @@ export function ShutterSpeedPanel({ timeText, exposure }: ShutterSpeedPanelProps
   return (
     <View accessible aria-live="polite" style={styles.panel}>
       <Text variant="captionBold" color="primary" align="center">
-        Shutter speed · {timeText}
+        {exposure ? `Shutter at ISO ${exposure.iso} · ${timeText}` : timeText}
       </Text>
       <Text variant={hasShutterSpeed ? 'display' : 'title'} align="center">
         {exposure?.shutterSpeed ?? 'Night'}
@@ -26,7 +26,7 @@ export function ShutterSpeedPanel({ timeText, exposure }: ShutterSpeedPanelProps
       <Text variant="caption" align="center">
         {exposure
           ? EXPOSURE_HINTS[exposure.status]
-          : 'It depends on the moon and nearby lights. Your choices apply from first light.'}
+          : 'Exposure depends on the moon and nearby lights. Your choices apply from first light.'}
       </Text>
     </View>
   );

@@ -35,5 +35,5 @@ export function StopPicker<Value>({ title, options, value, onChange }: StopPicke
 
 const styles = StyleSheet.create({
   picker: { gap: SPACING.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
 });

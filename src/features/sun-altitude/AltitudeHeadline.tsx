@@ -8,12 +8,11 @@ import { type ChartTimeline, formatTimelineInstant, getTimelinePhase } from '@/d
 import { formatLux } from '@/domain/light-intensity/describeLight';
 import { estimateLightAt } from '@/domain/light-intensity/lightEstimate';
 import type { LightPhase } from '@/domain/solar';
+import { CursorResetButton } from '@/features/chart-cursor/CursorResetButton';
 import { useCursorInstantMs } from '@/state/hooks/useDisplayedInstantMs';
 import { useForecast } from '@/state/hooks/useForecast';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import type { Tone } from '@/theme/tones';
-
-import { CursorResetButton } from '../chart-cursor/CursorResetButton';
 
 interface AltitudeHeadlineProps {
   timeline: ChartTimeline;

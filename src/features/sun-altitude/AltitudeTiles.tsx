@@ -4,9 +4,8 @@ import { StatTile } from '@/components/StatTile';
 import { createAltitudeReadout } from '@/domain/charts/altitudeReadout';
 import type { ChartTimeline } from '@/domain/charts/chartTimeline';
 import type { RidgeAngles } from '@/domain/ridge/directSun';
+import { ReadoutRow } from '@/features/chart-cursor/ReadoutRow';
 import { useCursorInstantMs } from '@/state/hooks/useDisplayedInstantMs';
-
-import { ReadoutRow } from '../chart-cursor/ReadoutRow';
 
 interface AltitudeTilesProps {
   timeline: ChartTimeline;

@@ -6,9 +6,8 @@ import { Text } from '@/components/Text';
 import type { ChartTimeline } from '@/domain/charts/chartTimeline';
 import type { TimeInterval } from '@/domain/time/interval';
 import { MINUTE_MS } from '@/domain/time/units';
+import { useCursorControls } from '@/features/chart-cursor/useCursorControls';
 import { SPACING } from '@/theme';
-
-import { useCursorControls } from '../chart-cursor/useCursorControls';
 
 interface MinuteStepperProps {
   timeline: ChartTimeline;
