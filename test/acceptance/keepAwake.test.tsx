@@ -37,7 +37,7 @@ describe('keep awake', () => {
   it('acquires the wake lock when the switch is turned on', async () => {
     await renderApp({ route });
 
-    fireEvent(screen.getByRole('switch', { name: 'Keep screen awake' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Keep screen awake'), 'valueChange', true);
 
     expect(activeLockCount).toBe(1);
   });

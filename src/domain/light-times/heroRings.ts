@@ -21,12 +21,6 @@ export interface RingReading {
   spokenText: string;
 }
 
-export interface RingCountdown {
-  targetMs: number;
-  /** The duration of the period in progress that ends at `targetMs`; null before the period starts. */
-  periodDurationMs: number | null;
-}
-
 export const IN_PROGRESS_READING: RingReading = {
   fraction: 1,
   primaryText: 'Now',
@@ -73,13 +67,9 @@ export function getRingRemainingMs(targetMs: number, nowMs: number): number {
   return remainingMs < MINUTE_MS ? remainingMs : remainingMs - (remainingMs % MINUTE_MS);
 }
 
-/** During a period the arc is its elapsed share. Before it, the arc shows how near the event is. */
-export function getCountdownReading(remainingMs: number, periodDurationMs: number | null): RingReading {
+export function getCountdownReading(remainingMs: number): RingReading {
   const texts = describeRingDuration(remainingMs);
-  const fraction =
-    periodDurationMs === null
-      ? HALF_FULL_REMAINING_MS / (HALF_FULL_REMAINING_MS + remainingMs)
-      : 1 - remainingMs / periodDurationMs;
+  const fraction = HALF_FULL_REMAINING_MS / (HALF_FULL_REMAINING_MS + remainingMs);
   return { ...texts, fraction, spokenText: `in ${texts.spokenText}` };
 }
 

@@ -5,7 +5,7 @@ import { type AltitudeCrossing, computeSunPosition, THRESHOLDS_DEG } from '../so
 import { formatClockRange, formatClockTime } from '../time/formatClockTime';
 import { DAY_MS } from '../time/units';
 import { type BandPeriod, findBandPeriod, getPeriodKind, LIGHT_BAND_LABELS } from './bandPeriods';
-import type { RingCaption, RingCountdown } from './heroRings';
+import type { RingCaption } from './heroRings';
 import { findNextCrossing, type LightDay } from './lightTimeline';
 import {
   describeInstant,
@@ -27,7 +27,7 @@ export interface LiveHeadline {
 
 export interface LiveRing extends RingCaption {
   /** Null for the start of a golden hour that is in progress. */
-  countdown: RingCountdown | null;
+  targetMs: number | null;
 }
 
 export interface LiveHero extends LiveHeadline {
@@ -88,50 +88,28 @@ function buildHeadline(
 
 function buildGoldenRings({ startMs, endMs }: BandPeriod, today: LightDay, nowMs: number): LiveRing[] {
   const start = describeTime(startMs, today);
-  const endCaption: RingCaption = {
-    label: 'Golden ends',
-    accent: 'orange',
-    time: describeTime(endMs, today),
-  };
-  if (startMs <= nowMs) {
-    return [
-      {
-        label: 'Golden hour',
-        accent: 'gold',
-        time: { ...start, value: `since ${start.value}` },
-        countdown: null,
-      },
-      { ...endCaption, countdown: { targetMs: endMs, periodDurationMs: endMs - startMs } },
-    ];
-  }
   return [
-    {
-      label: 'Golden starts',
-      accent: 'gold',
-      time: start,
-      countdown: { targetMs: startMs, periodDurationMs: null },
-    },
-    { ...endCaption, countdown: { targetMs: endMs, periodDurationMs: null } },
+    startMs <= nowMs
+      ? {
+          label: 'Golden hour',
+          accent: 'gold',
+          time: { ...start, value: `since ${start.value}` },
+          targetMs: null,
+        }
+      : { label: 'Golden starts', accent: 'gold', time: start, targetMs: startMs },
+    { label: 'Golden ends', accent: 'orange', time: describeTime(endMs, today), targetMs: endMs },
   ];
 }
 
 function buildBlueRing(period: BandPeriod, today: LightDay, nowMs: number): LiveRing {
   const { startMs, endMs } = period;
   if (startMs <= nowMs) {
-    const countdown = { targetMs: endMs, periodDurationMs: endMs - startMs };
-    return { label: 'Blue ends', accent: 'blue', time: describeTime(endMs, today), countdown };
+    return { label: 'Blue ends', accent: 'blue', time: describeTime(endMs, today), targetMs: endMs };
   }
   const start = describeTime(startMs, today);
-  const time =
-    getPeriodKind(period) === 'multi-day'
-      ? start
-      : { ...start, value: formatClockRange(period, today.clockFormat) };
-  return {
-    label: 'Blue hour',
-    accent: 'blue',
-    time,
-    countdown: { targetMs: startMs, periodDurationMs: null },
-  };
+  const value =
+    getPeriodKind(period) === 'multi-day' ? start.value : formatClockRange(period, today.clockFormat);
+  return { label: 'Blue hour', accent: 'blue', time: { ...start, value }, targetMs: startMs };
 }
 
 /** Returns today's hero, which counts down to the golden and blue hour that are in progress or next. */

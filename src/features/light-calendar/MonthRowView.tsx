@@ -19,6 +19,8 @@ interface MonthRowViewProps {
 }
 
 const COLUMN_COLORS: Record<MonthColumn, ColorName> = { golden: 'primary', horizon: 'text', blue: 'blue' };
+/** Above this, a clock time is wider than its column on a 320 pt screen. */
+const MAX_CELL_FONT_SCALE = 1.3;
 
 export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps): ReactElement {
   const styles = useStyles();
@@ -41,7 +43,9 @@ export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps
         style={[tableStyles.columns, styles.row, isUnderCursor && styles.cursorRow]}
       >
         <View style={tableStyles.date}>
-          <Text variant="captionBold">{row.dateLabel}</Text>
+          <Text variant="captionBold" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
+            {row.dateLabel}
+          </Text>
           {isToday && (
             <Text variant="micro" color="primary">
               Today
@@ -55,6 +59,7 @@ export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps
               color={occurs ? COLUMN_COLORS[column] : 'textSecondary'}
               align="center"
               isTabular
+              maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
             >
               {value}
             </Text>

@@ -113,7 +113,7 @@ describe('buildLiveHero at any location and time', () => {
       const { targetMs, rings } = buildLiveHero(today, nowMs);
 
       expect(targetMs).toBeGreaterThan(nowMs);
-      expect(rings.filter(({ countdown }) => countdown && countdown.targetMs < targetMs)).toEqual([]);
+      expect(rings.filter((ring) => ring.targetMs !== null && ring.targetMs < targetMs)).toEqual([]);
     });
   });
 

@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 
-import {
-  getCountdownReading,
-  getRingRemainingMs,
-  type RingCaption,
-  type RingCountdown,
-} from '@/domain/light-times/heroRings';
+import { getCountdownReading, getRingRemainingMs, type RingCaption } from '@/domain/light-times/heroRings';
 import { SECOND_MS } from '@/domain/time/units';
 import { useClockSelector } from '@/state/hooks/useClock';
 
@@ -14,13 +9,11 @@ import { HeroRing } from './HeroRing';
 /** Re-renders when its reading changes: once a minute, and once a second in the last minute. */
 export function CountdownRing({
   caption,
-  countdown,
+  targetMs,
 }: {
   caption: RingCaption;
-  countdown: RingCountdown;
+  targetMs: number;
 }): ReactElement {
-  const remainingMs = useClockSelector(SECOND_MS, (nowMs) => getRingRemainingMs(countdown.targetMs, nowMs));
-  return (
-    <HeroRing caption={caption} reading={getCountdownReading(remainingMs, countdown.periodDurationMs)} />
-  );
+  const remainingMs = useClockSelector(SECOND_MS, (nowMs) => getRingRemainingMs(targetMs, nowMs));
+  return <HeroRing caption={caption} reading={getCountdownReading(remainingMs)} />;
 }

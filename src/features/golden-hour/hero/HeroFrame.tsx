@@ -51,8 +51,15 @@ export function HeroFrame({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { overflow: 'hidden', borderRadius: RADII.hero, backgroundColor: colors.ground },
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  hero: {
+    overflow: 'hidden',
+    borderRadius: RADII.hero,
+    backgroundColor: colors.ground,
+    // The night sky is as dark as the dark theme's background.
+    borderWidth: colorScheme === 'dark' ? 1 : 0,
+    borderColor: colors.outline,
+  },
   sky: { paddingTop: 18, paddingHorizontal: 20, paddingBottom: TEXT_FREE_HEIGHT },
   // A badge that does not fit moves above the title, so that the title stays next to its value.
   titleRow: {

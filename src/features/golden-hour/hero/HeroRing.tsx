@@ -63,7 +63,7 @@ export function HeroRing({ caption, reading }: { caption: RingCaption; reading: 
 }
 
 const styles = StyleSheet.create({
-  column: { width: '33%', alignItems: 'center', paddingHorizontal: 2 },
+  column: { width: '33%', alignItems: 'center' },
   digits: { fontSize: 20, lineHeight: 23 },
   label: { marginTop: 6 },
 });

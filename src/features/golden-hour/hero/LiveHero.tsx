@@ -29,9 +29,9 @@ export function LiveHero({ location, today }: { location: ZonedCoordinates; toda
       badge={hero.badge}
       highLatitudeState={highLatitudeState}
     >
-      {hero.rings.map(({ countdown, ...caption }) =>
-        countdown ? (
-          <CountdownRing key={caption.accent} caption={caption} countdown={countdown} />
+      {hero.rings.map(({ targetMs, ...caption }) =>
+        targetMs !== null ? (
+          <CountdownRing key={caption.accent} caption={caption} targetMs={targetMs} />
         ) : (
           <HeroRing key={caption.accent} caption={caption} reading={IN_PROGRESS_READING} />
         ),

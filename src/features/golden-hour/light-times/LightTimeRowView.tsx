@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import {
@@ -18,9 +18,12 @@ import { type Tone, TONE_COLORS } from '@/theme/tones';
 import { LightTimeMarker } from './LightTimeMarker';
 
 const TONES_BY_SUBJECT: Partial<Record<LightTimeSubject, Tone>> = { golden: 'primary', blue: 'blue' };
+/** Fits the word "Astronomical". With less space than this, the time moves below the title. */
+const MIN_TITLE_WIDTH = 100;
 
 export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { subject, title, time, detail, occurrence } = row;
   const leadTime = useClockSelector(MINUTE_MS, (nowMs) => describeLeadTime(occurrence, nowMs));
   const isCurrent = useClockSelector(
@@ -49,7 +52,11 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
       </View>
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="label" color={titleColor}>
+          <Text
+            variant="label"
+            color={titleColor}
+            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             {title}
           </Text>
           <Text variant="label" color={accentColor} isTabular>
@@ -95,6 +102,7 @@ const styles = StyleSheet.create({
   marker: { width: 20, alignItems: 'center' },
   lines: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   detailText: { flexShrink: 1 },
   nowTag: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADII.pill },
