@@ -31,7 +31,7 @@ export function StandInCameraView({
   return (
     <Image
       source={`data:image/svg+xml,${encodeURIComponent(drawSampleScene(camera.scene))}`}
-      alt="Sample camera preview"
+      accessibilityLabel="Sample camera preview"
       style={[StyleSheet.absoluteFill, facing === 'front' && { transform: [{ scaleX: -1 }] }]}
     />
   );

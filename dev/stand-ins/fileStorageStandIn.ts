@@ -8,8 +8,7 @@ import type { StorageStandIn } from './storageStandIn';
 const DOCUMENTS_URI = 'file:///documents/';
 const CACHE_URI = 'file:///cache/';
 
-export type FileOperation =
-  'copyFileIn' | 'deleteFile' | 'readByteCount' | 'readLeadingBytes' | 'createThumbnail';
+type FileOperation = 'copyFileIn' | 'deleteFile' | 'readByteCount' | 'readLeadingBytes' | 'createThumbnail';
 
 /** A file system in memory. Its own read and write methods ignore the injected failures and a full disk. */
 export interface FileStorageStandIn extends FileStorage {

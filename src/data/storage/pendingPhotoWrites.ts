@@ -12,10 +12,10 @@ const pendingWriteSchema = z.object({ id: z.string(), filePath: z.string(), thum
 export type PendingPhotoWrite = z.infer<typeof pendingWriteSchema>;
 
 /**
- * A log of the writes in progress, from which the next launch removes the files of an interrupted one.
+ * A log of the writes in progress, from which the next load removes the files of an interrupted one.
  * No method rejects: a full disk must not prevent the deletion that would free it.
  */
-export interface PendingPhotoWrites {
+interface PendingPhotoWrites {
   listWrites(): Promise<PendingPhotoWrite[]>;
   addWrite(write: PendingPhotoWrite): Promise<void>;
   removeWrite(photoId: string): Promise<void>;

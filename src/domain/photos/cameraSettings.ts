@@ -40,7 +40,7 @@ export function formatShutter(exposureSeconds: number): string {
   return isFraction ? `1/${Math.round(denominator)}` : `${round(exposureSeconds, 1)}s`;
 }
 
-export type ParsedShutter = { status: 'valid'; shutter: string } | { status: 'ambiguous' | 'invalid' };
+type ParsedShutter = { status: 'valid'; shutter: string } | { status: 'ambiguous' | 'invalid' };
 
 /**
  * Parses "1/250", "0.5s", '2"' or "4 min" to the format of `formatShutter`. An integer above 1 without a unit is

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { formatInteger } from '../units/formatMeasurement';
 
-export const MAX_TITLE_LENGTH = 80;
+const MAX_TITLE_LENGTH = 80;
 export const MAX_EQUIPMENT_NAME_LENGTH = 100;
 export const MAX_NOTE_LENGTH = 2000;
 

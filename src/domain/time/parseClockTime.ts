@@ -1,4 +1,4 @@
-export type ParsedClockTime = { status: 'valid'; isoTime: string } | { status: 'ambiguous' | 'invalid' };
+type ParsedClockTime = { status: 'valid'; isoTime: string } | { status: 'ambiguous' | 'invalid' };
 
 const CLOCK_TIME_PATTERN = /^(\d{1,2})[:.,h]?(?:([0-5]\d)(?::[0-5]\d)?)?(?:([ap])\.?m?\.?)?$/;
 

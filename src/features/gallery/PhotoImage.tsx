@@ -6,10 +6,7 @@ interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'onError' | 'o
   uri: string;
 }
 
-/**
- * Fills its parent, which carries the accessible name. It decodes the file at the size of the view, and writes
- * nothing to the disk cache, where a copy would remain after the photo is deleted.
- */
+/** Fills its parent, which carries the accessible name. */
 export function PhotoImage({ uri, ...imageProps }: PhotoImageProps): ReactElement {
   return (
     <View aria-hidden style={styles.fill}>
@@ -17,8 +14,10 @@ export function PhotoImage({ uri, ...imageProps }: PhotoImageProps): ReactElemen
         testID="photo-image"
         source={uri}
         recyclingKey={uri}
+        // A copy in the disk cache would remain after the photo is deleted.
         cachePolicy="memory"
-        enforceEarlyResizing
+        // Decodes at the size that fits the view, which bounds the memory use but would blur a cropped image.
+        enforceEarlyResizing={imageProps.contentFit === 'contain'}
         style={StyleSheet.absoluteFill}
         {...imageProps}
       />
