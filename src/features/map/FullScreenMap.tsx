@@ -8,6 +8,7 @@ import { parseCameraParams } from '@/domain/map/cameraParams';
 import { createThemedStyles, SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { DateBar } from '../date-selection/DateBar';
+import { SunTimesRequest } from '../date-selection/SunTimesRequest';
 import { PinHint } from './PinHint';
 import { SunMap } from './SunMap';
 import { TargetRow } from './TargetRow';
@@ -23,6 +24,7 @@ export function FullScreenMap({ location }: { location: ActiveLocation }): React
 
   return (
     <>
+      <SunTimesRequest location={location} />
       <View style={styles.dateBar}>
         <DateBar timeZone={location.timeZone} />
       </View>
