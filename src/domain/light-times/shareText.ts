@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { formatCoordinates } from '../location/coordinates';
-import type { NamedLocation } from '../location/location';
+import type { ActiveLocation, NamedLocation } from '../location/location';
 import type { DirectSun } from '../ridge/directSun';
 import type { DayHalf, SunDay } from '../solar';
 import { formatClockTime } from '../time/formatClockTime';
@@ -23,6 +23,13 @@ function describeTimeZone(timeZone: string, sunDays: readonly SunDay[]): string 
   return hasUsefulName ? `${timeZone} (${offsets})` : offsets;
 }
 
+/** The phone's position can be the user's home, so it is shared only to about 1 km. */
+function describeLocation(location: NamedLocation & Partial<ActiveLocation>): string[] {
+  if (location.source === 'position') return [`Near ${formatCoordinates(location, 2)}`];
+  // A location without a name of its own is named by its coordinates.
+  return uniq([location.name, formatCoordinates(location)]);
+}
+
 /** Joins `sections` of lines below a heading that names the location, `dateLabel` and the zone of `sunDays`. */
 export function composeShareText(
   location: NamedLocation,
@@ -32,8 +39,7 @@ export function composeShareText(
 ): string {
   const heading = [
     `Light times for ${dateLabel}`,
-    // A location without a name of its own is named by its coordinates.
-    ...uniq([location.name, formatCoordinates(location)]),
+    ...describeLocation(location),
     `Time zone: ${describeTimeZone(location.timeZone, sunDays)}`,
   ];
   return [heading, ...sections, ['Estimates from Longlight']].map((lines) => lines.join('\n')).join('\n\n');

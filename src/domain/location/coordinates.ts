@@ -20,8 +20,8 @@ export function getLocationKey(coordinates: Coordinates): string {
 }
 
 /** Returns "38.7160° N, 9.1310° W". */
-export function formatCoordinates({ latitude, longitude }: Coordinates): string {
-  const latitudeText = `${Math.abs(latitude).toFixed(4)}° ${latitude < 0 ? 'S' : 'N'}`;
-  const longitudeText = `${Math.abs(longitude).toFixed(4)}° ${longitude < 0 ? 'W' : 'E'}`;
+export function formatCoordinates({ latitude, longitude }: Coordinates, decimalCount: number = 4): string {
+  const latitudeText = `${Math.abs(latitude).toFixed(decimalCount)}° ${latitude < 0 ? 'S' : 'N'}`;
+  const longitudeText = `${Math.abs(longitude).toFixed(decimalCount)}° ${longitude < 0 ? 'W' : 'E'}`;
   return `${latitudeText}, ${longitudeText}`;
 }

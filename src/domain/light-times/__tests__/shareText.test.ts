@@ -17,6 +17,12 @@ describe('buildDayShareText', () => {
     ]);
   });
 
+  it('gives the position of the phone to 2 decimals only', () => {
+    const [, locationLine, nextLine] = listSharedLines({ ...LISBON, source: 'position' });
+
+    expect([locationLine, nextLine]).toEqual(['Near 38.72° N, 9.13° W', 'Time zone: Europe/Lisbon (UTC+1)']);
+  });
+
   it('lists both halves of the day', () => {
     expect(listSharedLines(LISBON).filter((line) => /^(Morning|Evening|Golden)/.test(line))).toEqual([
       'Morning',
