@@ -10,6 +10,9 @@ import { UnlockBanner } from '../achievements/UnlockBanner';
 import { useReminderNavigation } from '../reminders/useReminderNavigation';
 import { Snackbar } from './Snackbar';
 
+/** From iOS 26 a swipe anywhere goes back by default, which conflicts with panning a map or scrubbing a chart. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactElement {
   useReminderNavigation();
   const { colors, colorScheme } = useTheme();
@@ -23,7 +26,7 @@ export function RootLayout(): ReactElement {
       <KeyboardProvider>
         <BottomSheetModalProvider>
           <NavigationThemeProvider value={navigationTheme}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={SCREEN_OPTIONS} />
           </NavigationThemeProvider>
         </BottomSheetModalProvider>
         <UnlockBanner />
