@@ -29,6 +29,8 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 module.exports = {
   // The first render of a suite transforms and loads every route.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     // `.test.ts` files import no React Native, so they run in plain Node.
     { displayName: 'node', testMatch: ['<rootDir>/{src,dev}/**/*.test.ts'], moduleNameMapper },

@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: 'e2e',
   outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'build/e2e',
   fullyParallel: true,
+  workers: 3,
   forbidOnly: true,
   // The first page load waits for Metro to build the bundle.
   timeout: 240_000,
@@ -22,7 +23,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: 'flows/*.flow.ts' },
     { name: 'accessibility', testMatch: 'screens/*.screens.ts' },
-    { name: 'screenshots', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: {
     command: 'npm run dev -- --localhost',

@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { expect, type Page, test as baseTest } from '@playwright/test';
 
 import { LISBON_EVENING } from '../../dev/sample-data/locations';
 import type { LaunchOptions } from '../../dev/scenarios/prepareLaunch';

@@ -1,9 +1,21 @@
 import type { Page } from '@playwright/test';
 
+const SETTLE_DURATION_MS = 400;
 const MAX_SCREENSHOT_HEIGHT = 5000;
 
+/** The large-text variant is last, because its scaling stays in the page. */
+const VARIANTS = [
+  { name: '390', width: 390, height: 844, textScale: 1 },
+  { name: '430', width: 430, height: 932, textScale: 1 },
+  { name: '320', width: 320, height: 568, textScale: 1 },
+  { name: '320-large-text', width: 320, height: 568, textScale: 1.3 },
+];
+const SELECTED_VARIANTS = VARIANTS.filter(
+  ({ name }) => process.env.SCREEN_VARIANTS?.split(',').includes(name) ?? true,
+);
+
 /** Emulates the phone's text size setting. Runs in the page. */
-function scaleText(textScale: number) {
+export function scaleText(textScale: number) {
   const texts = [
     ...document.querySelectorAll<HTMLElement>('main [dir], main [dir] span, main input, main textarea'),
   ].map((element) => {
@@ -29,11 +41,19 @@ function measureOverflowHeight() {
   return Math.max(0, ...scrollViews.map((element) => element.scrollHeight - element.clientHeight));
 }
 
-/** Applies `textScale` and extends the viewport to the screen's full height. A very long list is not extended. */
-export async function prepareScreenshot(page: Page, textScale: number) {
-  if (textScale !== 1) await page.evaluate(scaleText, textScale);
+/** Saves the screen in each variant and theme, at its full scroll height unless it is a very long list. */
+export async function saveScreenshots(page: Page, pathPrefix: string) {
+  for (const { name, width, height, textScale } of SELECTED_VARIANTS) {
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    if (textScale !== 1) await page.evaluate(scaleText, textScale);
+    const fullHeight = height + (await page.evaluate(measureOverflowHeight));
+    if (fullHeight <= MAX_SCREENSHOT_HEIGHT) await page.setViewportSize({ width, height: fullHeight });
 
-  const { width, height } = page.viewportSize();
-  const fullHeight = height + (await page.evaluate(measureOverflowHeight));
-  if (fullHeight <= MAX_SCREENSHOT_HEIGHT) await page.setViewportSize({ width, height: fullHeight });
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.screenshot({ path: `${pathPrefix}-${name}-${colorScheme}.png` });
+    }
+  }
 }
