@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, TEXT_VARIANTS, type TextVariant, useTheme } from '@/theme';
 

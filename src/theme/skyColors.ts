@@ -57,7 +57,7 @@ export function sampleGradient(
 }
 
 /** Returns the sky at `position` of a sequence with `skies` at ascending `stops`. */
-export function sampleSkies(
+function sampleSkies(
   stops: readonly number[],
   skies: readonly SkyColors[],
   position: number,

@@ -1,6 +1,7 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
 import { z } from 'zod';
 
+import { createRangeSchema } from '../math/createRangeSchema';
 import type { Coordinates, ZonedCoordinates } from './coordinates';
 
 export const MAX_LOCATION_NAME_LENGTH = 60;
@@ -9,8 +10,8 @@ const LATITUDE_RANGE_MESSAGE = 'Latitude must be between −90 and 90';
 const LONGITUDE_RANGE_MESSAGE = 'Longitude must be between −180 and 180';
 
 export const coordinatesSchema = z.object({
-  latitude: z.number(LATITUDE_RANGE_MESSAGE).min(-90).max(90),
-  longitude: z.number(LONGITUDE_RANGE_MESSAGE).min(-180).max(180),
+  latitude: createRangeSchema(-90, 90, LATITUDE_RANGE_MESSAGE),
+  longitude: createRangeSchema(-180, 180, LONGITUDE_RANGE_MESSAGE),
 });
 
 export interface NamedLocation extends ZonedCoordinates {

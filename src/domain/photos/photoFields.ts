@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRangeSchema } from '../math/createRangeSchema';
 import { collapseWhitespace } from '../text/collapseWhitespace';
 import { formatInteger } from '../units/formatMeasurement';
 
@@ -17,6 +18,6 @@ export const titleSchema = z
   .min(1, 'Title required')
   .max(MAX_TITLE_LENGTH, describeMaxLength('Title', MAX_TITLE_LENGTH));
 
-export const focalMmSchema = z.number('Focal length must be between 1 and 5000 mm').min(1).max(5000);
-export const apertureSchema = z.number('Aperture must be between 0.7 and 64').min(0.7).max(64);
-export const isoSchema = z.number('ISO must be between 25 and 409600').min(25).max(409_600);
+export const focalMmSchema = createRangeSchema(1, 5000, 'Focal length must be between 1 and 5000 mm');
+export const apertureSchema = createRangeSchema(0.7, 64, 'Aperture must be between 0.7 and 64');
+export const isoSchema = createRangeSchema(25, 409_600, 'ISO must be between 25 and 409600');

@@ -2,6 +2,7 @@ import round from 'lodash/round';
 import { z } from 'zod';
 
 import { RADIANS_PER_DEGREE } from '../math/angles';
+import { createRangeSchema } from '../math/createRangeSchema';
 import { parseDecimal } from '../text/parseDecimal';
 import { type LengthUnit, parseLength } from '../text/parseLength';
 import type { UnitSystem } from '../units/formatMeasurement';
@@ -23,7 +24,7 @@ export const ridgeAngleSchema = z
   .string()
   .trim()
   .transform((text) => (text === '' ? null : (parseDecimal(text.replace(/[°º˚]$|deg(rees?)?$/i, '')) ?? NaN)))
-  .pipe(z.number(`Enter an angle from 0 to ${MAX_RIDGE_DEG}°`).min(0).max(MAX_RIDGE_DEG).nullable());
+  .pipe(createRangeSchema(0, MAX_RIDGE_DEG, `Enter an angle from 0 to ${MAX_RIDGE_DEG}°`).nullable());
 
 /** Returns the elevation angle to 0.1°. The Earth's curvature, 0.045° for each 10 km, is neglected. */
 function computeRidgeAngleDeg(heightMeters: number, distanceMeters: number): number {

@@ -10,7 +10,7 @@ export interface SunPosition {
   azimuthDeg: number;
 }
 
-export const MEAN_HOUR_ANGLE_RAD_PER_MS = FULL_TURN_RAD / DAY_MS;
+const MEAN_HOUR_ANGLE_RAD_PER_MS = FULL_TURN_RAD / DAY_MS;
 
 /** Returns mean solar noon at `longitude` on 1970-01-01. It recurs every `DAY_MS`. */
 export function getEpochMeanNoonMs(longitude: number): number {

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { createFormResolver } from '@/components/createFormResolver';
 import {
   type AlignmentFormInput,
   type AlignmentFormOutput,
@@ -26,7 +26,7 @@ export function useAlignmentForm(viewpoint: Coordinates): AlignmentForm {
   const setQuery = useAppStore('alignment', (state) => state.setQuery);
   const [chosenTarget, setChosenTarget] = useState<AlignmentTarget | null>(query);
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(alignmentFormSchema),
+    resolver: createFormResolver(alignmentFormSchema),
     defaultValues: {
       bearingDeg: query ? formatBearingDigits(query.bearingDeg) : '',
       sunAltitudeDeg: String(query?.sunAltitudeDeg ?? ''),

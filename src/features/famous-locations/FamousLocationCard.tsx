@@ -10,10 +10,10 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { FamousLocation } from '@/content/famous-locations';
+import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 
 import { useFamousSpot } from './useFamousSpot';
-import { useTodaySunset } from './useTodaySunset';
 
 const ARTWORK_HEIGHT_RATIO = 1.2;
 

@@ -11,8 +11,7 @@ import { findDayHalfPeriod } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { formatDate } from '@/domain/time/formatDate';
 import { useClockFormat } from '@/state/hooks/usePreferences';
-
-import { useTodaySunset } from './useTodaySunset';
+import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 
 /** This evening's light at `location`. */
 export function TodayCard({ location }: { location: ZonedCoordinates }): ReactElement {

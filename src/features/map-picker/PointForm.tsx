@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { createFormResolver } from '@/components/createFormResolver';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
@@ -21,7 +21,7 @@ interface PointFormProps {
 export function PointForm({ initialPoint, viewpoint, onConfirm, onShowOnMap }: PointFormProps): ReactElement {
   const hasMap = useDependencies().MapView !== null;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createPointFormSchema(viewpoint)),
+    resolver: createFormResolver(createPointFormSchema(viewpoint)),
     defaultValues: { coordinates: initialPoint ? formatCoordinates(initialPoint) : '' },
   });
   const confirmPoint = handleSubmit(({ coordinates }) => onConfirm(coordinates));

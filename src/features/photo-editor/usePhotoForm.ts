@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo } from 'react';
 import { type Control, useForm, type UseFormReturn } from 'react-hook-form';
 
+import { createFormResolver } from '@/components/createFormResolver';
 import type { PhotoDetails } from '@/domain/photos/photo';
 import type { PhotoDraft } from '@/domain/photos/photoDraft';
 import { createPhotoFormSchema, parseTimeFields, type PhotoFormValues } from '@/domain/photos/photoForm';
@@ -14,7 +14,7 @@ export function usePhotoForm(
   { values: defaultValues, timeContext }: PhotoDraft,
   suggestsKind: boolean,
 ): UseFormReturn<PhotoFormValues, unknown, PhotoDetails> {
-  const resolver = useMemo(() => zodResolver(createPhotoFormSchema(timeContext)), [timeContext]);
+  const resolver = useMemo(() => createFormResolver(createPhotoFormSchema(timeContext)), [timeContext]);
   const form = useForm({ resolver, defaultValues, mode: 'onTouched' });
   const { subscribe, setValue } = form;
 

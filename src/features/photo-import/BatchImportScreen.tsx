@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { createFormResolver } from '@/components/createFormResolver';
 import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
@@ -27,7 +27,7 @@ export function BatchImportScreen(): ReactElement {
   const showSnackbar = useAppStore('snackbar', (state) => state.showSnackbar);
   const { state, runImport, cancelImport } = useBatchImport(files);
   const { control, formState, handleSubmit } = useForm<BatchOptions>({
-    resolver: zodResolver(batchOptionsSchema),
+    resolver: createFormResolver(batchOptionsSchema),
     defaultValues: { title: '', kind: null, location: null },
   });
 

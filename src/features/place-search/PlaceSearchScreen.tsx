@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { StackHeader } from '@/components/StackHeader';
 import { type Coordinates, formatCoordinates } from '@/domain/location/coordinates';
 import { addTimeZone } from '@/domain/location/location';
@@ -14,7 +15,6 @@ import { useStores } from '@/state/AppContext';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { useReturnAfterSelection } from '../location/useReturnAfterSelection';
-import { SearchField } from '../spots/SearchField';
 import { CoordinateFormatsCard } from './CoordinateFormatsCard';
 import { PlaceResults } from './PlaceResults';
 import { SavedSpotChoices } from './SavedSpotChoices';

@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { createFormResolver } from '@/components/createFormResolver';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/sheet/Sheet';
 import { searchServerFormSchema } from '@/domain/settings/searchServerForm';
@@ -13,7 +13,7 @@ import { useSetting } from '@/state/hooks/usePreferences';
 export function SearchServerSheet({ onClose }: { onClose(): void }): ReactElement {
   const [serverUrl, setServerUrl] = useSetting('searchServerUrl');
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(searchServerFormSchema),
+    resolver: createFormResolver(searchServerFormSchema),
     defaultValues: { serverUrl },
   });
   const confirmDiscard = useDiscardConfirmation(formState.isDirty);

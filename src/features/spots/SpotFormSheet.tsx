@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { createFormResolver } from '@/components/createFormResolver';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
@@ -47,7 +47,7 @@ export function SpotFormSheet({
   onClose,
 }: SpotFormSheetProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(spotFormSchema),
+    resolver: createFormResolver(spotFormSchema),
     defaultValues: toSpotFormValues(initialDetails),
     shouldFocusError: false,
   });

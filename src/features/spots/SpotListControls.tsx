@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SearchField } from '@/components/SearchField';
 import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
 import type { SpotOrder } from '@/domain/spots/spotLists';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
-
-import { SearchField } from './SearchField';
 
 interface SpotListControlsProps {
   query: string;

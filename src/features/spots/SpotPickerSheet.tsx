@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { SearchField } from '@/components/SearchField';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Text } from '@/components/Text';
 import { NO_SPOTS_MESSAGE, type Spot } from '@/domain/spots/spot';
@@ -10,7 +11,6 @@ import { formatCount } from '@/domain/units/formatMeasurement';
 import { useAppStore } from '@/state/AppContext';
 
 import { JournalUnavailable } from '../shell/JournalUnavailable';
-import { SearchField } from './SearchField';
 import { SpotChoiceRow } from './SpotChoiceRow';
 
 interface SpotPickerSheetProps {

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Spot } from '@/domain/spots/spot';
+import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { RADII, SPACING, SUN_COLORS } from '@/theme';
-
-import { useTodaySunset } from '../famous-locations/useTodaySunset';
 
 /** Today's sunset at `spot`, in the spot's own zone. */
 export function SpotSunset({ spot }: { spot: Spot }): ReactElement {

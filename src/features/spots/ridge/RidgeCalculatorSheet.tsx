@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
+import { createFormResolver } from '@/components/createFormResolver';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/sheet/Sheet';
 import { createRidgeMeasurementsSchema, RIDGE_UNITS } from '@/domain/ridge/ridgeAngle';
@@ -20,7 +20,7 @@ export function RidgeCalculatorSheet({ title, onApply, onClose }: RidgeCalculato
   const units = RIDGE_UNITS[unitSystem];
   const schema = useMemo(() => createRidgeMeasurementsSchema(unitSystem), [unitSystem]);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: { height: '', distance: '' },
   });
   const confirmDiscard = useDiscardConfirmation(formState.isDirty);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { IconButton } from '@/components/IconButton';
-import { TextField, type TextFieldProps } from '@/components/TextField';
+import { IconButton } from './IconButton';
+import { TextField, type TextFieldProps } from './TextField';
 
 interface SearchFieldProps extends TextFieldProps {
   value: string;
