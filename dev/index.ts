@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './browser/preview.css';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';

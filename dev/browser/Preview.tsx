@@ -12,6 +12,7 @@ export function Preview({ launch }: { launch: Promise<PreviewLaunch> }): ReactEl
   const { standIns, dependencies, scenario, query } = use(launch);
   return (
     <div className="preview">
+      <link rel="stylesheet" href="/preview.css" precedence="default" />
       <main className="phone">
         <App dependencies={dependencies} />
         <SystemDialogHost systemUi={standIns.systemUi} />
