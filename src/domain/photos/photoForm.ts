@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createOptionalTextSchema, noteSchema } from '../text/textFields';
 import type { ClockFormat } from '../time/formatClockTime';
 import { parseClockTime } from '../time/parseClockTime';
 import { parseAperture, parseFocalLengthMm, parseIso, parseShutter } from './cameraSettings';
@@ -7,11 +8,9 @@ import { resolveCaptureTime } from './captureTime';
 import { type CaptureTime, PHOTO_KINDS, type PhotoDetails, type PhotoKind } from './photo';
 import {
   apertureSchema,
-  describeMaxLength,
   focalMmSchema,
   isoSchema,
   MAX_EQUIPMENT_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   titleSchema,
 } from './photoFields';
 import { type PhotoLocation, toLocationFields } from './photoLocation';
@@ -65,14 +64,6 @@ function rejectField(refinement: z.RefinementCtx, message: string): never {
   return z.NEVER;
 }
 
-function createOptionalTextSchema(label: string, maxLength: number): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, describeMaxLength(label, maxLength))
-    .transform((text) => text || null);
-}
-
 function createOptionalNumberSchema(
   parseNumber: (text: string) => number | null,
   rangeSchema: z.ZodNumber,
@@ -106,7 +97,7 @@ export function createPhotoFormSchema(context: PhotoTimeContext): z.ZodType<Phot
     .object({
       title: titleSchema,
       kind: z.enum(PHOTO_KINDS),
-      note: createOptionalTextSchema('Note', MAX_NOTE_LENGTH),
+      note: noteSchema,
       isoDate: z.iso.date(),
       time: z.string().transform((text, refinement) => {
         const parsedTime = parseClockTime(text, context.phoneClock.uses24HourClock);
@@ -115,8 +106,8 @@ export function createPhotoFormSchema(context: PhotoTimeContext): z.ZodType<Phot
           : rejectField(refinement, TIME_MESSAGES[parsedTime.status]);
       }),
       location: z.custom<PhotoLocation | null>(),
-      camera: createOptionalTextSchema('Camera', MAX_EQUIPMENT_NAME_LENGTH),
-      lens: createOptionalTextSchema('Lens', MAX_EQUIPMENT_NAME_LENGTH),
+      camera: createOptionalTextSchema(MAX_EQUIPMENT_NAME_LENGTH),
+      lens: createOptionalTextSchema(MAX_EQUIPMENT_NAME_LENGTH),
       focalMm: createOptionalNumberSchema(parseFocalLengthMm, focalMmSchema, 'Enter one length, like 24 mm'),
       aperture: createOptionalNumberSchema(parseAperture, apertureSchema, 'Enter an aperture like f/2.8'),
       shutter: shutterSchema,

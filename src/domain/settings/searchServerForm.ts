@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { describeMaxLength } from '../text/textFields';
 import { DEFAULT_SEARCH_SERVER_URL } from './settings';
 
 const MAX_ADDRESS_LENGTH = 200;
@@ -20,7 +21,7 @@ export const searchServerFormSchema = z.object({
   serverUrl: z
     .string()
     .trim()
-    .max(MAX_ADDRESS_LENGTH, `Use at most ${MAX_ADDRESS_LENGTH} characters`)
+    .max(MAX_ADDRESS_LENGTH, describeMaxLength(MAX_ADDRESS_LENGTH))
     .transform(completeAddress)
     .pipe(z.url({ hostname: z.regexes.domain, error: 'Enter a web address, such as search.example.org' }))
     .pipe(z.url({ protocol: /^https$/, error: 'The address must start with https://' }))

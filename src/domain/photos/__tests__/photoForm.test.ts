@@ -56,7 +56,7 @@ describe('photo form', () => {
 
   it.each([
     ['title', '   ', 'Title required'],
-    ['title', 'x'.repeat(81), 'Title must be 80 characters or fewer'],
+    ['title', 'x'.repeat(81), 'Use at most 80 characters'],
     ['iso', '24', 'ISO must be between 25 and 409600'],
     ['iso', '409601', 'ISO must be between 25 and 409600'],
     ['iso', '100.5', 'Enter a whole number, like 400'],
