@@ -108,3 +108,9 @@
 .phone div:has(> input[role='switch']:checked) > :nth-child(2) {
   left: 22px;
 }
+
+/* A covered screen keeps its layout, as on a phone. Under `display: none` rows measure 0, so a list mounts them all. */
+.phone div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
