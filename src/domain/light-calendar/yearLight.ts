@@ -9,8 +9,8 @@ import {
   findAltitudeCrossings,
   type TimeInterval,
 } from '../solar';
-import { computeTransitMs, getEpochMeanNoonMs } from '../solar/position';
-import { getLocalTimestampMs } from '../time/isoDate';
+import { computeTransitMs } from '../solar/position';
+import { getMeanNoonMs } from '../solar/sunDay';
 import { getUtcOffsetMinutes } from '../time/timeZone';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { countDaysInYear } from './calendarDates';
@@ -68,11 +68,9 @@ function createYearLightDay(
 /** Returns one entry for each date of `year`. It solves the year in one pass, which is faster than a `SunDay` each. */
 export function computeYearLight(location: ZonedCoordinates, year: number): YearLightDay[] {
   const dayCount = countDaysInYear(year);
-  const epochMeanNoonMs = getEpochMeanNoonMs(location.longitude);
-  const firstClockNoonMs = getLocalTimestampMs(`${year}-01-01`, '12:00', location.timeZone);
-  const firstEpochDay = Math.round((firstClockNoonMs - epochMeanNoonMs) / DAY_MS);
+  const firstMeanNoonMs = getMeanNoonMs(location, `${year}-01-01`);
   const getDayStartMs = (dayIndex: number): number =>
-    computeTransitMs(epochMeanNoonMs + (firstEpochDay + dayIndex - 0.5) * DAY_MS);
+    computeTransitMs(firstMeanNoonMs + (dayIndex - 0.5) * DAY_MS);
 
   const yearInterval = { startMs: getDayStartMs(0), endMs: getDayStartMs(dayCount) };
   const crossings = findAltitudeCrossings(location, yearInterval, ALL_THRESHOLDS_DEG);

@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+
 import type { Coordinates } from '../location/coordinates';
 import { containsTimestamp, type TimeInterval } from '../time/interval';
 import { DAY_MS } from '../time/units';
@@ -85,13 +87,15 @@ function solveCrossingMs(segment: MonotonicSegment, sinThreshold: number): numbe
   return (lowerMs + upperMs) / 2;
 }
 
-/** Returns every crossing of `thresholdsDeg` within `interval`, in time order. */
+/** Returns every crossing of `thresholdsDeg` within `interval`, in time order. A repeated threshold counts once. */
 export function findAltitudeCrossings(
   coordinates: Coordinates,
   interval: TimeInterval,
   thresholdsDeg: readonly number[],
 ): AltitudeCrossing[] {
-  const ascendingThresholds = thresholdsDeg
+  const ascendingThresholds = uniq(thresholdsDeg)
+    // No altitude crosses ±90°, and the sine of a larger angle is that of a lower altitude.
+    .filter((thresholdDeg) => Math.abs(thresholdDeg) < 90)
     .map((thresholdDeg) => ({ thresholdDeg, sinThreshold: toSinAltitude(thresholdDeg) }))
     .sort((first, second) => first.thresholdDeg - second.thresholdDeg);
   const descendingThresholds = [...ascendingThresholds].reverse();
@@ -99,9 +103,8 @@ export function findAltitudeCrossings(
   const crossings: AltitudeCrossing[] = [];
   for (const segment of listMonotonicSegments(coordinates, interval)) {
     const direction = segment.isRising ? 'rising' : 'setting';
-    for (const { thresholdDeg, sinThreshold } of segment.isRising
-      ? ascendingThresholds
-      : descendingThresholds) {
+    const thresholds = segment.isRising ? ascendingThresholds : descendingThresholds;
+    for (const { thresholdDeg, sinThreshold } of thresholds) {
       const startsBelow = segment.startSinAltitude < sinThreshold;
       const endsBelow = segment.endSinAltitude < sinThreshold;
       if (startsBelow === endsBelow) continue;

@@ -2,12 +2,7 @@ export type { Coordinates } from '../location/coordinates';
 export type { TimeInterval } from '../time/interval';
 export { type AltitudeSample, sampleSunAltitudes } from './altitudeSamples';
 export { type AltitudeCrossing, type CrossingDirection, findAltitudeCrossings } from './crossings';
-export {
-  findCurrentOrNextPeriod,
-  findNextLightPeriod,
-  type LightPeriod,
-  listLightPeriods,
-} from './lightPeriods';
+export { findCurrentOrNextPeriod, type LightPeriod, listLightPeriods } from './lightPeriods';
 export {
   getLightPhase,
   LIGHT_PHASE_BANDS,
@@ -18,6 +13,7 @@ export {
 export { computeSunPosition, type SunPosition } from './position';
 export {
   agreesWithCalculation,
+  findRemoteTimeZone,
   getSunTimesKey,
   mergeSunDay,
   type RemoteSunEvent,

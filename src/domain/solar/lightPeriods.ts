@@ -1,6 +1,6 @@
 import type { Coordinates } from '../location/coordinates';
 import type { TimeInterval } from '../time/interval';
-import { type AltitudeCrossing, ANNUAL_SEARCH_DURATION_MS, findAltitudeCrossings } from './crossings';
+import { type AltitudeCrossing, findAltitudeCrossings } from './crossings';
 import { getLightPhase, type LightPhase } from './lightPhases';
 import { computeSunPosition } from './position';
 import { ALL_THRESHOLDS_DEG } from './thresholds';
@@ -71,17 +71,4 @@ export function findCurrentOrNextPeriod(
   timestampMs: number,
 ): LightPeriod | null {
   return periods.find((period) => period.phase === phase && period.endMs > timestampMs) ?? null;
-}
-
-/** Searches one year for the first period of `phase` that starts after `afterMs`. */
-export function findNextLightPeriod(
-  coordinates: Coordinates,
-  phase: LightPhase,
-  afterMs: number,
-): LightPeriod | null {
-  const periods = listLightPeriods(coordinates, {
-    startMs: afterMs,
-    endMs: afterMs + ANNUAL_SEARCH_DURATION_MS,
-  });
-  return periods.find((period) => period.phase === phase && period.startMs > afterMs) ?? null;
 }

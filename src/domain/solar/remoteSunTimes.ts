@@ -26,6 +26,15 @@ export function getSunTimesKey(coordinates: Coordinates, isoDate: IsoDate): stri
   return `${getLocationKey(coordinates)},${isoDate}`;
 }
 
+/** Returns the zone of any record for `coordinates`, whatever its date. */
+export function findRemoteTimeZone(
+  coordinates: Coordinates,
+  remoteByKey: RemoteSunTimesByKey,
+): string | undefined {
+  const keyPrefix = `${getLocationKey(coordinates)},`;
+  return Object.entries(remoteByKey).find(([key]) => key.startsWith(keyPrefix))?.[1].timeZone;
+}
+
 function isWithinTolerance(computedMs: number | null, remoteMs: number | null): boolean {
   if (computedMs === null || remoteMs === null) return computedMs === remoteMs;
   return Math.abs(computedMs - remoteMs) <= MAX_DEVIATION_MS;

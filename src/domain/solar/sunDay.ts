@@ -69,15 +69,19 @@ export function buildSunDay(coordinates: Coordinates, times: SunDayTimes): SunDa
   };
 }
 
-export function computeSunDay(location: ZonedCoordinates, isoDate: IsoDate): SunDay {
+/** Returns the mean solar noon that is nearest to 12:00 on `isoDate`. */
+export function getMeanNoonMs(location: ZonedCoordinates, isoDate: IsoDate): number {
   const clockNoonMs = getLocalTimestampMs(isoDate, '12:00', location.timeZone);
   if (Number.isNaN(clockNoonMs))
     throw new RangeError(`isoDate must be a YYYY-MM-DD date, received ${isoDate}`);
 
   const epochMeanNoonMs = getEpochMeanNoonMs(location.longitude);
-  const dayIndex = Math.round((clockNoonMs - epochMeanNoonMs) / DAY_MS);
-  const getTransitMs = (dayOffset: number): number =>
-    computeTransitMs(epochMeanNoonMs + (dayIndex + dayOffset) * DAY_MS);
+  return epochMeanNoonMs + Math.round((clockNoonMs - epochMeanNoonMs) / DAY_MS) * DAY_MS;
+}
+
+export function computeSunDay(location: ZonedCoordinates, isoDate: IsoDate): SunDay {
+  const meanNoonMs = getMeanNoonMs(location, isoDate);
+  const getTransitMs = (dayOffset: number): number => computeTransitMs(meanNoonMs + dayOffset * DAY_MS);
   const interval = { startMs: getTransitMs(-0.5), endMs: getTransitMs(0.5) };
 
   return buildSunDay(location, {

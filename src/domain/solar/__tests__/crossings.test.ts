@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { NORTH_POLE } from '../../../../dev/sample-data/locations';
+import { NORTH_POLE, QUITO } from '../../../../dev/sample-data/locations';
 import {
   coordinatesArbitrary,
   PROPERTY_SEED,
@@ -9,6 +9,8 @@ import {
 import { findReferenceCrossings, getCrossingToleranceMs } from '../../../../test/support/referenceSun';
 import { DAY_MS } from '../../time/units';
 import { ALL_THRESHOLDS_DEG, findAltitudeCrossings, THRESHOLDS_DEG } from '..';
+
+const EQUINOX_DAY = { startMs: Date.UTC(2027, 2, 20, 5), endMs: Date.UTC(2027, 2, 21, 5) };
 
 function expectReferenceCrossings(coordinates, interval) {
   const expectedCrossings = findReferenceCrossings(coordinates, interval, ALL_THRESHOLDS_DEG);
@@ -62,6 +64,27 @@ describe('findAltitudeCrossings', () => {
       { latitude: 51.5, longitude: -0.12 },
       { startMs: Date.UTC(1965, 5, 1), endMs: Date.UTC(1965, 5, 2) },
     );
+  });
+
+  it('reports unsorted and repeated thresholds once each, in time order', () => {
+    const crossings = findAltitudeCrossings(QUITO, EQUINOX_DAY, [6, -18, 6, 0]);
+
+    expect(crossings.map((crossing) => crossing.thresholdDeg)).toEqual([-18, 0, 6, 6, 0, -18]);
+  });
+
+  it('finds no crossing of a threshold beyond the zenith or nadir', () => {
+    expect(findAltitudeCrossings(QUITO, EQUINOX_DAY, [100, -100])).toEqual([]);
+  });
+
+  it('finds a sunrise and a sunset on every day of 50 years at the equator', () => {
+    const dayCount = 50 * 365;
+    const { startMs } = EQUINOX_DAY;
+
+    const crossings = findAltitudeCrossings(QUITO, { startMs, endMs: startMs + dayCount * DAY_MS }, [
+      THRESHOLDS_DEG.horizon,
+    ]);
+
+    expect(crossings).toHaveLength(2 * dayCount);
   });
 
   it('finds one sunrise and one sunset a year at the pole', () => {

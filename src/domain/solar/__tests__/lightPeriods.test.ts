@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { LONDON, SVALBARD } from '../../../../dev/sample-data/locations';
+import { LONDON } from '../../../../dev/sample-data/locations';
 import {
   coordinatesArbitrary,
   PROPERTY_SEED,
@@ -8,7 +8,7 @@ import {
 } from '../../../../test/support/arbitraries';
 import { computeReferencePosition, POSITION_TOLERANCE_DEG } from '../../../../test/support/referenceSun';
 import { DAY_MS } from '../../time/units';
-import { findNextLightPeriod, LIGHT_PHASE_BANDS, listLightPeriods } from '..';
+import { LIGHT_PHASE_BANDS, listLightPeriods } from '..';
 
 function assertForAnyInterval(checkPeriods) {
   const durationArbitrary = fc.integer({ min: 1, max: 3 * DAY_MS });
@@ -50,6 +50,10 @@ describe('listLightPeriods', () => {
     });
   });
 
+  it('is empty for an empty interval', () => {
+    expect(listLightPeriods(LONDON, { startMs: 0, endMs: 0 })).toEqual([]);
+  });
+
   it('has no night in London at the June solstice', () => {
     const periods = listLightPeriods(LONDON, {
       startMs: Date.UTC(2027, 5, 21),
@@ -67,14 +71,5 @@ describe('listLightPeriods', () => {
       'nautical',
       'astronomical',
     ]);
-  });
-});
-
-describe('findNextLightPeriod', () => {
-  it('finds a golden hour that is weeks away in polar day', () => {
-    const { startMs } = findNextLightPeriod(SVALBARD, 'golden', Date.UTC(2027, 5, 21));
-
-    // The midnight sun at 78.2° N falls below 6° when the declination is 17.8°, on 2 August.
-    expect(new Date(startMs).toISOString()).toMatch(/^2027-08-02/);
   });
 });
