@@ -10,7 +10,7 @@ import {
 import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { containsTimestamp, type TimeInterval } from '../time/interval';
-import { getLocalIsoDate } from '../time/isoDate';
+import { getDisplayedIsoDate } from '../time/isoDate';
 import { DAY_MS, roundToMinute } from '../time/units';
 
 /** What the altitude chart and the intensity chart share. None of it changes when the cursor moves. */
@@ -78,7 +78,7 @@ export function getFullDayInterval(timeline: ChartTimeline, anchorMs: number | n
 /** Returns "18:15", or "Wed 08:05" for an instant that is not on the selected date. */
 export function formatTimelineInstant({ clockFormat, sunDay }: ChartTimeline, instantMs: number): string {
   const clockTime = formatClockTime(instantMs, clockFormat);
-  const isoDate = getLocalIsoDate(roundToMinute(instantMs), clockFormat.timeZone);
+  const isoDate = getDisplayedIsoDate(instantMs, clockFormat.timeZone);
   return isoDate === sunDay.isoDate ? clockTime : `${formatDate(isoDate, 'weekday')} ${clockTime}`;
 }
 

@@ -4,9 +4,10 @@ import type { TimeInterval } from '../solar';
 import { formatClockRange, formatClockTime, formatDayOffset } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { formatDuration, getRoundedDurationMs } from '../time/formatDuration';
+import { formatNearbyDate } from '../time/formatNearbyDate';
 import { containsTimestamp } from '../time/interval';
-import { countDaysBetween, getLocalIsoDate, type IsoDate } from '../time/isoDate';
-import { DAY_MS, roundToMinute } from '../time/units';
+import { countDaysBetween, getDisplayedIsoDate } from '../time/isoDate';
+import { DAY_MS } from '../time/units';
 import { formatCount } from '../units/formatMeasurement';
 import type { LightDay } from './lightTimeline';
 
@@ -20,22 +21,19 @@ export interface TimeText {
 /** Shorter durations are given in hours. */
 export const MIN_DURATION_IN_DAYS_MS = 2 * DAY_MS;
 
-/** Returns the date of the clock time that is displayed for `timestampMs`. */
-function getDisplayedIsoDate(timestampMs: number, { clockFormat }: LightDay): IsoDate {
-  return getLocalIsoDate(roundToMinute(timestampMs), clockFormat.timeZone);
-}
-
 /** Returns "11 Aug". */
 export function formatDayMonth(timestampMs: number, day: LightDay): string {
-  return formatDate(getDisplayedIsoDate(timestampMs, day), 'dayMonth');
+  return formatDate(getDisplayedIsoDate(timestampMs, day.clockFormat.timeZone), 'dayMonth');
 }
 
 /** Returns "yesterday", "tomorrow" or "11 Aug" as seen from `today`, and null for an instant of that date. */
 export function formatOtherDay(timestampMs: number, today: LightDay): string | null {
-  const dayOffset = countDaysBetween(today.sunDay.isoDate, getDisplayedIsoDate(timestampMs, today));
+  const isoDate = getDisplayedIsoDate(timestampMs, today.clockFormat.timeZone);
+  const dayOffset = countDaysBetween(today.sunDay.isoDate, isoDate);
   if (dayOffset === 0) return null;
-  if (dayOffset === -1) return 'yesterday';
-  return dayOffset === 1 ? 'tomorrow' : formatDayMonth(timestampMs, today);
+  return Math.abs(dayOffset) === 1
+    ? formatNearbyDate(isoDate, today.sunDay.isoDate)
+    : formatDate(isoDate, 'dayMonth');
 }
 
 /** Returns "52 min", "4 h 5 min" or "26 days". */

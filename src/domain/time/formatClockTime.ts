@@ -1,5 +1,6 @@
+import { formatCount } from '../units/formatMeasurement';
 import type { TimeInterval } from './interval';
-import { countDaysBetween, getLocalIsoDate, type IsoDate } from './isoDate';
+import { countDaysBetween, getDisplayedIsoDate, type IsoDate } from './isoDate';
 import { toZonedDateTime } from './timeZone';
 import { roundToMinute } from './units';
 
@@ -26,8 +27,7 @@ export function formatClockRange(interval: TimeInterval, clockFormat: ClockForma
 
 /** Returns "+1 day" or "−1 day" when the rounded clock time of `timestampMs` is not on `isoDate`, else null. */
 export function formatDayOffset(timestampMs: number, isoDate: IsoDate, timeZone: string): string | null {
-  const dayOffset = countDaysBetween(isoDate, getLocalIsoDate(roundToMinute(timestampMs), timeZone));
+  const dayOffset = countDaysBetween(isoDate, getDisplayedIsoDate(timestampMs, timeZone));
   if (dayOffset === 0) return null;
-  const dayCount = Math.abs(dayOffset);
-  return `${dayOffset > 0 ? '+' : '−'}${dayCount} ${dayCount === 1 ? 'day' : 'days'}`;
+  return `${dayOffset > 0 ? '+' : '−'}${formatCount(Math.abs(dayOffset), 'day')}`;
 }

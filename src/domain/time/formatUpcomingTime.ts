@@ -1,8 +1,7 @@
 import { type ClockFormat, formatClockTime } from './formatClockTime';
 import { formatDate } from './formatDate';
 import { formatNearbyDate } from './formatNearbyDate';
-import { countDaysBetween, getLocalIsoDate, type IsoDate } from './isoDate';
-import { roundToMinute } from './units';
+import { countDaysBetween, getDisplayedIsoDate, type IsoDate } from './isoDate';
 
 /** Returns "18:12 today", "07:26 tomorrow" or "18:12 on 14 Oct". */
 export function formatUpcomingTime(
@@ -10,7 +9,7 @@ export function formatUpcomingTime(
   todayIsoDate: IsoDate,
   clockFormat: ClockFormat,
 ): string {
-  const isoDate = getLocalIsoDate(roundToMinute(timestampMs), clockFormat.timeZone);
+  const isoDate = getDisplayedIsoDate(timestampMs, clockFormat.timeZone);
   const dateText =
     countDaysBetween(todayIsoDate, isoDate) <= 1
       ? formatNearbyDate(isoDate, todayIsoDate)

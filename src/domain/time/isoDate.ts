@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import type { TimeInterval } from './interval';
 import { getUtcOffsetMinutes, resolveZone } from './timeZone';
-import { DAY_MS, MINUTE_MS } from './units';
+import { DAY_MS, MINUTE_MS, roundToMinute } from './units';
 
 /** A calendar date without a zone, as `YYYY-MM-DD`. Dates compare correctly as strings. */
 export type IsoDate = string;
@@ -16,6 +16,11 @@ export function getIsoDateAtOffset(timestampMs: number, utcOffsetMinutes: number
 
 export function getLocalIsoDate(timestampMs: number, timeZone: string): IsoDate {
   return getIsoDateAtOffset(timestampMs, getUtcOffsetMinutes(timestampMs, timeZone));
+}
+
+/** Returns the date of the clock time that is displayed for `timestampMs`: 23:59:45 is 00:00 on the next date. */
+export function getDisplayedIsoDate(timestampMs: number, timeZone: string): IsoDate {
+  return getLocalIsoDate(roundToMinute(timestampMs), timeZone);
 }
 
 export function addDays(isoDate: IsoDate, dayCount: number): IsoDate {
