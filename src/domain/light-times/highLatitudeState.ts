@@ -34,9 +34,10 @@ function describePolarDayLight(day: LightDay): string {
     return 'The sun circles just above the horizon, so the light stays golden.';
   }
   const lowestDeg = getMidnightAltitudeDeg(day);
+  const depth = lowestDeg < 0 ? 'the horizon' : formatAltitude(lowestDeg);
   return lowestDeg < THRESHOLDS_DEG.goldenUpper
-    ? `The sun dips to ${formatAltitude(lowestDeg)}, so golden hour runs through the night.`
-    : `The sun dips only to ${formatAltitude(lowestDeg)}, too high for golden hour until ${formatReturnDate('golden', day)}.`;
+    ? `The sun dips to ${depth}, so golden hour runs through the night.`
+    : `The sun dips only to ${depth}, too high for golden hour until ${formatReturnDate('golden', day)}.`;
 }
 
 function describePolarNightLight(day: LightDay): string {
@@ -45,6 +46,13 @@ function describePolarNightLight(day: LightDay): string {
   return golden.startMs < day.sunDay.endMs
     ? `${depth}, close enough for a golden sky.`
     : `${depth}, too low for golden hour until ${formatDayMonth(golden.startMs, day)}.`;
+}
+
+function describeAllDayGolden(noonAltitudeDeg: number): string {
+  // Refraction shows the sun down to −0.833°, but a negative altitude reads as below the horizon.
+  const height =
+    noonAltitudeDeg < 0 ? 'barely clears the horizon' : `climbs only to ${formatAltitude(noonAltitudeDeg)}`;
+  return `The sun ${height}, so the morning and evening golden hours join into one.`;
 }
 
 function describeWhiteNight(lowestDeg: number, day: LightDay): string {
@@ -56,18 +64,22 @@ function describeWhiteNight(lowestDeg: number, day: LightDay): string {
 
 /** Returns null for a day with the ordinary sequence of light. */
 export function getHighLatitudeState(day: LightDay): HighLatitudeState | null {
-  const { polarState, noonAltitudeDeg } = day.sunDay;
-  if (polarState === 'polar-day') {
+  const { polarState, noonAltitudeDeg, daylight, sunsetMs } = day.sunDay;
+  // Includes the day of the last sunrise before the polar day, whose `polarState` is 'none'.
+  if (daylight && sunsetMs === null) {
     const message = `${describePolarDayLight(day)} ${describeNextEvent('sunset', day)}`;
-    return { kind: polarState, title: POLAR_MESSAGES[polarState], message };
+    return { kind: 'polar-day', title: POLAR_MESSAGES['polar-day'], message };
   }
   if (polarState === 'polar-night') {
     const message = `${describePolarNightLight(day)} ${describeNextEvent('sunrise', day)}`;
     return { kind: polarState, title: POLAR_MESSAGES[polarState], message };
   }
   if (noonAltitudeDeg < THRESHOLDS_DEG.goldenUpper) {
-    const message = `The sun climbs only to ${formatAltitude(noonAltitudeDeg)}, so the morning and evening golden hours join into one.`;
-    return { kind: 'all-day-golden', title: 'Golden hour all day', message };
+    return {
+      kind: 'all-day-golden',
+      title: 'Golden hour all day',
+      message: describeAllDayGolden(noonAltitudeDeg),
+    };
   }
   const lowestDeg = getMidnightAltitudeDeg(day);
   if (lowestDeg < WHITE_NIGHT_MIN_ALTITUDE_DEG) return null;

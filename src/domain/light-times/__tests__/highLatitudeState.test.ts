@@ -31,6 +31,17 @@ describe('getHighLatitudeState', () => {
     });
   });
 
+  it('reports no sunset on the day of the last sunrise before a polar day', () => {
+    expect(getState(TROMSO, '2027-05-18').title).toBe('No sunset today (polar day)');
+  });
+
+  it.each([
+    ['2027-05-19', 'The sun dips to the horizon'],
+    ['2027-01-15', 'The sun barely clears the horizon'],
+  ])('gives no negative altitude for a visible sun on %s', (isoDate, expectedText) => {
+    expect(getState(TROMSO, isoDate).message).toContain(expectedText);
+  });
+
   it('says why a polar day has no golden hour', () => {
     expect(getState(SVALBARD, '2027-06-21').message).toContain(
       'dips only to 11.6°, too high for golden hour until 3 Aug',
@@ -74,16 +85,11 @@ describe('getHighLatitudeState', () => {
 
 describe('getCurrentHighLatitudeState', () => {
   it.each([
-    ['white-night', '00:10'],
-    ['polar-day', '01:10'],
-  ])(
-    'is %s at %s on the first date of polar day, which starts at solar midnight',
-    (expectedKind, isoTime) => {
-      const nowMs = Date.parse(`2027-05-19T${isoTime}+02:00`);
+    ['polar-day', '00:10'],
+    ['white-night', '01:10'],
+  ])('is %s at %s on the date after polar day, which ends at solar midnight', (expectedKind, isoTime) => {
+    const nowMs = Date.parse(`2027-07-26T${isoTime}+02:00`);
 
-      expect(getCurrentHighLatitudeState(createLightDay(TROMSO, '2027-05-19'), nowMs).kind).toBe(
-        expectedKind,
-      );
-    },
-  );
+    expect(getCurrentHighLatitudeState(createLightDay(TROMSO, '2027-07-26'), nowMs).kind).toBe(expectedKind);
+  });
 });
