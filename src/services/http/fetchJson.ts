@@ -8,6 +8,9 @@ export type Fetch = (
   options: { headers: Record<string, string>; signal: AbortSignal },
 ) => Promise<{ status: number; text(): Promise<string> }>;
 
+/** The service answered with a status other than 200. */
+export class HttpStatusError extends Error {}
+
 export const REQUEST_TIMEOUT_MS = 8000;
 
 /** Nominatim's usage policy requires a User-Agent that names the app. */
@@ -32,7 +35,9 @@ export async function fetchJson<Body>(
       headers: REQUEST_HEADERS,
       signal: controller.signal,
     });
-    if (response.status !== 200) throw new Error(`status of ${url} must be 200, received ${response.status}`);
+    if (response.status !== 200) {
+      throw new HttpStatusError(`status of ${url} must be 200, received ${response.status}`);
+    }
     return schema.parse(JSON.parse(await response.text()));
   };
 

@@ -6,14 +6,20 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { forecastCache } from '@/data/storage/serviceCaches';
 import { type Coordinates, getLocationKey } from '@/domain/location/coordinates';
-import { SECOND_MS } from '@/domain/time/units';
+import { containsTimestamp, type TimeInterval } from '@/domain/time/interval';
+import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
 import { type Forecast, getForecastFreshness } from '@/domain/weather/forecast';
+import { HttpStatusError } from '@/services/http/fetchJson';
 
 import type { AppDependencies } from '../AppDependencies';
+import { createTaskQueue } from '../createTaskQueue';
 import type { Unsubscribe } from '../subscriptions/unsubscribe';
 
-/** How often the age of a watched forecast is checked, and so how often a failed request is repeated. */
+/** How often the age of a watched forecast is checked, and so how often a request is repeated while offline. */
 export const FORECAST_CHECK_INTERVAL_MS = 30 * SECOND_MS;
+/** An error status, such as a rate limit, pauses the polling of its location. Each further one doubles the pause. */
+const INITIAL_BACKOFF_MS = MINUTE_MS;
+const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 
 /** Both records are keyed by `getLocationKey`, so a late response cannot appear under another location. */
 export interface ForecastsState {
@@ -36,7 +42,20 @@ export function createForecastStore({
   clock,
 }: AppDependencies): StoreApi<ForecastsState> {
   const watchersByKey = new Map<string, { subscriberCount: number; stopPolling: Unsubscribe }>();
-  let lastRequest = Promise.resolve(true);
+  const backoffsByKey = new Map<string, TimeInterval>();
+  const enqueueTask = createTaskQueue();
+
+  function extendBackoff(key: string): void {
+    const previous = backoffsByKey.get(key);
+    const durationMs = previous ? 2 * (previous.endMs - previous.startMs) : INITIAL_BACKOFF_MS;
+    const startMs = clock.getNowMs();
+    backoffsByKey.set(key, { startMs, endMs: startMs + Math.min(durationMs, MAX_BACKOFF_MS) });
+  }
+
+  function isBackingOff(key: string): boolean {
+    const backoff = backoffsByKey.get(key);
+    return backoff !== undefined && containsTimestamp(backoff, clock.getNowMs());
+  }
 
   return createStore<ForecastsState>((set, get) => {
     const loadCache = once(async () =>
@@ -54,8 +73,12 @@ export function createForecastStore({
 
     async function sendRequest(locations: Coordinates[]): Promise<boolean> {
       const keys = locations.map(getLocationKey);
-      const forecasts = await weatherService.getForecast(locations).catch(() => null);
+      const forecasts = await weatherService.getForecast(locations).catch((error: unknown) => {
+        if (error instanceof HttpStatusError) keys.forEach(extendBackoff);
+        return null;
+      });
       if (forecasts) {
+        keys.forEach((key) => backoffsByKey.delete(key));
         set({
           forecastsByKey: forecastCache.addEntries(
             keyValueStore,
@@ -74,13 +97,11 @@ export function createForecastStore({
      * `selectLocations` runs when the previous request has settled, and can drop what is no longer needed.
      */
     function enqueueRequest(selectLocations: () => readonly Coordinates[]): Promise<boolean> {
-      const runRequest = async (): Promise<boolean> => {
+      return enqueueTask(async () => {
         await loadCache();
         const locations = uniqBy(selectLocations(), getLocationKey);
         return locations.length === 0 || sendRequest(locations);
-      };
-      lastRequest = lastRequest.then(runRequest, runRequest);
-      return lastRequest;
+      });
     }
 
     function isOutdated(location: Coordinates): boolean {
@@ -89,12 +110,15 @@ export function createForecastStore({
     }
 
     function startPolling(location: Coordinates): Unsubscribe {
+      const key = getLocationKey(location);
       let isPolling = true;
       const refreshIfOutdated = (): void =>
-        void enqueueRequest(() => (isPolling && isOutdated(location) ? [location] : []));
+        void enqueueRequest(() =>
+          isPolling && isOutdated(location) && !isBackingOff(key) ? [location] : [],
+        );
 
-      // A failure from an earlier visit says nothing about the connection now.
-      setHasFailed([getLocationKey(location)], false);
+      // A failure from an earlier visit says nothing about the connection now, but its backoff still applies.
+      setHasFailed([key], isBackingOff(key));
       refreshIfOutdated();
       const intervalId = setInterval(refreshIfOutdated, FORECAST_CHECK_INTERVAL_MS);
       return () => {

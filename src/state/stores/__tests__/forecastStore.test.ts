@@ -7,7 +7,11 @@ import { createOpenMeteoWeatherService } from '@/services/weather/openMeteoWeath
 
 import { LISBON, LISBON_EVENING, LONDON, NEW_YORK, OIA } from '../../../../dev/sample-data/locations';
 import { createClockStandIn } from '../../../../dev/stand-ins/clockStandIn';
-import { createNetworkStandIn, FAILURE_BEHAVIORS } from '../../../../dev/stand-ins/network/networkStandIn';
+import {
+  createNetworkStandIn,
+  FAILURE_BEHAVIORS,
+  FAILURE_RESPONSES,
+} from '../../../../dev/stand-ins/network/networkStandIn';
 import { createMemoryKeyValueStore } from '../../../../dev/stand-ins/storageStandIn';
 import { createForecastStore, FORECAST_CHECK_INTERVAL_MS } from '../forecastStore';
 
@@ -159,6 +163,56 @@ describe('watchForecast', () => {
 
     jest.setSystemTime(Date.now() + changeHours * HOUR_MS);
     await jest.advanceTimersByTimeAsync(5 * MINUTE_MS);
+
+    expect(network.requests).toHaveLength(2);
+  });
+});
+
+describe('watchForecast after a rate limit', () => {
+  async function createRateLimitedFixture() {
+    const fixture = createFixture();
+    fixture.network.behaviors.weather = FAILURE_RESPONSES.rateLimit;
+    const unsubscribe = fixture.getState().watchForecast(LISBON);
+    await jest.advanceTimersByTimeAsync(0);
+    return { ...fixture, unsubscribe };
+  }
+
+  it('doubles the pause between requests from 1 to at most 30 minutes', async () => {
+    const { network } = await createRateLimitedFixture();
+    const retryMinutes = [];
+
+    for (const minute of range(1, 100)) {
+      const previousCount = network.requests.length;
+      await jest.advanceTimersByTimeAsync(MINUTE_MS);
+      if (network.requests.length > previousCount) retryMinutes.push(minute);
+    }
+
+    expect(retryMinutes).toEqual([1, 3, 7, 15, 31, 61, 91]);
+  });
+
+  it('reports the failure to a new subscriber without a request', async () => {
+    const { network, getState, unsubscribe } = await createRateLimitedFixture();
+    unsubscribe();
+
+    getState().watchForecast(LISBON);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(getState().hasFailedByKey[LISBON_KEY]).toBe(true);
+    expect(network.requests).toHaveLength(1);
+  });
+
+  it('does not delay a refresh that the user requests', async () => {
+    const { network, getState } = await createRateLimitedFixture();
+    network.behaviors.weather = 'ok';
+
+    expect(await getState().fetchForecasts([LISBON])).toBe(true);
+  });
+
+  it('ends the pause when the clock is set back', async () => {
+    const { network } = await createRateLimitedFixture();
+
+    jest.setSystemTime(Date.now() - HOUR_MS);
+    await jest.advanceTimersByTimeAsync(FORECAST_CHECK_INTERVAL_MS);
 
     expect(network.requests).toHaveLength(2);
   });
