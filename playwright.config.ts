@@ -24,6 +24,7 @@ export default defineConfig({
     { name: 'flows', testMatch: 'flows/*.flow.ts' },
     { name: 'accessibility', testMatch: 'screens/*.screens.ts' },
     { name: 'screenshots', testMatch: 'screens/*.screens.ts', use: { deviceScaleFactor: 1.5 } },
+    { name: 'readme', testMatch: 'readmePicture.ts' },
   ],
   webServer: {
     command: 'npm run dev -- --localhost',
