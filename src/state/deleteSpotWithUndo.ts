@@ -38,6 +38,8 @@ export async function deleteSpotWithUndo(stores: AppStores, spot: Spot): Promise
   const wasActive = stores.location.getState().activeLocation?.spotId === spot.id;
   try {
     const photoIds = await stores.spots.getState().deleteSpot(spot.id);
+    // After a double tap, only the Undo of the first deletion has the photo ids.
+    if (photoIds === null) return;
     showSnackbar({
       text: `Deleted “${spot.name}”`,
       action: { label: 'Undo', onPress: () => undoDeletion(stores, { spot, photoIds, wasActive }) },

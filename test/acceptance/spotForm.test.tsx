@@ -1,11 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createRepositories } from '@/data/repositories/createRepositories';
 
-import { LISBON } from '../../dev/sample-data/locations';
+import { LISBON, OIA } from '../../dev/sample-data/locations';
 import { seedActiveLocation, seedSettings } from '../../dev/scenarios/seedStorage';
 import type { StandIns } from '../../dev/stand-ins/createStandIns';
-import { advanceTime, enterText, pressControl, pressDialogButton, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+  suspendAndResume,
+} from '../support/renderApp';
 
 function listStoredSpots({ storage }: StandIns) {
   return createRepositories(storage.openDatabase).spots.listSpots();
@@ -38,6 +45,17 @@ describe('saving a spot', () => {
     expect(screen.getByRole('button', { name: /^Miradouro da Graça, Saved spot/ })).toBeVisible();
   });
 
+  it('keeps the coordinates at which the form opened when the position changes', async () => {
+    const standIns = await openSaveSheet();
+    await enterText('Name', 'West wall');
+    standIns.location.position = OIA;
+    await suspendAndResume(standIns);
+
+    await pressControl('Save');
+
+    expect(await listStoredSpots(standIns)).toMatchObject([{ ...LISBON, name: 'West wall' }]);
+  });
+
   it('requires a name', async () => {
     const standIns = await openSaveSheet();
 
@@ -47,13 +65,15 @@ describe('saving a spot', () => {
     expect(await listStoredSpots(standIns)).toEqual([]);
   });
 
-  it('writes once for a double tap', async () => {
+  it('writes once for two taps before the next render', async () => {
     const standIns = await openSaveSheet();
     await enterText('Name', 'West wall');
 
     const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    act(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
     await advanceTime();
 
     expect(await listStoredSpots(standIns)).toHaveLength(1);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Sheet } from '@/components/sheet/Sheet';
 import type { ActiveLocation } from '@/domain/location/location';
@@ -16,7 +16,9 @@ interface SaveSpotSheetProps {
 const TITLE = 'Save this spot';
 
 /** Saves `location` as a spot, which becomes the active location. */
-export function SaveSpotSheet({ location, onClose }: SaveSpotSheetProps): ReactElement {
+export function SaveSpotSheet({ location: activeLocation, onClose }: SaveSpotSheetProps): ReactElement {
+  // A position refresh while the form is open must not move the spot.
+  const [location] = useState(activeLocation);
   const stores = useStores();
   const loadStatus = useAppStore('spots', (state) => state.loadStatus);
 

@@ -17,6 +17,7 @@ import {
 } from '@/domain/spots/spotForm';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useDiscardConfirmation } from '@/state/hooks/useDiscardConfirmation';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
 import { RidgeEditor } from './ridge/RidgeEditor';
 
@@ -26,6 +27,7 @@ interface SpotFormSheetProps {
   initialDetails: Partial<SpotDetails>;
   /** If it rejects, the sheet shows an error and stays open. */
   onSave(details: SpotDetails): Promise<void>;
+  /** Offered with the details only: beside the ridge fields it would seem to delete the ridges. */
   onDelete?(): void;
   onClose(): void;
 }
@@ -51,9 +53,12 @@ export function SpotFormSheet({
     defaultValues: toSpotFormValues(initialDetails),
     shouldFocusError: false,
   });
-  const { isDirty, isSubmitting, errors } = formState;
+  const { isDirty, errors } = formState;
   const confirmDiscard = useDiscardConfirmation(isDirty);
   const [section, setSection] = useState<FormSection>('details');
+  const { isRunning: isSaving, runTask: submitForm } = useExclusiveTask(
+    handleSubmit(saveSpot, showInvalidSection),
+  );
 
   async function saveSpot(details: SpotDetails): Promise<void> {
     try {
@@ -78,7 +83,7 @@ export function SpotFormSheet({
             control={control}
             name="name"
             label="Name"
-            placeholder="What do you call this place?"
+            placeholder="Name this viewpoint"
             hint={formatCoordinates(location)}
             autoCapitalize="words"
             enterKeyHint="done"
@@ -103,21 +108,16 @@ export function SpotFormSheet({
         />
       )}
       <WrapRow>
-        {onDelete && (
+        {onDelete && section === 'details' && (
           <Button
             label="Delete"
             icon="trash-outline"
             variant="destructive"
-            isDisabled={isSubmitting}
+            isDisabled={isSaving}
             onPress={onDelete}
           />
         )}
-        <Button
-          label="Save"
-          icon="checkmark"
-          isBusy={isSubmitting}
-          onPress={handleSubmit(saveSpot, showInvalidSection)}
-        />
+        <Button label="Save" icon="checkmark" isBusy={isSaving} onPress={submitForm} />
       </WrapRow>
     </Sheet>
   );

@@ -50,6 +50,15 @@ describe('deleteSpotWithUndo', () => {
     expect(listLinkedPhotos()).toEqual(expectedPhotos);
   });
 
+  it('restores the photo links on Undo after two concurrent deletions', async () => {
+    const expectedPhotos = listLinkedPhotos();
+    await Promise.all([deleteSpotWithUndo(stores, GRACA_SPOT), deleteSpotWithUndo(stores, GRACA_SPOT)]);
+
+    await runSnackbarAction();
+
+    expect(listLinkedPhotos()).toEqual(expectedPhotos);
+  });
+
   it('restores the spot at its previous index on Undo', async () => {
     await deleteSpotWithUndo(stores, DEMO_SPOTS[1]);
 

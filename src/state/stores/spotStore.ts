@@ -19,8 +19,11 @@ export interface SpotsState {
   loadSpots(): Promise<void>;
   addSpot(draft: SpotDraft): Promise<Spot>;
   updateSpot(spotId: string, changes: Partial<SpotDraft>): Promise<void>;
-  /** Resolves to the ids of the photos that were unlinked. Screens call `deleteSpotWithUndo`, which reloads them. */
-  deleteSpot(spotId: string): Promise<string[]>;
+  /**
+   * Resolves to the ids of the photos that were unlinked, or to null if the spot is already deleted.
+   * Screens call `deleteSpotWithUndo`, which reloads the photos.
+   */
+  deleteSpot(spotId: string): Promise<string[] | null>;
   restoreSpot(spot: Spot, photoIds: readonly string[]): Promise<void>;
 }
 
@@ -80,6 +83,7 @@ export function createSpotStore(
 
     deleteSpot: (spotId) =>
       enqueueTask(async () => {
+        if (!get().spots.some((spot) => spot.id === spotId)) return null;
         const photoIds = await repositories.spots.deleteSpot(spotId);
         set({ spots: get().spots.filter((spot) => spot.id !== spotId) });
         return photoIds;
