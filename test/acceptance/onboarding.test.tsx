@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { pressControl, renderApp, restartApp, suspendAndResume } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, restartApp, suspendAndResume } from '../support/renderApp';
 
 describe('onboarding', () => {
   it('explains the use of location before any permission dialog', async () => {
@@ -47,6 +48,20 @@ describe('onboarding', () => {
     await pressControl('Back');
 
     expect(getPathname()).toBe('/horizon');
+  });
+
+  it('stacks one Place Search for a double tap', async () => {
+    await renderApp({ scenario: null });
+    const button = screen.getByRole('button', { name: 'Choose a place instead' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+    await pressControl('Back');
+
+    expect(router.canDismiss()).toBe(false);
   });
 
   it('does not appear again after a restart', async () => {

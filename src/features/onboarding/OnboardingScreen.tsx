@@ -35,7 +35,8 @@ export function OnboardingScreen(): ReactElement {
 
   function completeOnboarding(): void {
     setHasCompletedOnboarding(true);
-    router.replace('/horizon');
+    // Unlike `replace`, this cannot stack a second copy of the tabs after a double tap.
+    router.dismissTo('/horizon');
   }
 
   async function handleContinue(): Promise<void> {
@@ -47,7 +48,7 @@ export function OnboardingScreen(): ReactElement {
 
   function handleChoosePlace(): void {
     completeOnboarding();
-    router.push('/place-search');
+    router.navigate('/place-search');
   }
 
   return (
@@ -97,8 +98,9 @@ export function OnboardingScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { backgroundColor: DARK_PALETTE.ground },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 260 },
-  titles: { flexGrow: 0.45, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  // The padding keeps the titles above the clouds on a short screen.
+  hero: { flexGrow: 1, paddingBottom: 184 },
+  titles: { flexGrow: 0.7, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   tagline: { fontSize: 17 },
   footer: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
   point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
