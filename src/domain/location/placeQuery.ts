@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../text/collapseWhitespace';
+import { describeMaxLength } from '../text/textFields';
 import type { Coordinates } from './coordinates';
 import { parseCoordinates } from './parseCoordinates';
 
@@ -20,7 +21,7 @@ export function parsePlaceQuery(text: string): PlaceQuery {
   if (name.length > MAX_PLACE_NAME_QUERY_LENGTH) {
     return {
       kind: 'invalid',
-      message: `That is too long to search for. Use at most ${MAX_PLACE_NAME_QUERY_LENGTH} characters`,
+      message: `That is too long to search for. ${describeMaxLength(MAX_PLACE_NAME_QUERY_LENGTH)}`,
     };
   }
   return name === '' ? { kind: 'empty' } : { kind: 'name', name };

@@ -3,9 +3,7 @@ import { z } from 'zod';
 import { MAX_LOCATION_NAME_LENGTH } from '../location/location';
 import { ridgeAngleSchema } from '../ridge/ridgeAngle';
 import { collapseWhitespace } from '../text/collapseWhitespace';
-import { formatInteger } from '../units/formatMeasurement';
-
-const MAX_NOTE_LENGTH = 2000;
+import { describeMaxLength, noteSchema } from '../text/textFields';
 
 export const spotFormSchema = z.object({
   name: z
@@ -13,12 +11,8 @@ export const spotFormSchema = z.object({
     .normalize()
     .overwrite(collapseWhitespace)
     .min(1, 'Name required')
-    .max(MAX_LOCATION_NAME_LENGTH, `Use at most ${MAX_LOCATION_NAME_LENGTH} characters`),
-  note: z
-    .string()
-    .trim()
-    .max(MAX_NOTE_LENGTH, `Use at most ${formatInteger(MAX_NOTE_LENGTH)} characters`)
-    .transform((note) => note || null),
+    .max(MAX_LOCATION_NAME_LENGTH, describeMaxLength(MAX_LOCATION_NAME_LENGTH)),
+  note: noteSchema,
   eastRidgeDeg: ridgeAngleSchema,
   westRidgeDeg: ridgeAngleSchema,
 });

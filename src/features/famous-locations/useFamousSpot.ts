@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useRef } from 'react';
 
 import type { FamousLocation } from '@/content/famous-locations';
 import type { Spot } from '@/domain/spots/spot';
 import { useAppStore, useStores } from '@/state/AppContext';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 import type { SpotsState } from '@/state/stores/spotStore';
 
 interface FamousSpot {
@@ -18,19 +18,17 @@ export function useFamousSpot(location: FamousLocation): FamousSpot {
   const findSpot = ({ spots }: SpotsState): Spot | undefined =>
     spots.find(({ famousId }) => famousId === location.id);
   const spot = useAppStore('spots', findSpot);
-  const isSavingRef = useRef(false);
+  const { runTask: saveSpot } = useExclusiveTask(addMissingSpot);
 
-  async function saveSpot(): Promise<void> {
+  async function addMissingSpot(): Promise<void> {
     const spotsState = stores.spots.getState();
     const { showSnackbar } = stores.snackbar.getState();
-    if (isSavingRef.current) return;
     // Without the stored spots, a duplicate cannot be detected.
     if (spotsState.loadStatus !== 'ready') {
       showSnackbar({ text: `Couldn’t save “${location.name}”. Your journal isn’t available.` });
       return;
     }
 
-    isSavingRef.current = true;
     try {
       if (!findSpot(spotsState))
         await spotsState.addSpot({ ...location, note: location.viewpoint, famousId: location.id });
@@ -43,8 +41,6 @@ export function useFamousSpot(location: FamousLocation): FamousSpot {
         text: `Couldn’t save “${location.name}”. Your phone may be out of storage.`,
         action: { label: 'Try again', onPress: saveSpot },
       });
-    } finally {
-      isSavingRef.current = false;
     }
   }
 
