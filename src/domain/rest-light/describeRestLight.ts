@@ -4,6 +4,7 @@ import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { formatDuration } from '../time/formatDuration';
 import { getLocalIsoDate } from '../time/isoDate';
+import { roundToMinute } from '../time/units';
 import type { RestLightSchedule, RestLightStage, RestLightState } from './restLightState';
 
 interface RestLightAdvice {
@@ -56,7 +57,7 @@ export function describeRestLight(
   if (state.status !== 'scheduled') {
     const sentences = [POLAR_ADVICE[state.status]];
     if (state.nextSunsetMs !== null) {
-      const nextSunsetIsoDate = getLocalIsoDate(state.nextSunsetMs, clockFormat.timeZone);
+      const nextSunsetIsoDate = getLocalIsoDate(roundToMinute(state.nextSunsetMs), clockFormat.timeZone);
       sentences.push(`Sunsets return on ${formatDate(nextSunsetIsoDate, 'dayMonth')}.`);
     }
     return { title: POLAR_MESSAGES[state.status], detail: sentences.join(' '), schedule: null };

@@ -25,11 +25,10 @@ export interface RestLightSchedule extends RestLightTimes {
 export type RestLightState =
   RestLightSchedule | { status: Exclude<PolarState, 'none'>; nextSunsetMs: number | null };
 
+type AdjacentDays = readonly [yesterday: SunDay, today: SunDay, tomorrow: SunDay];
+
 /** The stage follows the latest horizon crossing, not the date, so `warmer` lasts through midnight until sunrise. */
-function findStage(
-  sunDays: readonly SunDay[],
-  nowMs: number,
-): Pick<RestLightSchedule, 'stage' | 'nextSunriseMs'> {
+function findStage(sunDays: AdjacentDays, nowMs: number): Pick<RestLightSchedule, 'stage' | 'nextSunriseMs'> {
   const crossings = sunDays
     .flatMap((sunDay) => sunDay.crossings)
     .filter(({ thresholdDeg }) => thresholdDeg === THRESHOLDS_DEG.horizon)
@@ -45,7 +44,16 @@ function findStage(
   return { stage: nowMs < warmerMs ? 'night-shift' : 'warmer', nextSunriseMs };
 }
 
-/** Returns the stage at `nowMs` with today's times, or with yesterday's while one of those is still ahead. */
+/** Returns today, or yesterday while one of its times is still ahead. A day whose night has ended is never returned. */
+function selectListedDay([yesterday, today, tomorrow]: AdjacentDays, nowMs: number): SunDay {
+  const hasSunRisen = ({ sunriseMs }: SunDay): boolean =>
+    sunriseMs !== null && roundToMinute(sunriseMs) <= nowMs;
+  // Where solar midnight precedes 00:00, tomorrow's sunrise can fall on today's date.
+  if (hasSunRisen(tomorrow)) return tomorrow;
+  if (hasSunRisen(today) || yesterday.sunsetMs === null) return today;
+  return nowMs < getRestLightTimes(yesterday.sunsetMs).warmerMs ? yesterday : today;
+}
+
 export function resolveRestLightState(
   location: ZonedCoordinates,
   nowMs: number,
@@ -54,16 +62,13 @@ export function resolveRestLightState(
   const todayIsoDate = getLocalIsoDate(nowMs, location.timeZone);
   const resolveDay = (dayOffset: number): SunDay =>
     resolveSunDay(location, addDays(todayIsoDate, dayOffset), remoteByKey);
-  const yesterday = resolveDay(-1);
-  const today = resolveDay(0);
+  const sunDays: AdjacentDays = [resolveDay(-1), resolveDay(0), resolveDay(1)];
 
-  const isYesterdayPending =
-    yesterday.sunsetMs !== null && nowMs < getRestLightTimes(yesterday.sunsetMs).warmerMs;
-  const { sunsetMs } = isYesterdayPending ? yesterday : today;
+  const { sunsetMs, polarState } = selectListedDay(sunDays, nowMs);
   if (sunsetMs === null) {
     return {
       // The first day of the midnight sun has a sunrise, so its `polarState` is `none`.
-      status: today.polarState === 'polar-night' ? 'polar-night' : 'polar-day',
+      status: polarState === 'polar-night' ? 'polar-night' : 'polar-day',
       nextSunsetMs: findNextEventMs(location, SUN_EVENTS.sunset, nowMs),
     };
   }
@@ -71,6 +76,6 @@ export function resolveRestLightState(
     status: 'scheduled',
     todayIsoDate,
     ...getRestLightTimes(sunsetMs),
-    ...findStage([yesterday, today, resolveDay(1)], nowMs),
+    ...findStage(sunDays, nowMs),
   };
 }

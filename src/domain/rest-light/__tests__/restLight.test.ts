@@ -4,6 +4,10 @@ import { resolveRestLightState } from '../restLightState';
 
 /** On 2020-10-09, sunrise is at 07:00 and sunset at 17:54. */
 const TVER_OBLAST = { latitude: 56, longitude: 35, timeZone: 'Europe/Moscow' };
+/** Its nights last under an hour just before the midnight sun. */
+const KUUSAMO = { latitude: 65.96, longitude: 29.19, timeZone: 'Europe/Helsinki' };
+/** Its solar midnight is at about 22:40, so a short night ends on the date on which it began. */
+const VORKUTA = { latitude: 67.5, longitude: 64.05, timeZone: 'Europe/Moscow' };
 
 function summarizeAt(location, isoInstant) {
   const nowMs = Date.parse(isoInstant);
@@ -86,6 +90,14 @@ describe('Rest Light', () => {
         title: 'Time for night shift',
         detail: expect.stringMatching(/^Until sunrise/),
       });
+    });
+
+    it('counts down to the next sunset once a night shorter than 60 minutes has ended', () => {
+      expect(summarizeAt(KUUSAMO, '2027-06-12T01:30+03:00').detail).toMatch(/^Night shift in 23 h/);
+    });
+
+    it('counts down to the next sunset after a sunrise before midnight', () => {
+      expect(summarizeAt(VORKUTA, '2027-05-27T23:50+03:00').detail).toMatch(/^Night shift in 22 h/);
     });
   });
 });
