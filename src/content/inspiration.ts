@@ -23,13 +23,13 @@ export const INSPIRATION_CARDS = [
     id: 'reflection',
     tag: 'Mood',
     title: 'Double it with still water',
-    tip: 'Wind often drops around sunrise and sunset. When it does, get close to the surface and put the shoreline dead centre. Take the polariser off, or it will erase the mirror.',
+    tip: 'Wind often drops around sunrise and sunset. When it does, get close to the surface and put the shoreline dead centre. Take the polariser off, as it can erase the mirror.',
   },
   {
     id: 'telephoto-sun',
     tag: 'Technique',
     title: 'Step back for a bigger sun',
-    tip: 'The sun stays half a degree wide, but your subject shrinks as you walk away. From 400 m a person fits inside the disc. Use a long lens and the screen: never look at the sun through an optical viewfinder.',
+    tip: 'The sun stays half a degree wide, but your subject shrinks as you walk away. From 400 m the disc is twice a person’s height. Use a long lens and the screen: never look at the sun through an optical viewfinder.',
   },
   {
     id: 'leading-lines',
@@ -125,7 +125,7 @@ export const INSPIRATION_CARDS = [
     id: 'sunstar',
     tag: 'Technique',
     title: 'Turn the sun into a star',
-    tip: 'Stop down to f/16 and move until the sun just peeps past a hard edge, such as a ridge or a trunk. The smaller the sliver, the crisper the spikes. Clean the lens first.',
+    tip: 'Stop down to f/16 and move until the sun just peeps past a hard edge, such as a ridge or a trunk. The smaller the sliver, the crisper the spikes. Clean the lens first, and compose on the screen to protect your eyes.',
   },
   {
     id: 'human-scale',

@@ -18,7 +18,7 @@ export const MIDNIGHT_SUN_ARTICLE: Article = {
       heading: 'A tilted circle',
       paragraphs: [
         'As the Earth turns, the sun traces one circle a day around the celestial pole. At the equator that circle stands upright, so half of it is below the horizon. The farther you travel towards a pole, the flatter it lies.',
-        'The Earth’s axis leans by 23.4°, and in June the lean lifts the whole circle higher in the northern sky. Beyond 66.6° north, the Arctic Circle, even its lowest point clears the horizon. In Tromsø at the solstice, the sun stands 44° high in the south at noon and 3° high in the north twelve hours later.',
+        'The Earth’s axis leans by 23.4°, and in June its northern end tips towards the sun, which lifts the whole circle. Beyond the Arctic Circle, at 66.6° north, even its lowest point clears the horizon. In Tromsø at the solstice, the sun stands 44° high in the south at noon and 3° high in the north twelve hours later.',
       ],
     },
     {

@@ -17,7 +17,7 @@ export const POLAR_PHOTOGRAPHY_ARTICLE: Article = {
     {
       heading: 'Plan by direction',
       paragraphs: [
-        'A polar sun hardly changes height, but it still moves sideways by nearly 15° an hour. A peak that is backlit now may be side-lit three hours later, in light of the same colour. So ask where the sun will be, rather than when it sets.',
+        'Around a winter noon or a summer midnight the sun hardly changes height, but it still moves sideways by about 14° an hour. A peak that is a silhouette now may have one flank lit three hours later, in light of the same colour. So ask where the sun will be, rather than when it sets.',
         'The low sun is in the north in summer and in the south in winter. A beach that is perfect in June can lie in shadow for the whole of January. Check the bearing on Horizon, and look at what stands in the way.',
         'With the sun 2° up, a shadow is nearly 30 times as long as the thing that casts it. Every ripple in the snow shows, and so does every footprint. Decide on your foreground before you walk into it.',
       ],
@@ -33,7 +33,7 @@ export const POLAR_PHOTOGRAPHY_ARTICLE: Article = {
       heading: 'Work with the cold',
       paragraphs: [
         'Batteries fade quickly below freezing, so keep a spare in an inside pocket and swap them often. Brush snow off the lens instead of blowing on it. Before you go indoors, seal the camera in a bag and let it warm up there, so that the condensation forms on the bag.',
-        'In summer the difficulty is the clock. The best light runs from about half past ten at night until nearly four in the morning, and the middle of the day is as harsh as anywhere. Move your whole day: shoot through the night, and sleep after breakfast.',
+        'In summer the difficulty is the clock. The best light runs from about half past ten at night until nearly four in the morning, while the noon sun stands 45° high and gives hard light. Move your whole day: shoot through the night, and sleep after breakfast.',
       ],
     },
   ],

@@ -18,7 +18,7 @@ export const POLAR_TWILIGHTS_ARTICLE: Article = {
       heading: 'Civil: dawn runs into dusk',
       paragraphs: [
         'Up to about 72.6° of latitude, the midwinter sun comes within 6° of the horizon. That takes in the whole of mainland Norway, Sweden and Finland. You can walk without a torch, the southern sky turns orange, and a pink band often hangs above the Earth’s shadow in the north.',
-        'At the solstice Kiruna has more than five hours of this light, and Tromsø more than four. At the North Cape the sun stops between 4° and 6° down, so the middle of the day is a single blue hour, three hours long.',
+        'At the solstice Kiruna has more than five hours of this light, and Tromsø more than four. At the North Cape the sun stops more than 4° below the horizon, so the middle of the day is a single blue hour, three hours long.',
         'These twilights last so long because the sun is moving almost level with the horizon. Near the equator it drops through the same two degrees of blue hour in under ten minutes. Here you have time to move, recompose and try again.',
       ],
     },
@@ -32,7 +32,7 @@ export const POLAR_TWILIGHTS_ARTICLE: Article = {
       heading: 'Astronomical, and true night',
       paragraphs: [
         'Between 12° and 18° down, the sun leaves only a faint stain on the horizon, which a camera finds more easily than the eye. For full darkness around the clock you must go beyond about 84.6°. In the north there is only sea ice there. In the south there is the research station at the Pole, where true night lasts about eleven weeks.',
-        'So choose your latitude by the colour you want, and be ready well before solar noon. Face south for gold, north for pink, and stay on afterwards for the blue.',
+        'So choose your latitude by the colour you want, and be ready well before solar noon. In the Arctic, face south for gold, north for pink, and stay on afterwards for the blue.',
       ],
     },
   ],

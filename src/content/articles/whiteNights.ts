@@ -27,7 +27,7 @@ export const WHITE_NIGHTS_ARTICLE: Article = {
       heading: 'Farther south than you think',
       paragraphs: [
         'The effect fades slowly. Edinburgh gets no darker than nautical twilight through June. Anywhere north of about 48.6° loses full darkness for part of the summer, and London goes without it from about 23 May to 20 July. That is worth knowing before you plan to photograph the Milky Way.',
-        'The southern hemisphere has the same belt in December, but nearly all of it is ocean. Ushuaia, at the tip of Argentina, just keeps nautical twilight all night.',
+        'The southern hemisphere has the same belt in December, but nearly all of it is ocean. Ushuaia, at the tip of Argentina, keeps nautical twilight all night for only about two weeks.',
       ],
     },
     {

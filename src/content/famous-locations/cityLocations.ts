@@ -11,7 +11,7 @@ export const CITY_LOCATIONS = [
     timeZone: 'America/New_York',
     viewpoint: 'Gantry Plaza State Park, Queens',
     blurb:
-      'Midtown fills the western horizon across the East River. Around the end of May and 12 July the sun sets in line with the street grid, straight down 42nd Street. On any evening, the windows balance the sky about 25 minutes after sunset.',
+      'Midtown fills the western horizon across the East River. Around the end of May and 12 July the sun sets in line with the street grid: walk along the shore until you can see straight down 42nd Street. On a clear evening, the windows balance the sky about 25 minutes after sunset.',
   },
   {
     id: 'sydney-harbour',

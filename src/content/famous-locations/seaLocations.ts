@@ -11,7 +11,7 @@ export const SEA_LOCATIONS = [
     timeZone: 'Europe/Athens',
     viewpoint: 'The castle ruins',
     blurb:
-      'White houses and windmills step down the cliff north of the castle, and take warm side light as the sun drops towards the Aegean. In summer the walls fill up long before sunset. Stay for blue hour, when the lamps come on and the crowd has gone.',
+      'White houses and windmills step down the cliff north of the castle, and take warm side light as the sun drops towards the Aegean. In summer the walls fill up long before sunset. Stay for blue hour, when the lamps come on and the crowd thins.',
   },
   {
     id: 'peggys-cove',

@@ -23,7 +23,7 @@ export const TEMPLE_LOCATIONS = [
     timeZone: 'Asia/Makassar',
     viewpoint: 'The shore beside the temple, Bali',
     blurb:
-      'The temple’s tiered roofs stand on a rock that the sea cuts off at high tide. Low water leaves pools for reflections; high water clears the crowd from your frame. Keep to the east of the rock for a silhouette, and watch the swell.',
+      'The temple’s tiered roofs stand on a rock that the sea cuts off at high tide. Low water leaves pools for reflections; at high water, stay up on the cliff path. Keep to the east of the rock for a silhouette, and watch the swell.',
   },
   {
     id: 'taj-mahal',

@@ -9,6 +9,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { FAMOUS_LOCATIONS } from '@/content/famous-locations';
 import { formatCoordinates } from '@/domain/location/coordinates';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { RADII } from '@/theme';
 
 import { NotFoundScreen } from '../shell/NotFoundScreen';
@@ -25,8 +26,15 @@ export function FamousLocationScreen(): ReactElement {
       <FullWidthArtwork createScene={FAMOUS_LOCATION_SCENES[location.id]} borderRadius={RADII.hero} />
       <FamousLocationActions location={location} />
       <Card>
-        <ListRow icon="location-outline" title={location.viewpoint} subtitle={formatCoordinates(location)} />
+        <ListRow
+          icon="location-outline"
+          title={location.viewpoint}
+          subtitle={attachUnits(formatCoordinates(location))}
+        />
         <Text>{location.blurb}</Text>
+        <Text variant="caption" color="textSecondary">
+          The position is approximate. Check access and opening times before you travel.
+        </Text>
       </Card>
       <TodayCard location={location} />
     </StackScreen>
