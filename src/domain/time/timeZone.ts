@@ -1,7 +1,8 @@
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 import { DateTime, IANAZone, SystemZone, type Zone } from 'luxon';
 
-import { DAY_MS } from './units';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from './units';
 
 /** With this locale luxon formats from its own English tables, not from the platform's `Intl` data. */
 export const FORMAT_LOCALE = 'en-US';
@@ -9,16 +10,47 @@ export const FORMAT_LOCALE = 'en-US';
 /** No zone changes its offset and changes it back within this time. */
 const OFFSET_BLOCK_MS = 5 * DAY_MS;
 
-/** Luxon calls `Intl` for every offset, which is slow on Hermes. This zone does so only near an offset change. */
+/** Reads "10/12/2027, 18:27:00" as UTC. A platform can also write "06:27:00 PM", or "24:00:00" for midnight. */
+function parseWallClockMs(text: string): number {
+  const [month, day, year, clockHour = NaN, minute, second] = text.match(/\d+/g)?.map(Number) ?? [];
+  const meridiem = /AM|PM/.exec(text)?.[0];
+  const hour = meridiem ? (clockHour % 12) + (meridiem === 'PM' ? 12 : 0) : clockHour % 24;
+  return DateTime.fromObject(
+    { year, month, day, hour, minute, second },
+    { zone: 'utc', locale: FORMAT_LOCALE },
+  ).toMillis();
+}
+
+/**
+ * Luxon calls `formatToParts` for every offset, which is slow on Hermes and can mislabel the parts on iOS.
+ * This zone calls `format` instead, once per block except near an offset change.
+ */
 class CachingZone extends IANAZone {
-  private readonly getBlockStartOffset = memoize((blockIndex: number) =>
-    super.offset(blockIndex * OFFSET_BLOCK_MS),
+  /** Created on first use, since the constructor throws for an unsupported zone. */
+  private readonly getWallClockFormat = once(
+    () =>
+      new Intl.DateTimeFormat(FORMAT_LOCALE, {
+        ...DateTime.DATETIME_SHORT_WITH_SECONDS,
+        hour12: false,
+        timeZone: this.name,
+      }),
   );
+
+  private readonly getBlockStartOffset = memoize((blockIndex: number) =>
+    this.computeOffset(blockIndex * OFFSET_BLOCK_MS),
+  );
+
+  private computeOffset(timestampMs: number): number {
+    const secondStartMs = Math.floor(timestampMs / SECOND_MS) * SECOND_MS;
+    return (parseWallClockMs(this.getWallClockFormat().format(secondStartMs)) - secondStartMs) / MINUTE_MS;
+  }
 
   override offset(timestampMs: number): number {
     const blockIndex = Math.floor(timestampMs / OFFSET_BLOCK_MS);
     const startOffset = this.getBlockStartOffset(blockIndex);
-    return startOffset === this.getBlockStartOffset(blockIndex + 1) ? startOffset : super.offset(timestampMs);
+    return startOffset === this.getBlockStartOffset(blockIndex + 1)
+      ? startOffset
+      : this.computeOffset(timestampMs);
   }
 }
 
