@@ -45,7 +45,9 @@ export function createNotificationStandIn(clock: Clock): NotificationStandIn {
       sortBy([...remindersById.values()], 'triggerMs').filter(
         ({ triggerMs }) => triggerMs > clock.getNowMs(),
       ),
-    listPendingIds: async () => standIn.listPendingReminders().map(({ id }) => id),
+    // An inexact alarm can remain undelivered after its trigger.
+    listScheduledReminders: async () =>
+      standIn.hasExactAlarmAccess ? standIn.listPendingReminders() : [...remindersById.values()],
     async scheduleReminder(reminder) {
       standIn.scheduleCallCount++;
       if (standIn.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, standIn.latencyMs));

@@ -10,7 +10,7 @@ export const REMINDER_LOOKAHEAD_DAYS = 8;
 /** Four kinds then use 28 of the 64 pending notifications that iOS keeps. */
 const MAX_REMINDERS_PER_KIND = 7;
 /** A trigger that has passed when the system receives it is rejected on iOS and dropped on Android. */
-const MIN_TRIGGER_DELAY_MS = 5 * SECOND_MS;
+export const MIN_TRIGGER_DELAY_MS = 5 * SECOND_MS;
 
 export interface ReminderPreferences {
   kinds: readonly ReminderKind[];

@@ -30,6 +30,13 @@ export interface Reminder extends ReminderPayload {
   body: string;
 }
 
+/** A notification that the system has not delivered yet. Its values are not validated. */
+export interface ScheduledReminder {
+  id: string;
+  kind: string;
+  triggerMs: number;
+}
+
 export function listEnabledReminderKinds(settings: Settings): ReminderKind[] {
   return REMINDER_KINDS.filter((kind) => settings[REMINDER_SETTING_KEYS[kind]]);
 }

@@ -1,4 +1,4 @@
-import type { Reminder, ReminderPayload } from '@/domain/reminders/reminder';
+import type { Reminder, ReminderPayload, ScheduledReminder } from '@/domain/reminders/reminder';
 
 import type { PermissionState } from '../permissions/permissionState';
 
@@ -9,7 +9,8 @@ export interface NotificationService {
   /** Resolves to false where Android can deliver a reminder an hour late. */
   canScheduleExactAlarms(): Promise<boolean>;
   openExactAlarmSettings(): Promise<void>;
-  listPendingIds(): Promise<string[]>;
+  /** Includes reminders whose trigger has passed and that Android has not delivered yet. */
+  listScheduledReminders(): Promise<ScheduledReminder[]>;
   /** Replaces a pending reminder with the same `id`. */
   scheduleReminder(reminder: Reminder): Promise<void>;
   cancelReminder(reminderId: string): Promise<void>;

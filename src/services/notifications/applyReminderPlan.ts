@@ -1,17 +1,17 @@
-import difference from 'lodash/difference';
-
+import { listObsoleteReminders } from '@/domain/reminders/listObsoleteReminders';
 import type { Reminder } from '@/domain/reminders/reminder';
 
 import type { NotificationService } from './NotificationService';
 
-/** Makes `reminders` the only pending notifications. Calls must not overlap. */
+/** Makes `plan`, which was computed at `nowMs`, the only future notifications. Calls must not overlap. */
 export async function applyReminderPlan(
   notificationService: NotificationService,
-  reminders: readonly Reminder[],
+  plan: readonly Reminder[],
+  nowMs: number,
 ): Promise<void> {
-  const plannedIds = reminders.map((reminder) => reminder.id);
-  const obsoleteIds = difference(await notificationService.listPendingIds(), plannedIds);
-  for (const reminderId of obsoleteIds) await notificationService.cancelReminder(reminderId);
+  const scheduled = await notificationService.listScheduledReminders();
+  for (const { id } of listObsoleteReminders(scheduled, plan, nowMs))
+    await notificationService.cancelReminder(id);
   // Unchanged reminders are scheduled again too: Android still lists them after a force stop has cleared their alarms.
-  for (const reminder of reminders) await notificationService.scheduleReminder(reminder);
+  for (const reminder of plan) await notificationService.scheduleReminder(reminder);
 }

@@ -52,16 +52,21 @@ export function createExpoNotificationService(): NotificationService {
     canScheduleExactAlarms: async () => exactAlarm?.canScheduleExactAlarms() ?? true,
     openExactAlarmSettings: async () => exactAlarm?.openExactAlarmSettings(),
 
-    async listPendingIds() {
+    async listScheduledReminders() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map((request) => request.identifier);
+      return requests.map(({ identifier, content: { data } }) => ({
+        id: identifier,
+        kind: String(data?.kind),
+        triggerMs: Number(data?.triggerMs),
+      }));
     },
 
     async scheduleReminder({ id, triggerMs, title, body, kind, location }) {
+      // iOS accepts only property-list values in `data`, and `location` has null fields.
+      const data = { kind, triggerMs, payloadJson: JSON.stringify({ kind, location }) };
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        // iOS accepts only property-list values in `data`, and `location` has null fields.
-        content: { title, body, sound: true, data: { payloadJson: JSON.stringify({ kind, location }) } },
+        content: { title, body, sound: true, data },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: triggerMs,

@@ -37,12 +37,11 @@ export function startReminderSync(runtime: AppRuntime): Unsubscribe {
   const { clock, notificationService } = runtime.dependencies;
 
   async function applyInput({ request }: ReminderSyncInput): Promise<void> {
-    const reminders = request
-      ? planReminders(request.planningInput, request.preferences, clock.getNowMs())
-      : [];
+    const nowMs = clock.getNowMs();
+    const reminders = request ? planReminders(request.planningInput, request.preferences, nowMs) : [];
     const { setSchedulingFailed } = stores.reminders.getState();
     try {
-      await applyReminderPlan(notificationService, reminders);
+      await applyReminderPlan(notificationService, reminders, nowMs);
       setSchedulingFailed(false);
     } catch {
       setSchedulingFailed(true);

@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted', canAskAgain: true })),
   scheduleNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -47,6 +48,14 @@ describe('Expo notification service', () => {
       identifier: REMINDER.id,
       trigger: { type: 'date', date: REMINDER.triggerMs, channelId: 'reminders' },
     });
+  });
+
+  it('lists a scheduled reminder with its kind and trigger', async () => {
+    Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([await scheduleReminder()]);
+
+    expect(await createExpoNotificationService().listScheduledReminders()).toEqual([
+      { id: REMINDER.id, kind: REMINDER.kind, triggerMs: REMINDER.triggerMs },
+    ]);
   });
 
   it('returns the payload of the tap that launched the app', async () => {
