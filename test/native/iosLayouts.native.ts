@@ -101,11 +101,12 @@ describe.each(['production', 'development'])('iOS layouts in a %s build', (envNa
       );
     });
 
-    it('counts down to both the end and the start before golden hour', () => {
-      expect(listTimerEndsMs(renderActivity(getProps(startedAtMs), {}).banner)).toEqual([
-        endsAtMs,
-        goldenStartMs,
-      ]);
+    it('names the start time before golden hour', () => {
+      expect(listTexts(renderActivity(getProps(startedAtMs), {}).banner)).toContain('Golden hour at 18:27');
+    });
+
+    it('has no timer that would stop at the start of golden hour', () => {
+      expect(listTimerEndsMs(renderActivity(getProps(startedAtMs), {}).banner)).toEqual([endsAtMs]);
     });
 
     it.each(['banner', 'compactTrailing', 'expandedTrailing'])('counts down to the end in %s', (section) => {

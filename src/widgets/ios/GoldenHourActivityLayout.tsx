@@ -21,7 +21,7 @@ import type { ActivityProps } from './layoutProps';
 
 /**
  * The Live Activity, under the same constraints as `SunWidgetLayout`. While the app is closed, iOS evaluates it
- * again only at the stale date, so the main timer always runs to the end of golden hour.
+ * again only at the stale date, so the timer runs to the end of golden hour and the start is a clock time.
  */
 export function GoldenHourActivityLayout(
   props: Partial<ActivityProps>,
@@ -32,9 +32,16 @@ export function GoldenHourActivityLayout(
   const content = props.content;
   const colors = props.colors;
   const isFinished = environment.isStale === true;
+  const isUpcoming = !isFinished && !content.hasGoldenHourStarted;
 
   function styleText(size: number, weight: 'medium' | 'bold', color: string): ModifierConfig[] {
     return [font({ size, weight }), monospacedDigit(), foregroundStyle(color), lineLimit(1)];
+  }
+
+  function renderTitle(text: string): ReactElement {
+    return (
+      <Text modifiers={styleText(15, 'bold', colors.accent).concat(minimumScaleFactor(0.8))}>{text}</Text>
+    );
   }
 
   function renderCaption(text: string): ReactElement {
@@ -42,10 +49,10 @@ export function GoldenHourActivityLayout(
   }
 
   // A timer takes all the width that it is offered, so each has a fixed frame.
-  function renderTimer(endMs: number, size: number, width: number, color: string): ReactElement {
+  function renderTimer(size: number, width: number, color: string): ReactElement {
     return (
       <Text
-        timerInterval={{ lower: new Date(content.startedAtMs), upper: new Date(endMs) }}
+        timerInterval={{ lower: new Date(content.startedAtMs), upper: new Date(content.endsAtMs) }}
         modifiers={styleText(size, 'bold', color).concat([
           minimumScaleFactor(0.7),
           multilineTextAlignment('trailing'),
@@ -62,13 +69,12 @@ export function GoldenHourActivityLayout(
       color={colors.accent}
     />
   );
-  const title = <Text modifiers={styleText(15, 'bold', colors.accent)}>Golden hour</Text>;
   const remainingTime = isFinished ? (
     <Text modifiers={styleText(22, 'bold', colors.text)}>Finished</Text>
   ) : (
     <VStack alignment="trailing" spacing={0}>
       {renderCaption('Ends in')}
-      {renderTimer(content.endsAtMs, 28, 112, colors.text)}
+      {renderTimer(28, 112, colors.text)}
     </VStack>
   );
   const progress = (
@@ -87,27 +93,19 @@ export function GoldenHourActivityLayout(
       </HStack>
     </VStack>
   );
-  const timeToStart = !isFinished && !content.hasGoldenHourStarted && (
-    <HStack>
-      {renderCaption('Starts in')}
-      <Spacer />
-      {renderTimer(content.goldenStartMs, 13, 64, colors.accent)}
-    </HStack>
-  );
 
   return {
     banner: (
       <VStack spacing={8} modifiers={[padding({ all: 16 }), activityBackgroundTint(colors.background)]}>
         <HStack>
           <VStack alignment="leading" spacing={2}>
-            {title}
+            {renderTitle(isUpcoming ? `Golden hour at ${content.startText}` : 'Golden hour')}
             {renderCaption(content.locationName)}
           </VStack>
           <Spacer />
           {remainingTime}
         </HStack>
         {progress}
-        {timeToStart}
       </VStack>
     ),
     bannerSmall: (
@@ -118,13 +116,11 @@ export function GoldenHourActivityLayout(
       </HStack>
     ),
     compactLeading: icon,
-    compactTrailing: isFinished
-      ? renderCaption('Ended')
-      : renderTimer(content.endsAtMs, 14, 52, colors.accent),
+    compactTrailing: isFinished ? renderCaption('Ended') : renderTimer(14, 52, colors.accent),
     minimal: icon,
     expandedLeading: (
       <VStack alignment="leading" spacing={2} modifiers={[padding({ leading: 8, top: 8 })]}>
-        {title}
+        {renderTitle('Golden hour')}
         {renderCaption(content.locationName)}
       </VStack>
     ),
