@@ -13,12 +13,20 @@ import { Touchable } from './Touchable';
 interface TabHeaderProps extends PropsWithChildren {
   caption: string;
   title: string;
+  /** Uses a smaller title, for a long one or a narrow screen. */
+  isCompact?: boolean;
   /** Makes the title a button with a disclosure chevron. */
   titleAction?: { accessibilityLabel: string; onPress(): void };
 }
 
 /** The header of a tab. `children` are icon buttons, shown before the Settings button. */
-export function TabHeader({ caption, title, titleAction, children }: TabHeaderProps): ReactElement {
+export function TabHeader({
+  caption,
+  title,
+  isCompact,
+  titleAction,
+  children,
+}: TabHeaderProps): ReactElement {
   const titles = (
     <>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -27,7 +35,7 @@ export function TabHeader({ caption, title, titleAction, children }: TabHeaderPr
       <View style={styles.titleRow}>
         <Text
           role={titleAction ? undefined : 'heading'}
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
           numberOfLines={1}
           style={styles.title}
         >

@@ -13,16 +13,19 @@ const DISCARD_REQUEST: ConfirmationRequest = {
 };
 
 /** Returns a function that runs `closeForm`, after the user's confirmation if `hasUnsavedChanges`. */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): (closeForm: () => void) => Promise<void> {
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  request: ConfirmationRequest = DISCARD_REQUEST,
+): (closeForm: () => void) => Promise<void> {
   const { systemUi } = useDependencies();
   return async (closeForm) => {
-    if (!hasUnsavedChanges || (await systemUi.requestConfirmation(DISCARD_REQUEST))) closeForm();
+    if (!hasUnsavedChanges || (await systemUi.requestConfirmation(request))) closeForm();
   };
 }
 
 /** Asks for confirmation before any navigation removes the calling screen while `hasUnsavedChanges`. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, request?: ConfirmationRequest): void {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation(hasUnsavedChanges);
+  const confirmDiscard = useDiscardConfirmation(hasUnsavedChanges, request);
   usePreventRemove(hasUnsavedChanges, ({ data }) => confirmDiscard(() => navigation.dispatch(data.action)));
 }
