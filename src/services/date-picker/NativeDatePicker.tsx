@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 
 import { getIsoDateAtOffset, type IsoDate } from '@/domain/time/isoDate';
-import { useTheme } from '@/theme';
+import { SCREEN_MARGIN, useTheme } from '@/theme';
 
 import type { DatePickerProps } from './DatePickerProps';
 
@@ -29,6 +29,8 @@ export function NativeDatePicker({
       maximumDate={toPickerDate(maxIsoDate)}
       accentColor={colors.primary}
       themeVariant={colorScheme}
+      // The calendars have their own padding, and need 320 pt on iOS and 360 dp on Android.
+      style={{ marginHorizontal: -SCREEN_MARGIN }}
       onValueChange={(_event, date) =>
         onChange(getIsoDateAtOffset(date.getTime(), -date.getTimezoneOffset()))
       }
