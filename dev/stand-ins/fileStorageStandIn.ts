@@ -83,6 +83,7 @@ export function createFileStorageStandIn(storage: StorageStandIn): FileStorageSt
 
     getFileUri: (relativePath) => getDisplayUri(DOCUMENTS_URI + relativePath),
     hasFile: (relativePath) => bytesByUri.has(DOCUMENTS_URI + relativePath),
+    getFreeByteCount: () => (storage.isDiskFull ? 0 : Infinity),
     async copyFileIn(sourceUri, relativePath) {
       const bytes = standIn.readFile(sourceUri);
       // As on a phone, a failed copy leaves a partial file.
@@ -101,6 +102,7 @@ export function createFileStorageStandIn(storage: StorageStandIn): FileStorageSt
       throwInjectedFailure('readByteCount', uri);
       return standIn.readFile(uri).length;
     },
+    readAllBytes: async (uri) => standIn.readFile(uri),
     async readLeadingBytes(uri, maxByteCount) {
       throwInjectedFailure('readLeadingBytes', uri);
       return Uint8Array.from(standIn.readFile(uri).subarray(0, maxByteCount));

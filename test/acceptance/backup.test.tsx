@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import mapValues from 'lodash/mapValues';
 import sortBy from 'lodash/sortBy';
 
@@ -6,6 +7,7 @@ import { createRepositories } from '@/data/repositories/createRepositories';
 
 import { GRACA_SPOT } from '../../dev/sample-data/sampleSpots';
 import { seedSettings, seedSpots } from '../../dev/scenarios/seedStorage';
+import { listStoredPhotos } from '../support/gallery';
 import { advanceTime, pressControl, pressDialogButton, renderApp, restartApp } from '../support/renderApp';
 
 const ROUTE = '/settings/backup';
@@ -30,6 +32,26 @@ async function readJournal({ storage, files }) {
 async function restoreFromDrive() {
   await pressControl('Choose a backup');
   await pressControl('Restore');
+}
+
+/** Opens the screen from a tab, and starts a backup of four photos at one a second. */
+async function startSlowBackup() {
+  const app = await renderApp({ route: '/gallery', scenario: 'demo' });
+  app.standIns.directoryPicker.copyLatencyMs = 1000;
+  await pressControl('Settings');
+  await pressControl(/Backup and restore/);
+  await pressControl('Back up to a folder');
+  return app;
+}
+
+/** Backs up the demo journal, then deletes the original of one photo from the phone. */
+async function deleteFileAfterBackup() {
+  const { standIns } = await renderApp({ route: ROUTE, scenario: 'demo' });
+  const intactJournal = await readJournal(standIns);
+  const [photo] = await listStoredPhotos(standIns);
+  await pressControl('Back up to a folder');
+  await standIns.files.deleteFile(photo.filePath);
+  return { standIns, intactJournal, photo };
 }
 
 async function moveDriveToNewPhone({ directoryPicker: { bytesByPath } }) {
@@ -81,6 +103,19 @@ describe('a move to a new phone', () => {
 
     expect(newPhone.standIns.systemUi.appearance).toBe('dark');
   });
+
+  it('offers the permission that restored reminders need', async () => {
+    const oldPhone = await renderApp({
+      route: ROUTE,
+      prepareStandIns: (standIns) => seedSettings(standIns, { notifySunset: true }),
+    });
+    await pressControl('Back up to a folder');
+
+    await moveDriveToNewPhone(oldPhone.standIns);
+    await restoreFromDrive();
+
+    expect(screen.getByRole('button', { name: 'Allow notifications' })).toBeVisible();
+  });
 });
 
 describe('backup', () => {
@@ -104,19 +139,15 @@ describe('backup', () => {
   });
 
   it('shows its progress', async () => {
-    const { standIns } = await renderApp({ route: ROUTE, scenario: 'demo' });
-    standIns.directoryPicker.copyLatencyMs = 1000;
+    await startSlowBackup();
 
-    await pressControl('Back up to a folder');
     await advanceTime(2000);
 
     expect(screen.getByText('2 of 4 photos')).toBeVisible();
   });
 
   it('does not count a stopped backup as the last backup', async () => {
-    const { standIns } = await renderApp({ route: ROUTE, scenario: 'demo' });
-    standIns.directoryPicker.copyLatencyMs = 1000;
-    await pressControl('Back up to a folder');
+    await startSlowBackup();
 
     await pressControl('Stop');
     await advanceTime(1000);
@@ -126,16 +157,42 @@ describe('backup', () => {
   });
 
   it('continues when the user decides not to leave the screen', async () => {
-    const { standIns } = await renderApp({ route: '/settings', scenario: 'demo' });
-    standIns.directoryPicker.copyLatencyMs = 1000;
-    await pressControl(/Backup and restore/);
-    await pressControl('Back up to a folder');
+    await startSlowBackup();
 
     await pressControl('Back');
     await pressDialogButton('Keep going');
     await advanceTime(4000);
 
     expect(screen.getByText('Backup saved')).toBeVisible();
+  });
+
+  it('leaves no partial backup when the user leaves the screen', async () => {
+    const { standIns, getPathname } = await startSlowBackup();
+
+    await pressControl('Back');
+    await pressDialogButton('Stop');
+    await advanceTime(4000);
+
+    expect(getPathname()).toBe('/settings');
+    expect(standIns.directoryPicker.bytesByPath.size).toBe(0);
+  });
+
+  it('asks before the navigation of a reminder removes the screen', async () => {
+    const { standIns } = await startSlowBackup();
+
+    act(() => router.dismissTo('/golden-hour'));
+    await advanceTime();
+
+    expect(standIns.systemUi.dialogStore.getState().dialog.title).toBe('Stop copying?');
+  });
+
+  it.each(['/rest-light', '/gallery'])('finishes while a link to %s covers the screen', async (route) => {
+    const { standIns } = await startSlowBackup();
+
+    act(() => router.navigate(route));
+    await advanceTime(4000);
+
+    expect(standIns.directoryPicker.bytesByPath.has(MANIFEST_PATH)).toBe(true);
   });
 
   it('reports a photo whose file is missing on the phone', async () => {
@@ -202,7 +259,57 @@ describe('restore', () => {
     standIns.files.shouldFail = () => false;
     await restoreFromDrive();
 
-    expect(screen.getByText('Added 0 spots and 3 photos.')).toBeVisible();
+    expect(screen.getByText('Added 3 photos.')).toBeVisible();
+  });
+
+  it('reports an unreadable photo file and restores the rest', async () => {
+    const { standIns } = await renderApp({ route: ROUTE, scenario: 'new-phone' });
+    jest.spyOn(standIns.files, 'copyFileIn').mockRejectedValueOnce(new Error('input/output error'));
+
+    await restoreFromDrive();
+
+    expect(screen.getByText('Added 3 spots and 3 photos.')).toBeVisible();
+    expect(screen.getByText('Its file couldn’t be copied')).toBeVisible();
+  });
+
+  it('stops when the disk becomes full', async () => {
+    const { standIns } = await renderApp({ route: ROUTE, scenario: 'new-phone' });
+    standIns.files.onStoredFileChange = async () => {
+      standIns.storage.isDiskFull = true;
+    };
+
+    await restoreFromDrive();
+
+    expect(screen.getByText('Couldn’t finish the restore')).toBeVisible();
+  });
+
+  it('restores the missing file of a stored photo', async () => {
+    const { standIns, intactJournal } = await deleteFileAfterBackup();
+
+    await restoreFromDrive();
+
+    expect(await readJournal(standIns)).toEqual(intactJournal);
+  });
+
+  it('keeps the edited details of a photo whose file it restores', async () => {
+    const { standIns, photo } = await deleteFileAfterBackup();
+    const editedPhoto = { ...photo, title: 'Edited after the backup' };
+    await createRepositories(standIns.storage.openDatabase).photos.savePhoto(editedPhoto);
+
+    await restoreFromDrive();
+
+    expect(await listStoredPhotos(standIns)).toContainEqual(editedPhoto);
+  });
+
+  it('restores a missing file whole after a failed copy', async () => {
+    const { standIns, intactJournal } = await deleteFileAfterBackup();
+    standIns.files.shouldFail = (operation) => operation === 'copyFileIn';
+    await restoreFromDrive();
+
+    standIns.files.shouldFail = () => false;
+    await restoreFromDrive();
+
+    expect(await readJournal(standIns)).toEqual(intactJournal);
   });
 
   it('reports a missing photo file and restores the rest', async () => {

@@ -9,5 +9,5 @@ export type BackupProblem =
 export interface SkippedPhoto {
   id: string;
   title: string;
-  reason: 'missing' | 'incomplete' | 'too-large';
+  reason: 'missing' | 'incomplete' | 'too-large' | 'copy-failed';
 }

@@ -1,9 +1,13 @@
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { listEnabledReminderKinds } from '@/domain/reminders/reminder';
 import { formatCount } from '@/domain/units/formatMeasurement';
+import { useAppStore } from '@/state/AppContext';
 import type { RestoreSummary } from '@/state/backup/mergeBackup';
 
+import { ReminderProblemNotice } from '../reminders/ReminderProblemNotice';
 import { describeBackupProblem } from './describeBackupProblem';
 import { SkippedPhotosCard } from './SkippedPhotosCard';
 import type { BackupOutcome } from './useBackupTask';
@@ -17,12 +21,22 @@ const STOPPED_TEXTS = {
 };
 
 function describeRestore({ addedSpotCount, addedPhotoCount, skippedPhotos }: RestoreSummary): string {
-  if (addedSpotCount + addedPhotoCount + skippedPhotos.length === 0)
-    return 'Every spot and photo in this backup was already on this phone.';
-  return `Added ${formatCount(addedSpotCount, 'spot')} and ${formatCount(addedPhotoCount, 'photo')}.`;
+  const additions = compact([
+    addedSpotCount > 0 && formatCount(addedSpotCount, 'spot'),
+    addedPhotoCount > 0 && formatCount(addedPhotoCount, 'photo'),
+  ]);
+  if (additions.length > 0) return `Added ${additions.join(' and ')}.`;
+  return skippedPhotos.length > 0
+    ? 'No spots or photos were added.'
+    : 'Every spot and photo in this backup was already on this phone.';
 }
 
 export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): ReactElement {
+  const hasReminders = useAppStore(
+    'settings',
+    (state) => listEnabledReminderKinds(state.settings).length > 0,
+  );
+
   switch (outcome.status) {
     case 'failed':
       return <Notice tone="error" icon="alert-circle-outline" {...describeBackupProblem(outcome.problem)} />;
@@ -52,6 +66,8 @@ export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): Re
             title="Restore finished"
             message={describeRestore(outcome.summary)}
           />
+          {/* A backup carries the reminder settings, but not the permission that they need. */}
+          {hasReminders && <ReminderProblemNotice />}
           <SkippedPhotosCard
             photos={outcome.summary.skippedPhotos}
             advice="Copy the whole backup folder again, then restore once more to add them."

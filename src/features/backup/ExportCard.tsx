@@ -9,7 +9,13 @@ import { useAppStore } from '@/state/AppContext';
 
 import { useLastBackupText } from './useLastBackupText';
 
-export function ExportCard({ onExport }: { onExport(): void }): ReactElement {
+export function ExportCard({
+  isDisabled,
+  onExport,
+}: {
+  isDisabled: boolean;
+  onExport(): void;
+}): ReactElement {
   const lastBackupText = useLastBackupText();
   const spotCount = useAppStore('spots', (state) => state.spots.length);
   const photoCount = useAppStore('photos', (state) => state.photos.length);
@@ -22,10 +28,10 @@ export function ExportCard({ onExport }: { onExport(): void }): ReactElement {
         subtitle={`${formatCount(photoCount, 'photo')} and ${formatCount(spotCount, 'spot')} on this phone`}
       />
       <Text color="textSecondary">
-        To keep your photos on this phone, your journal is left out of its cloud backup. Save a copy to a
-        folder of your choice to keep it safe or move it to a new phone.
+        Your journal is left out of your phone’s cloud backup, so your photos stay private. Save a copy to a
+        folder to keep it safe or move it to a new phone.
       </Text>
-      <Button label="Back up to a folder" icon="folder-outline" onPress={onExport} />
+      <Button label="Back up to a folder" icon="folder-outline" isDisabled={isDisabled} onPress={onExport} />
       <Text variant="caption" color="textSecondary">
         A backup isn’t encrypted, and includes where your photos were taken.
       </Text>

@@ -12,6 +12,7 @@ const REASON_TEXTS: Record<SkippedPhoto['reason'], string> = {
   missing: 'Its file is missing',
   incomplete: 'Its file is only partly copied',
   'too-large': 'Its file is over 100 MB',
+  'copy-failed': 'Its file couldn’t be copied',
 };
 
 interface SkippedPhotosCardProps {

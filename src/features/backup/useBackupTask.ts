@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { BackupProblem } from '@/domain/backup/backupProblem';
 import type { ExternalDirectory } from '@/services/directory-picker/DirectoryPicker';
 import { useAppRuntime } from '@/state/AppContext';
 import { mergeBackup, type RestoreSummary } from '@/state/backup/mergeBackup';
-import { type BackupOpening, openBackup, type OpenedBackup } from '@/state/backup/openBackup';
+import { type BackupOpening, openBackup } from '@/state/backup/openBackup';
 import type { TransferControl } from '@/state/backup/transferControl';
 import { type ExportSummary, writeBackup } from '@/state/backup/writeBackup';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
 type TransferKind = 'export' | 'restore';
 
@@ -15,7 +16,6 @@ export interface RunningTransfer {
   kind: TransferKind;
   completedCount: number;
   totalCount: number;
-  stopTransfer(): void;
 }
 
 export type BackupOutcome =
@@ -28,76 +28,87 @@ type BackupTask = { status: 'idle' } | BackupOpening | RunningTransfer | BackupO
 
 interface BackupTaskControls {
   task: BackupTask;
+  /** Includes the time that the directory picker is open, as does `isOpeningBackup`. */
+  isExporting: boolean;
+  isOpeningBackup: boolean;
   startExport(): Promise<void>;
   chooseBackup(): Promise<void>;
-  startRestore(backup: OpenedBackup): Promise<void>;
+  /** Restores the backup that `chooseBackup` opened. */
+  startRestore(): Promise<void>;
+  stopTransfer(): void;
   resetTask(): void;
 }
 
 const IDLE_TASK: BackupTask = { status: 'idle' };
 
+/** A transfer stops when the caller unmounts, since nothing could report its outcome. */
 export function useBackupTask(): BackupTaskControls {
   const runtime = useAppRuntime();
   const { directoryPicker, fileStorage } = runtime.dependencies;
   const [task, setTask] = useState<BackupTask>(IDLE_TASK);
-  const isBusyRef = useRef(false);
+  const controllerRef = useRef<AbortController>(null);
 
-  /** Runs one step at a time, so that a double tap starts nothing twice. */
-  async function runStep(step: () => Promise<BackupTask>): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    setTask(await step().catch((): BackupTask => ({ status: 'failed', problem: { cause: 'read-failed' } })));
-    isBusyRef.current = false;
-  }
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runWithPickedDirectory(
-    step: (directory: ExternalDirectory) => Promise<BackupTask>,
+    runStep: (directory: ExternalDirectory) => Promise<void>,
   ): Promise<void> {
-    await runStep(async () => {
+    try {
       const directory = await directoryPicker.pickDirectory();
-      return directory ? step(directory) : IDLE_TASK;
-    });
+      if (directory) await runStep(directory);
+    } catch {
+      setTask({ status: 'failed', problem: { cause: 'read-failed' } });
+    }
   }
 
-  function runTransfer(
+  async function runTransfer(
     kind: TransferKind,
-    transfer: (control: TransferControl) => Promise<BackupTask>,
-  ): Promise<BackupTask> {
-    const controller = new AbortController();
+    transferFiles: (control: TransferControl) => Promise<BackupOutcome>,
+  ): Promise<void> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     const onProgress = (completedCount: number, totalCount: number): void =>
-      setTask({
-        status: 'running',
-        kind,
-        completedCount,
-        totalCount,
-        stopTransfer: () => controller.abort(),
-      });
+      setTask({ status: 'running', kind, completedCount, totalCount });
 
     onProgress(0, 0);
-    return transfer({ signal: controller.signal, onProgress }).catch(() =>
-      controller.signal.aborted
-        ? { status: 'stopped', kind }
-        : { status: 'failed', problem: { cause: `${kind}-failed` } },
-    );
+    try {
+      setTask(await transferFiles({ signal, onProgress }));
+    } catch {
+      setTask(
+        signal.aborted
+          ? { status: 'stopped', kind }
+          : { status: 'failed', problem: { cause: `${kind}-failed` } },
+      );
+    }
   }
+
+  const { isRunning: isExporting, runTask: startExport } = useExclusiveTask(() =>
+    runWithPickedDirectory((directory) =>
+      runTransfer('export', async (control) => ({
+        status: 'exported',
+        summary: await writeBackup(runtime, directory, control),
+      })),
+    ),
+  );
+  const { isRunning: isOpeningBackup, runTask: chooseBackup } = useExclusiveTask(() =>
+    runWithPickedDirectory(async (directory) => setTask(await openBackup(fileStorage, directory))),
+  );
+  const { runTask: startRestore } = useExclusiveTask(async () => {
+    if (task.status !== 'opened') return;
+    await runTransfer('restore', async (control) => ({
+      status: 'restored',
+      summary: await mergeBackup(runtime, task.backup, control),
+    }));
+  });
 
   return {
     task,
-    startExport: () =>
-      runWithPickedDirectory((directory) =>
-        runTransfer('export', async (control) => ({
-          status: 'exported',
-          summary: await writeBackup(runtime, directory, control),
-        })),
-      ),
-    chooseBackup: () => runWithPickedDirectory((directory) => openBackup(fileStorage, directory)),
-    startRestore: (backup) =>
-      runStep(() =>
-        runTransfer('restore', async (control) => ({
-          status: 'restored',
-          summary: await mergeBackup(runtime, backup, control),
-        })),
-      ),
+    isExporting,
+    isOpeningBackup,
+    startExport,
+    chooseBackup,
+    startRestore,
+    stopTransfer: () => controllerRef.current?.abort(),
     resetTask: () => setTask(IDLE_TASK),
   };
 }

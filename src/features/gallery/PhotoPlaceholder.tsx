@@ -6,7 +6,7 @@ import { useDependencies } from '@/state/AppContext';
 
 const MISSING_TEXTS = {
   title: 'File missing',
-  message: 'The picture is no longer on this phone. You can keep its details, or delete the photo.',
+  message: 'The picture is no longer on this phone. Restoring a backup can bring it back.',
 };
 const UNDECODABLE_TEXTS = {
   title: 'No preview',

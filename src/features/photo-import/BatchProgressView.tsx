@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { BarGauge } from '@/components/BarGauge';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { SPACING } from '@/theme';
 
-import { PrintsIllustration } from '../gallery/PrintsIllustration';
+import { CopyProgressView } from '../gallery/CopyProgressView';
 import type { BatchProgress } from './useBatchImport';
 
 interface BatchProgressViewProps {
@@ -19,21 +14,13 @@ export function BatchProgressView({ progress, onCancel }: BatchProgressViewProps
   const { file, fileIndex, fileCount } = progress;
   return (
     <ScreenScrollView>
-      <EmptyState
-        illustration={<PrintsIllustration />}
+      <CopyProgressView
         title={`Importing ${fileIndex + 1} of ${fileCount}`}
         message={file.fileName}
-      >
-        <View style={styles.controls}>
-          <BarGauge label="Import progress" fraction={fileIndex / fileCount} />
-          <Button label="Cancel" variant="tonal" onPress={onCancel} style={styles.cancelButton} />
-        </View>
-      </EmptyState>
+        fraction={fileIndex / fileCount}
+        stopLabel="Cancel"
+        onStop={onCancel}
+      />
     </ScreenScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: SPACING.xl, width: 256 },
-  cancelButton: { alignSelf: 'center', minWidth: 140 },
-});

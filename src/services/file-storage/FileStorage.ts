@@ -5,13 +5,15 @@ export class ImageDecodeError extends Error {}
 export interface FileStorage {
   getFileUri(relativePath: string): string;
   hasFile(relativePath: string): boolean;
+  getFreeByteCount(): number;
   /** Creates parent directories and replaces an existing file. A failure can leave a partial file. */
   copyFileIn(sourceUri: string, relativePath: string): Promise<void>;
   /** A missing file is not an error. */
   deleteFile(relativePath: string): Promise<void>;
   /** Resolves to the size without reading the content, and rejects for a missing file. */
   readByteCount(uri: string): Promise<number>;
-  /** Reads the start of the file, or all of it if it has fewer than `maxByteCount` bytes. */
+  readAllBytes(uri: string): Promise<Uint8Array>;
+  /** Reads the start of a file of the app, or all of it if it has fewer than `maxByteCount` bytes. */
   readLeadingBytes(uri: string, maxByteCount: number): Promise<Uint8Array<ArrayBuffer>>;
   /**
    * Writes an upright JPEG with a long edge of `THUMBNAIL_LONG_EDGE_PX` to a temporary file, and resolves to

@@ -11,6 +11,7 @@ function getDocumentFile(relativePath: string): File {
   return new File(Paths.document, relativePath);
 }
 
+/** Not for a `content://` URI: its handle does not retain the file descriptor, which a garbage collection then closes. */
 async function readLeadingBytes(uri: string, maxByteCount: number): Promise<Uint8Array<ArrayBuffer>> {
   const file = new File(uri);
   const bytes = new Uint8Array(Math.min(file.size, maxByteCount));
@@ -29,6 +30,8 @@ export function createExpoFileStorage(): FileStorage {
   return {
     getFileUri: (relativePath) => getDocumentFile(relativePath).uri,
     hasFile: (relativePath) => getDocumentFile(relativePath).exists,
+    getFreeByteCount: () => Paths.availableDiskSpace,
+    readAllBytes: (uri) => new File(uri).bytes(),
     readLeadingBytes,
     createThumbnail,
 

@@ -62,7 +62,7 @@ export async function openBackup(
     const byteCount = await fileStorage.readByteCount(manifestUri);
     if (byteCount > MAX_MANIFEST_BYTE_COUNT) return { status: 'failed', problem: { cause: 'too-large' } };
 
-    const parsed = parseManifest(await fileStorage.readLeadingBytes(manifestUri, byteCount));
+    const parsed = parseManifest(await fileStorage.readAllBytes(manifestUri));
     return parsed.status === 'failed'
       ? parsed
       : { status: 'opened', backup: { manifest: parsed.manifest, findFileUri } };

@@ -33,6 +33,8 @@ export interface PhotosState {
   addPhoto(file: PreparedFile, details: PhotoDetails): Promise<Photo>;
   /** Stores a complete `photo` as `addPhoto` does, but leaves `photos` unchanged until the next `loadPhotos`. */
   writePhoto(file: PhotoSource, photo: Photo): Promise<Photo>;
+  /** Copies in whichever of the two files of the stored `photo` is missing. Its row does not change. */
+  writeMissingFiles(file: PhotoSource, photo: Photo): Promise<void>;
   updatePhoto(photoId: string, details: PhotoDetails): Promise<void>;
   deletePhoto(photoId: string): Promise<void>;
 }
@@ -68,6 +70,16 @@ export function createPhotoStore(
     }
   }
 
+  async function writeMissingFile(sourceUri: string, relativePath: string): Promise<void> {
+    if (fileStorage.hasFile(relativePath)) return;
+    try {
+      await fileStorage.copyFileIn(sourceUri, relativePath);
+    } catch (error) {
+      await fileStorage.deleteFile(relativePath);
+      throw error;
+    }
+  }
+
   async function resolveInterruptedWrites(storedPhotos: readonly Photo[]): Promise<void> {
     for (const write of await pendingWrites.listWrites()) {
       const hasRow = storedPhotos.some((photo) => photo.id === write.id);
@@ -95,6 +107,12 @@ export function createPhotoStore(
       stagedFiles: [],
       stageFiles: (stagedFiles) => set({ stagedFiles }),
       writePhoto: (file, photo) => enqueueTask(() => writePhoto(file, photo)),
+
+      writeMissingFiles: (file, photo) =>
+        enqueueTask(async () => {
+          await writeMissingFile(file.uri, photo.filePath);
+          if (file.thumbnailUri !== null) await writeMissingFile(file.thumbnailUri, photo.thumbnailPath);
+        }),
 
       loadPhotos: () =>
         enqueueTask(async () => {
