@@ -105,7 +105,7 @@ function toPhotoMetadata({ exif, gps }: ExpandedTags): PhotoMetadata {
 /** Reads the EXIF data of an image file. It never throws: unreadable `bytes` give `EMPTY_METADATA`. */
 export function parsePhotoMetadata(bytes: ArrayBuffer): PhotoMetadata {
   try {
-    // XMP needs an XML parser, which Hermes lacks.
+    // For XMP the library would require @xmldom/xmldom, which metro.config.js excludes from the bundle.
     return toPhotoMetadata(loadTags(bytes, { expanded: true, excludeTags: { xmp: true } }));
   } catch {
     return EMPTY_METADATA;

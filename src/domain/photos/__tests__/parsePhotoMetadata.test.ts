@@ -7,6 +7,9 @@ import { EMPTY_METADATA, parsePhotoMetadata } from '../parsePhotoMetadata';
 import { createNewPhotoDraft } from '../photoDraft';
 import { createPhotoFormSchema } from '../photoForm';
 
+const mockLoadXmlParser = jest.fn();
+jest.mock('@xmldom/xmldom', () => mockLoadXmlParser());
+
 const EMPTY_JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
 const parseExif = (fields) => parsePhotoMetadata(embedExif(EMPTY_JPEG, fields).buffer);
 
@@ -62,6 +65,15 @@ describe('parsePhotoMetadata', () => {
 
   it('returns no values for an empty file', () => {
     expect(parsePhotoMetadata(new ArrayBuffer(0))).toEqual(EMPTY_METADATA);
+  });
+
+  it('does not load the XML parser for a file with XMP data', () => {
+    const xmpBytes = Buffer.from('http://ns.adobe.com/xap/1.0/\0<x:xmpmeta xmlns:x="adobe:ns:meta/"/>');
+    const app1Segment = [0xff, 0xe1, 0, xmpBytes.length + 2, ...xmpBytes];
+
+    parsePhotoMetadata(Uint8Array.of(0xff, 0xd8, ...app1Segment, 0xff, 0xd9).buffer);
+
+    expect(mockLoadXmlParser).not.toHaveBeenCalled();
   });
 
   it('never lets corrupted metadata block a save', () => {
