@@ -80,7 +80,7 @@ describe('camera', () => {
     await pressControl('Take photo');
 
     await pressControl('Back');
-    await pressDialogButton('Keep editing');
+    await pressDialogButton('Keep it');
 
     expect(screen.getByRole('button', { name: 'Use photo' })).toBeVisible();
   });

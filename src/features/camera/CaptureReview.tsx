@@ -9,12 +9,13 @@ import { useGuardedExit } from '@/state/hooks/useGuardedExit';
 import { PhotoImage } from '../gallery/PhotoImage';
 import { openSourceFiles } from '../photo-import/openSourceFiles';
 import { CameraLayout } from './CameraLayout';
+import { DISCARD_CAPTURE_REQUEST } from './discardCaptureRequest';
 
 /** Owns `file`, and deletes it on unmount unless it has passed to the editor. */
 export function CaptureReview({ file, onRetake }: { file: SourceFile; onRetake(): void }): ReactElement {
   const { fileStorage } = useDependencies();
   const stores = useStores();
-  const exitScreen = useGuardedExit(true);
+  const exitScreen = useGuardedExit(true, DISCARD_CAPTURE_REQUEST);
   const isAcceptedRef = useRef(false);
 
   useEffect(

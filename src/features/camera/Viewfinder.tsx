@@ -3,6 +3,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import type { Coordinates } from '@/domain/location/coordinates';
 import type { SourceFile } from '@/domain/photos/sourceFile';
 import type { CameraHandle, CameraViewProps } from '@/services/camera/CameraViewProps';
@@ -43,13 +44,15 @@ export function Viewfinder({ position, options, onOptionsChange, onCapture }: Vi
 
   if (status === 'unavailable') {
     return (
-      <EmptyState
-        icon="camera-outline"
-        title="Couldn’t start the camera"
-        message="Close any other app that is using it, then try again."
-      >
-        <Button label="Try again" icon="refresh" onPress={() => setStatus('starting')} />
-      </EmptyState>
+      <ScreenScrollView>
+        <EmptyState
+          icon="camera-outline"
+          title="Couldn’t start the camera"
+          message="Close any other app that is using it, then try again."
+        >
+          <Button label="Try again" icon="refresh" onPress={() => setStatus('starting')} />
+        </EmptyState>
+      </ScreenScrollView>
     );
   }
 

@@ -14,8 +14,9 @@ import { IMPORT_FAILURE_TEXTS } from '@/domain/photos/sourceFile';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 import { useGuardedExit } from '@/state/hooks/useGuardedExit';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
+import { DISCARD_CAPTURE_REQUEST } from '../camera/discardCaptureRequest';
 import { DeletePhotoButton } from '../gallery/DeletePhotoButton';
 import { HeaderNotice } from '../gallery/HeaderNotice';
 import { CameraFields } from './CameraFields';
@@ -47,7 +48,10 @@ export function PhotoEditor({
   const [saveResult, setSaveResult] = useState<'saved' | 'failed' | null>(null);
   const { control, formState, handleSubmit } = usePhotoForm(draft, !storedPhoto);
   const { field: locationField } = useController({ control, name: 'location' });
-  const exitScreen = useGuardedExit(formState.isDirty || isOnlyCopy);
+  const exitScreen = useGuardedExit(
+    formState.isDirty || isOnlyCopy,
+    isOnlyCopy ? DISCARD_CAPTURE_REQUEST : undefined,
+  );
 
   async function saveDetails(details: PhotoDetails): Promise<void> {
     try {
@@ -95,4 +99,6 @@ export function PhotoEditor({
   );
 }
 
-const styles = StyleSheet.create({ saveButton: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  saveButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
+});

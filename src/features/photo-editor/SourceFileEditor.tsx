@@ -7,6 +7,7 @@ import type { SourceFile } from '@/domain/photos/sourceFile';
 import { useAppStore, useDependencies } from '@/state/AppContext';
 import { useUnsavedChangesGuard } from '@/state/hooks/useDiscardConfirmation';
 
+import { DISCARD_CAPTURE_REQUEST } from '../camera/discardCaptureRequest';
 import { PhotoLoadingScreen } from '../gallery/PhotoLoadingScreen';
 import { usePreparation } from '../photo-import/usePreparation';
 import { EditorPreview } from './EditorPreview';
@@ -21,7 +22,7 @@ export function SourceFileEditor({ source }: { source: SourceFile }): ReactEleme
   const phoneClock = usePhoneClock();
   const { preparation, retryPreparation } = usePreparation(source);
   const isOnlyCopy = source.capture !== undefined;
-  useUnsavedChangesGuard(isOnlyCopy && preparation?.status !== 'ready');
+  useUnsavedChangesGuard(isOnlyCopy && preparation?.status !== 'ready', DISCARD_CAPTURE_REQUEST);
 
   if (!preparation) return <PhotoLoadingScreen title="New photo" />;
   if (preparation.status === 'failed')
