@@ -10,9 +10,9 @@ import {
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { addDays } from '@/domain/time/isoDate';
 import { SECOND_MS } from '@/domain/time/units';
-import { useAppStore } from '@/state/AppContext';
 import { useClockSelector } from '@/state/hooks/useClock';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
+import { useSelection } from '@/state/hooks/useSelection';
 import { useSunDay, useSunDays } from '@/state/hooks/useSunDays';
 
 /** Re-renders when an event passes, not on each second of the countdown. */
@@ -21,8 +21,7 @@ export function useHorizonSummary(location: ZonedCoordinates): HorizonSummary {
   const selectedDay = useSunDay(location, isoDate);
   const sunDays = useSunDays(location, addDays(todayIsoDate, -1), SUMMARY_DAY_COUNT);
   const lastEventMs = useClockSelector(SECOND_MS, (nowMs) => findLastEventMs(sunDays, nowMs));
-  const isPlanningMorning = useAppStore(
-    'selection',
+  const isPlanningMorning = useSelection(
     ({ cursorMs }) => !isToday && cursorMs !== null && cursorMs < selectedDay.solarNoonMs,
   );
 

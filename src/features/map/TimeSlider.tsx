@@ -12,10 +12,10 @@ import { clampNumber, interpolateNumber } from '@/domain/math/interpolation';
 import { computeSunPosition } from '@/domain/solar';
 import { formatClockTime, formatDayOffset } from '@/domain/time/formatClockTime';
 import { MINUTE_MS, roundToMinute } from '@/domain/time/units';
-import { useAppStore } from '@/state/AppContext';
 import { useDisplayedInstantMs } from '@/state/hooks/useDisplayedInstantMs';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
+import { useSelection } from '@/state/hooks/useSelection';
 import { useSunDay } from '@/state/hooks/useSunDays';
 import { SPACING } from '@/theme';
 
@@ -34,8 +34,8 @@ export function TimeSlider({ location }: { location: ZonedCoordinates }): ReactE
   const sunDay = useSunDay(location, isoDate);
   const interval = useMemo(() => getSliderInterval(sunDay, timeZone), [sunDay, timeZone]);
   const instantMs = useDisplayedInstantMs(location);
-  const hasCursor = useAppStore('selection', (state) => state.cursorMs !== null);
-  const moveCursor = useAppStore('selection', (state) => state.moveCursor);
+  const hasCursor = useSelection((state) => state.cursorMs !== null);
+  const moveCursor = useSelection((state) => state.moveCursor);
   const { width, onLayout } = useMeasuredWidth(INITIAL_TRACK_WIDTH);
 
   const { startMs, endMs } = interval;

@@ -2,9 +2,9 @@ import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { findEventMs, SUN_EVENTS, type SunDay } from '@/domain/solar';
 import { MINUTE_MS, roundToMinute } from '@/domain/time/units';
 
-import { useAppStore } from '../AppContext';
 import { useClockSelector } from './useClock';
 import { useSelectedDate } from './useSelectedDate';
+import { useSelection } from './useSelection';
 import { useSunDay } from './useSunDays';
 
 function getPlanningInstantMs(sunDay: SunDay): number {
@@ -23,7 +23,7 @@ export function useDefaultInstantMs(location: ZonedCoordinates): number {
 
 /** Returns the cursor's instant, else `defaultInstantMs`. The caller re-renders on each cursor movement. */
 export function useCursorInstantMs(defaultInstantMs: number): number {
-  return useAppStore('selection', (state) => state.cursorMs) ?? defaultInstantMs;
+  return useSelection((state) => state.cursorMs) ?? defaultInstantMs;
 }
 
 /** Returns the minute that the charts, the sky and the time slider show for `location`. */
