@@ -26,6 +26,17 @@ defineScreenStates('horizon', [
   },
   { name: 'no-map-key', scenario: 'no-map-key', now: '2027-10-12T22:00:00Z' },
   {
+    name: 'map-loading',
+    scenario: 'map-timeout',
+    reachState: (page) => page.getByText('Loading the map…').waitFor(),
+  },
+  {
+    name: 'full-screen-map-timeout',
+    route: '/map',
+    scenario: 'map-timeout',
+    reachState: (page) => page.getByText(/The map hasn’t loaded/).waitFor(),
+  },
+  {
     name: 'offline-no-permission',
     scenario: 'offline-location-denied',
     reachState: (page) => page.getByText(/The map hasn’t loaded/).waitFor(),

@@ -7,13 +7,22 @@ import { SECOND_MS } from '@/domain/time/units';
 
 import { LISBON, LONDON, NORTH_POLE, SVALBARD } from '../../dev/sample-data/locations';
 import { StandInMapView } from '../../dev/stand-ins/map/StandInMapView';
+import { intensityCard } from '../support/chartCards';
 import { listRerenderedRegions } from '../support/listRerenderedRegions';
 import { computeReferencePosition } from '../support/referenceSun';
-import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, restartApp, suspendAndResume } from '../support/renderApp';
 import { dragScrubArea, stepScrubArea } from '../support/scrubGestures';
 
 const LISBON_COORDINATES = '38.7160° N, 9.1310° W';
 const BELEM = { latitude: 38.6916, longitude: -9.216 };
+const CURSOR_REGIONS = [
+  'bearing-readout',
+  'dial-sun',
+  'horizon-sky',
+  'sun-map',
+  'time-slider-row',
+  'turn-readout',
+];
 
 /** Returns the props of the map that was mounted last. */
 function getMapProps() {
@@ -103,15 +112,35 @@ describe('the map', () => {
 
     expect(getMapProps().camera).toEqual(createCamera(LISBON));
   });
+});
 
-  it('locks the page only while a finger is on the map', async () => {
+describe('the page around the map', () => {
+  const isScrollEnabled = () => screen.UNSAFE_getByType(ScrollView).props.scrollEnabled;
+
+  it('does not scroll while a finger is on the map', async () => {
     await renderApp();
 
     await emitMapEvent('touchStart');
-    expect(screen.UNSAFE_getByType(ScrollView).props.scrollEnabled).toBe(false);
 
-    await emitMapEvent('touchCancel');
-    expect(screen.UNSAFE_getByType(ScrollView).props.scrollEnabled).toBe(true);
+    expect(isScrollEnabled()).toBe(false);
+  });
+
+  it.each(['touchEnd', 'touchCancel'])('scrolls again after %s', async (eventName) => {
+    await renderApp();
+    await emitMapEvent('touchStart');
+
+    await emitMapEvent(eventName);
+
+    expect(isScrollEnabled()).toBe(true);
+  });
+
+  it('scrolls again after a suspension during the touch', async () => {
+    const { standIns } = await renderApp();
+    await emitMapEvent('touchStart');
+
+    await suspendAndResume(standIns);
+
+    expect(isScrollEnabled()).toBe(true);
   });
 });
 
@@ -130,18 +159,10 @@ describe('the time slider', () => {
 
   it('re-renders only the sky, the sun and the readouts', async () => {
     await renderApp();
-    const expectedRegions = [
-      'bearing-readout',
-      'dial-sun',
-      'horizon-sky',
-      'sun-map',
-      'time-slider-row',
-      'turn-readout',
-    ];
 
-    const regions = await listRerenderedRegions(expectedRegions, () => dragScrubArea('time-slider', 0.5));
+    const regions = await listRerenderedRegions(CURSOR_REGIONS, () => dragScrubArea('time-slider', 0.5));
 
-    expect(regions).toEqual(expectedRegions);
+    expect(regions).toEqual(CURSOR_REGIONS);
   });
 
   it('steps by 10 minutes for a screen reader', async () => {
@@ -168,6 +189,30 @@ describe('the time slider', () => {
     await emitMapEvent('longPress', BELEM);
 
     expect(screen.getByText('Sun at 12:00')).toBeVisible();
+  });
+});
+
+describe('Horizon behind Golden Hour', () => {
+  async function openGoldenHourOverHorizon() {
+    await renderApp();
+    await pressControl('Golden Hour', 'tab');
+  }
+
+  it('does not re-render the map, the compass or the sky during a scrub', async () => {
+    await openGoldenHourOverHorizon();
+
+    const regions = await listRerenderedRegions(CURSOR_REGIONS, () => intensityCard.dragChart(0.5));
+
+    expect(regions).toEqual(['elsewhere']);
+  });
+
+  it('shows the scrubbed minute when it is focused again', async () => {
+    await openGoldenHourOverHorizon();
+    await intensityCard.dragChart(0.5);
+
+    await pressControl('Horizon', 'tab');
+
+    expect(screen.getByText('Sun at 19:15')).toBeVisible();
   });
 });
 

@@ -1,7 +1,8 @@
+import type { HorizonEventKind } from '../horizon/horizonEvents';
 import type { Coordinates } from '../location/coordinates';
 
 export interface MapCone {
-  kind: 'sunrise' | 'sunset';
+  kind: HorizonEventKind;
   outline: Coordinates[];
 }
 
@@ -9,6 +10,8 @@ export interface MapLine {
   kind: 'sun-path' | 'sun-direction' | 'target';
   path: Coordinates[];
 }
+
+export const SUN_MARKER_ID = 'sun';
 
 export interface MapMarker {
   /** Unique within one map. For a spot it is the spot's id. */

@@ -4,7 +4,7 @@ import { CONE_HALF_ANGLE_DEG, listHorizonEvents } from '../horizon/horizonEvents
 import { isSunUp } from '../horizon/isSunUp';
 import { RADIANS_PER_DEGREE } from '../math/angles';
 import type { SunDay, SunPosition } from '../solar';
-import type { MapCone, MapMarker, MapOverlays } from './mapOverlays';
+import { type MapCone, type MapMarker, type MapOverlays, SUN_MARKER_ID } from './mapOverlays';
 import { type OverlayFrame, projectSunPosition, traceRay } from './overlayFrame';
 import type { HourMark, SunPath } from './sunPath';
 
@@ -63,6 +63,6 @@ export function buildSunOverlays(frame: OverlayFrame, sunPosition: SunPosition):
   const kind = isSunUp(sunPosition) ? 'sun' : 'sun-below-horizon';
   return {
     lines: [{ kind: 'sun-direction', path: [frame.viewpoint, coordinates] }],
-    markers: [{ id: 'sun', kind, coordinates }],
+    markers: [{ id: SUN_MARKER_ID, kind, coordinates }],
   };
 }

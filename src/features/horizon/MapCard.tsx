@@ -18,7 +18,7 @@ import { CARD_VIEWPORT } from '../map/useViewportSize';
 import { ScrollLockContext } from './ScrollLockContext';
 
 export function MapCard({ location }: { location: ActiveLocation }): ReactElement {
-  const setScrollLocked = useContext(ScrollLockContext);
+  const lockScrolling = useContext(ScrollLockContext);
   const [camera, setCamera] = useFollowingCamera(location);
   const { status, markLoaded } = useMapStatus(location);
   const hasNoSpots = useAppStore(
@@ -35,7 +35,7 @@ export function MapCard({ location }: { location: ActiveLocation }): ReactElemen
           status={status}
           onCameraChange={setCamera}
           onLoad={markLoaded}
-          onTouchChange={setScrollLocked}
+          onTouchStart={lockScrolling}
         >
           <IconButton
             icon="expand-outline"

@@ -1,5 +1,5 @@
 import noop from 'lodash/noop';
 import { createContext } from 'react';
 
-/** Stops the page from scrolling while `isLocked`. */
-export const ScrollLockContext = createContext<(isLocked: boolean) => void>(noop);
+/** Stops the page from scrolling until the current touch ends. */
+export const ScrollLockContext = createContext<() => void>(noop);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -14,24 +15,25 @@ import { BASE_MAP_COLORS } from '@/theme/mapColors';
 import { CoordinatesPanel } from './CoordinatesPanel';
 import { isMapVisible, type MapStatus } from './useMapStatus';
 
-export interface MapSurfaceProps extends Omit<MapViewProps, 'layer'>, PropsWithChildren {
+export interface MapSurfaceProps extends Omit<MapViewProps, 'layer' | 'isScreenFocused'>, PropsWithChildren {
   /** Where the recentre button moves the map, and what the panel shows when there is no map. */
   homeCoordinates: Coordinates;
   status: MapStatus;
-  /** Reports whether a finger is on the map. */
-  onTouchChange?(isTouched: boolean): void;
+  /** Called for a touch on the map itself, not on its buttons. */
+  onTouchStart?(): void;
 }
 
 /** The map with its layer and recentre buttons, or the coordinates panel. `children` is a third button. */
 export function MapSurface({
   homeCoordinates,
   status,
-  onTouchChange,
+  onTouchStart,
   children,
   ...mapProps
 }: MapSurfaceProps): ReactElement {
   const styles = useStyles();
   const { MapView } = useDependencies();
+  const isScreenFocused = useIsFocused();
   const [layer, setLayer] = useSetting('mapLayer');
   const otherLayer = layer === 'standard' ? 'satellite' : 'standard';
 
@@ -39,14 +41,8 @@ export function MapSurface({
     <View style={styles.surface}>
       {/* After a timeout the map stays mounted below the panel, so that it can still load. */}
       {MapView && (
-        <View
-          aria-hidden={!isMapVisible(status)}
-          onTouchStart={() => onTouchChange?.(true)}
-          onTouchEnd={() => onTouchChange?.(false)}
-          onTouchCancel={() => onTouchChange?.(false)}
-          style={styles.map}
-        >
-          <MapView layer={layer} {...mapProps} />
+        <View aria-hidden={!isMapVisible(status)} onTouchStart={onTouchStart} style={styles.map}>
+          <MapView layer={layer} isScreenFocused={isScreenFocused} {...mapProps} />
         </View>
       )}
       {isMapVisible(status) ? (

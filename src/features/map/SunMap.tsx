@@ -12,7 +12,7 @@ import { useViewportSize } from './useViewportSize';
 
 interface SunMapProps
   extends
-    Pick<MapSurfaceProps, 'camera' | 'status' | 'onCameraChange' | 'onLoad' | 'onTouchChange'>,
+    Pick<MapSurfaceProps, 'camera' | 'status' | 'onCameraChange' | 'onLoad' | 'onTouchStart'>,
     PropsWithChildren {
   location: ActiveLocation;
 }

@@ -9,6 +9,7 @@ export interface MapViewProps {
   camera: MapCamera;
   layer: Settings['mapLayer'];
   overlays: MapOverlays;
+  isScreenFocused: boolean;
   /** Called when the map comes to rest. */
   onCameraChange(camera: MapCamera): void;
   /** Called when tiles have been drawn, possibly more than once. There is no event for a failure. */

@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { createCamera } from '@/domain/map/mapCamera';
 import { ThemeProvider } from '@/theme';
 
-import { LISBON, LONDON } from '../../../../dev/sample-data/locations';
+import { LISBON, LONDON, NEW_YORK, OIA } from '../../../../dev/sample-data/locations';
 import { getGoogleMapView } from '../getGoogleMapView';
 import { GoogleMapView } from '../GoogleMapView';
 
@@ -20,23 +21,28 @@ jest.mock('react-native-maps', () => ({
 
 const LISBON_CAMERA = createCamera(LISBON);
 const LONDON_CAMERA = createCamera(LONDON, 11);
+const SUN_MARKER = { id: 'sun', kind: 'sun', coordinates: LISBON };
+const HOUR_MARKER = { id: 'hour-9', kind: 'hour', coordinates: LONDON };
+const SUN_LINE = { kind: 'sun-direction', path: [LISBON, LONDON] };
 const OVERLAYS = {
-  cones: [],
-  lines: [],
-  markers: [{ id: 'sun', kind: 'sun', coordinates: LISBON_CAMERA.center }],
+  cones: [{ kind: 'sunset', outline: [LISBON, LONDON, NEW_YORK] }],
+  lines: [SUN_LINE],
+  markers: [SUN_MARKER, HOUR_MARKER],
 };
 
 function renderMap() {
   const nativeMap = { animateCamera: jest.fn(), getCamera: async () => LONDON_CAMERA };
   const onCameraChange = jest.fn();
-  const createMap = ({ camera = LISBON_CAMERA, colorScheme = 'light' } = {}) => (
+  const createMap = ({ colorScheme = 'light', ...props } = {}) => (
     <ThemeProvider colorScheme={colorScheme}>
       <GoogleMapView
-        camera={camera}
+        camera={LISBON_CAMERA}
         layer="standard"
         overlays={OVERLAYS}
         onCameraChange={onCameraChange}
         onLoad={jest.fn()}
+        isScreenFocused
+        {...props}
       />
     </ThemeProvider>
   );
@@ -48,7 +54,20 @@ async function emitMapEvent(eventName) {
   await act(async () => fireEvent(screen.UNSAFE_getByType('NativeMap'), eventName));
 }
 
+/** Returns, in order, whether each child of the native map is `kept` or newly `mounted` after `overlayChanges`. */
+function listChildUpdates(overlayChanges) {
+  const listChildren = () =>
+    screen.UNSAFE_root.findAll(({ type }) =>
+      ['NativePolygon', 'NativePolyline', 'NativeMarker'].includes(type),
+    );
+  const { updateMap } = renderMap();
+  const previousChildren = listChildren();
+  updateMap({ overlays: { ...OVERLAYS, ...overlayChanges } });
+  return listChildren().map((child) => (previousChildren.includes(child) ? 'kept' : 'mounted'));
+}
+
 beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.restoreAllMocks());
 
 describe('getGoogleMapView', () => {
   it.each([undefined, { hasGoogleMapsKey: { ios: false, android: true } }])(
@@ -115,6 +134,51 @@ describe('GoogleMapView', () => {
 
     act(() => jest.advanceTimersByTime(1000));
 
-    expect(screen.UNSAFE_getByType('NativeMarker').props.tracksViewChanges).toBe(false);
+    const markers = screen.UNSAFE_getAllByType('NativeMarker');
+    expect(markers.map(({ props }) => props.tracksViewChanges)).toEqual([false, false]);
+  });
+
+  it.each([
+    ['android', 0],
+    ['ios', 1],
+  ])('has, in an unfocused screen on %s, a native map count of %d', (platformName, expectedCount) => {
+    jest.replaceProperty(Platform, 'OS', platformName);
+
+    renderMap().updateMap({ isScreenFocused: false });
+
+    expect(screen.UNSAFE_queryAllByType('NativeMap')).toHaveLength(expectedCount);
+  });
+});
+
+describe('the children of the native map', () => {
+  it('are all mounted again when a cone moves and keeps its vertex count', () => {
+    const cones = [{ kind: 'sunset', outline: [LISBON, LONDON, OIA] }];
+
+    expect(listChildUpdates({ cones })).not.toContain('kept');
+  });
+
+  it('are all mounted again when a line is inserted', () => {
+    const lines = [{ kind: 'target', path: [LISBON, OIA] }, SUN_LINE];
+
+    expect(listChildUpdates({ lines })).not.toContain('kept');
+  });
+
+  it('are mounted again from the first marker when a marker is inserted', () => {
+    const markers = [SUN_MARKER, { ...HOUR_MARKER, id: 'hour-8' }, HOUR_MARKER];
+
+    expect(listChildUpdates({ markers })).toEqual(['kept', 'kept', 'mounted', 'mounted', 'mounted']);
+  });
+
+  it('are kept, except the last, when the sun sets', () => {
+    const markers = [{ ...SUN_MARKER, kind: 'sun-below-horizon' }, HOUR_MARKER];
+
+    expect(listChildUpdates({ markers })).toEqual(['kept', 'kept', 'kept', 'mounted']);
+  });
+
+  it('are all kept when the sun moves', () => {
+    const lines = [{ ...SUN_LINE, path: [LISBON, OIA] }];
+    const markers = [{ ...SUN_MARKER, coordinates: OIA }, HOUR_MARKER];
+
+    expect(listChildUpdates({ lines, markers })).not.toContain('mounted');
   });
 });
