@@ -2,6 +2,7 @@ import { LISBON } from '../sample-data/locations';
 import { createSampleSpot, DEMO_SPOTS, GRACA_SPOT } from '../sample-data/sampleSpots';
 import { getIncompleteWeather, getVividWeather } from '../sample-data/weatherPatterns';
 import type { Scenario } from './Scenario';
+import { seedEarnedProgress } from './seedProgress';
 import { seedActiveLocation, seedSpots } from './seedStorage';
 
 const LISBON_AREA_SPOTS = [
@@ -34,6 +35,7 @@ export const ATMOSPHERE_SCENARIOS = {
     async prepareStandIns(standIns) {
       await seedSpots(standIns, [...DEMO_SPOTS, ...LISBON_AREA_SPOTS]);
       await seedActiveLocation(standIns, GRACA_SPOT);
+      await seedEarnedProgress(standIns);
     },
   },
 } satisfies Record<string, Scenario>;

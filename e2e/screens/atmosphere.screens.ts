@@ -6,6 +6,7 @@ const openComparison = (page) => page.getByRole('button', { name: 'Compare my sp
 const STATES: ScreenState[] = [
   { name: 'good' },
   { name: 'after-sunset', scenario: 'long-text', now: '2027-10-12T19:30:00Z' },
+  { name: 'vivid', scenario: 'vivid-sky' },
   { name: 'overcast', scenario: 'overcast' },
   { name: 'incomplete', scenario: 'incomplete-forecast' },
   { name: 'polar-day', position: TROMSO, now: '2027-07-22T12:00:00Z' },

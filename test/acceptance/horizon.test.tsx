@@ -139,6 +139,25 @@ describe('the countdown card', () => {
     expect(getPathname()).toBe('/atmosphere');
   });
 
+  it('opens the sunrise forecast from the score of a sunrise', async () => {
+    await renderApp({ now: '2027-10-12T22:00:00Z' });
+
+    await pressControl(/See the forecast/);
+
+    expect(screen.getByText(/^Tomorrow’s sunrise/)).toBeVisible();
+  });
+
+  it('opens the sunrise forecast again after the user has switched to sunset', async () => {
+    await renderApp({ now: '2027-10-12T22:00:00Z' });
+    await pressControl(/See the forecast/);
+    await pressControl('Sunset', 'radio');
+    await pressControl('Horizon', 'tab');
+
+    await pressControl(/See the forecast/);
+
+    expect(screen.getByText(/^Tomorrow’s sunrise/)).toBeVisible();
+  });
+
   it('shows the time without a score when there is no forecast', async () => {
     await renderApp({ scenario: 'offline-expired-cache' });
 

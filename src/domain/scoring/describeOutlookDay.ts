@@ -5,8 +5,7 @@ import { findNextEventMs, POLAR_MESSAGES, type PolarState, SUN_EVENTS } from '..
 import { type ClockFormat, formatClockTime, formatDayOffset } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { formatNearbyDate } from '../time/formatNearbyDate';
-import { getLocalIsoDate, type IsoDate } from '../time/isoDate';
-import { roundToMinute } from '../time/units';
+import { getDisplayedIsoDate, getLocalIsoDate, type IsoDate } from '../time/isoDate';
 import { summarizeSky } from './describeSky';
 import { hasEventPassed, type OutlookDay } from './outlook';
 import type { ScoreLabel } from './skyScore';
@@ -33,7 +32,7 @@ const NO_EVENT_REASONS: Record<PolarState, string> = {
 };
 
 /** Returns "19:03", "00:04 +1 day", or why the event does not occur. */
-export function formatEventTime(day: OutlookDay, clockFormat: ClockFormat): string {
+export function formatOutlookTime(day: OutlookDay, clockFormat: ClockFormat): string {
   if (day.status === 'no-event') return NO_EVENT_REASONS[day.polarState];
   const clockTime = formatClockTime(day.eventMs, clockFormat);
   const dayOffset = formatDayOffset(day.eventMs, day.isoDate, clockFormat.timeZone);
@@ -41,7 +40,7 @@ export function formatEventTime(day: OutlookDay, clockFormat: ClockFormat): stri
 }
 
 /** Returns "Tonight", "Today", "Tomorrow" or "Thursday". Yesterday's sunset after midnight is still tonight's. */
-export function formatEventDay({ isoDate, event, status }: OutlookDay, todayIsoDate: IsoDate): string {
+export function formatOutlookDayName({ isoDate, event, status }: OutlookDay, todayIsoDate: IsoDate): string {
   const isTonight = event === 'sunset' && status !== 'no-event' && isoDate <= todayIsoDate;
   return isTonight ? 'Tonight' : upperFirst(formatNearbyDate(isoDate, todayIsoDate));
 }
@@ -65,7 +64,7 @@ function describeNextEvent(
 ): string {
   const nextEventMs = findNextEventMs(coordinates, SUN_EVENTS[event], solarNoonMs);
   if (nextEventMs === null) return `There is no ${event} to score.`;
-  const isoDate = getLocalIsoDate(roundToMinute(nextEventMs), clockFormat.timeZone);
+  const isoDate = getDisplayedIsoDate(nextEventMs, clockFormat.timeZone);
   return `The next ${event} is on ${formatDate(isoDate, 'weekdayDayMonth')} at ${formatClockTime(nextEventMs, clockFormat)}.`;
 }
 
@@ -77,7 +76,7 @@ export function describeOutlookDay(
   nowMs: number,
 ): OutlookDayText {
   const todayIsoDate = getLocalIsoDate(nowMs, clockFormat.timeZone);
-  const dayName = formatEventDay(day, todayIsoDate);
+  const dayName = formatOutlookDayName(day, todayIsoDate);
 
   if (day.status === 'no-event') {
     const { isoDate, event, polarState } = day;
@@ -91,7 +90,7 @@ export function describeOutlookDay(
     };
   }
 
-  const caption = `${dayName}’s ${day.event} · ${formatEventTime(day, clockFormat)}`;
+  const caption = `${dayName}’s ${day.event} · ${formatOutlookTime(day, clockFormat)}`;
   if (day.status === 'no-data') {
     return {
       caption,

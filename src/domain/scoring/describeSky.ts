@@ -1,8 +1,8 @@
 import maxBy from 'lodash/maxBy';
 
+import type { HorizonEventKind } from '../horizon/horizonEvents';
 import { formatDistance, type UnitSystem } from '../units/formatMeasurement';
 import type { WeatherSample } from '../weather/forecast';
-import type { SkyEvent } from './outlook';
 import {
   LOW_CLOUD_FADE_PERCENT,
   MIN_NOTABLE_POINTS,
@@ -50,7 +50,7 @@ function explainLowCloud(coverPercent: number, isHurting: boolean, weather: Weat
 export function explainFactor(
   { id, value, effect }: SkyFactor,
   weather: WeatherSample,
-  event: SkyEvent,
+  event: HorizonEventKind,
 ): string {
   if (value === null) return 'not counted';
   switch (id) {
@@ -104,7 +104,7 @@ const SENTENCE_SUBJECTS: Record<SkyFactorId, string> = {
 };
 
 /** Returns one sentence on the factor that helps most and the factor that hurts most. */
-export function summarizeSky({ factors, weather }: SkyScore, event: SkyEvent): string {
+export function summarizeSky({ factors, weather }: SkyScore, event: HorizonEventKind): string {
   const helping = findStrongestFactor(factors, 'helps');
   const hurting = findStrongestFactor(factors, 'hurts');
 

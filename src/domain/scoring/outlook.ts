@@ -1,3 +1,4 @@
+import type { HorizonEventKind } from '../horizon/horizonEvents';
 import type { ZonedCoordinates } from '../location/coordinates';
 import { type PolarState, type RemoteSunTimesByKey, resolveSunDay } from '../solar';
 import { addDays, getLocalIsoDate, type IsoDate, listIsoDates } from '../time/isoDate';
@@ -5,18 +6,16 @@ import { DAY_MS } from '../time/units';
 import type { Forecast } from '../weather/forecast';
 import { computeSkyScoreAt, type SkyScore } from './skyScore';
 
-export type SkyEvent = 'sunrise' | 'sunset';
-
 /** Everything that determines the times and scores of `event` at one location. */
 export interface OutlookSource {
   location: ZonedCoordinates;
-  event: SkyEvent;
+  event: HorizonEventKind;
   forecast: Forecast | null;
   remoteByKey: RemoteSunTimesByKey;
 }
 
 /** The sunrise or the sunset of one date. */
-export type OutlookDay = { isoDate: IsoDate; event: SkyEvent } & (
+export type OutlookDay = { isoDate: IsoDate; event: HorizonEventKind } & (
   | { status: 'scored'; eventMs: number; skyScore: SkyScore; isUncertain: boolean }
   | { status: 'no-data'; eventMs: number }
   | { status: 'no-event'; polarState: PolarState; solarNoonMs: number }

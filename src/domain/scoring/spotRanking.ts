@@ -1,11 +1,12 @@
 import { getDistance } from 'geolib';
 import sortBy from 'lodash/sortBy';
 
+import type { HorizonEventKind } from '../horizon/horizonEvents';
 import { type Coordinates, getLocationKey } from '../location/coordinates';
 import type { RemoteSunTimesByKey } from '../solar';
 import type { Spot } from '../spots/spot';
 import { type Forecast, getForecastFreshness } from '../weather/forecast';
-import { findNextOutlookDay, type OutlookDay, type SkyEvent } from './outlook';
+import { findNextOutlookDay, type OutlookDay } from './outlook';
 
 export interface NearbySpot {
   spot: Spot;
@@ -19,7 +20,7 @@ export interface RankedSpot extends NearbySpot {
 }
 
 interface RankingSource {
-  event: SkyEvent;
+  event: HorizonEventKind;
   forecastsByKey: Readonly<Record<string, Forecast>>;
   remoteByKey: RemoteSunTimesByKey;
 }

@@ -4,7 +4,6 @@ import { RefreshControl } from 'react-native';
 import { Button } from '@/components/Button';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { getLocationKey, type ZonedCoordinates } from '@/domain/location/coordinates';
-import type { SkyEvent } from '@/domain/scoring/outlook';
 import { useForecast } from '@/state/hooks/useForecast';
 import { useTheme } from '@/theme';
 
@@ -15,10 +14,11 @@ import { Outlook } from './Outlook';
 import { OutlookSkeleton } from './OutlookSkeleton';
 import { SpotComparisonSheet } from './SpotComparisonSheet';
 import { useForecastRefresh } from './useForecastRefresh';
+import { useOutlookEvent } from './useOutlookEvent';
 
 export function AtmosphereContent({ location }: { location: ZonedCoordinates }): ReactElement {
   const { colors } = useTheme();
-  const [event, setEvent] = useState<SkyEvent>('sunset');
+  const [event, setEvent] = useOutlookEvent();
   const [isComparisonOpen, setIsComparisonOpen] = useState(false);
   const { isRefreshing, refreshForecast } = useForecastRefresh(location);
   const forecastState = useForecast(location);

@@ -3,14 +3,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import type { HorizonEventKind } from '@/domain/horizon/horizonEvents';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import {
-  findNextOutlookDay,
-  getOutlookDay,
-  hasEventPassed,
-  listOutlookDays,
-  type SkyEvent,
-} from '@/domain/scoring/outlook';
+import { findNextOutlookDay, getOutlookDay, hasEventPassed, listOutlookDays } from '@/domain/scoring/outlook';
 import { getLocalIsoDate, type IsoDate } from '@/domain/time/isoDate';
 import { MINUTE_MS } from '@/domain/time/units';
 import type { Forecast } from '@/domain/weather/forecast';
@@ -25,8 +20,8 @@ import { ScoreHero } from './ScoreHero';
 interface OutlookProps {
   location: ZonedCoordinates;
   forecast: Forecast;
-  event: SkyEvent;
-  onEventChange(event: SkyEvent): void;
+  event: HorizonEventKind;
+  onEventChange(event: HorizonEventKind): void;
 }
 
 /** The cards of the tab: the next sunrise or sunset, its factors, and the week. */

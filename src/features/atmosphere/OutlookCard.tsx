@@ -2,16 +2,15 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
-import { formatEventTime } from '@/domain/scoring/describeOutlookDay';
 import {
-  hasEventPassed,
-  isUncertainDay,
-  OUTLOOK_DAY_COUNT,
-  type OutlookDay,
-  type SkyEvent,
-} from '@/domain/scoring/outlook';
+  HORIZON_EVENT_KINDS,
+  HORIZON_EVENT_LABELS,
+  type HorizonEventKind,
+} from '@/domain/horizon/horizonEvents';
+import { formatOutlookTime } from '@/domain/scoring/describeOutlookDay';
+import { hasEventPassed, isUncertainDay, OUTLOOK_DAY_COUNT, type OutlookDay } from '@/domain/scoring/outlook';
 import { formatDate } from '@/domain/time/formatDate';
 import type { IsoDate } from '@/domain/time/isoDate';
 import { useClockFormat } from '@/state/hooks/usePreferences';
@@ -22,17 +21,14 @@ import { OutlookDayRow } from './OutlookDayRow';
 interface OutlookCardProps {
   /** Today first. */
   days: readonly OutlookDay[];
-  event: SkyEvent;
+  event: HorizonEventKind;
   timeZone: string;
   nowMs: number;
-  onEventChange(event: SkyEvent): void;
+  onEventChange(event: HorizonEventKind): void;
   onDayPress(isoDate: IsoDate): void;
 }
 
-const EVENT_OPTIONS: SegmentOption<SkyEvent>[] = [
-  { value: 'sunrise', label: 'Sunrise' },
-  { value: 'sunset', label: 'Sunset' },
-];
+const EVENT_OPTIONS = HORIZON_EVENT_KINDS.map((kind) => ({ value: kind, label: HORIZON_EVENT_LABELS[kind] }));
 
 export function OutlookCard({
   days,
@@ -72,7 +68,7 @@ export function OutlookCard({
           <OutlookDayRow
             day={day}
             dateText={index === 0 ? 'Today' : formatDate(day.isoDate, 'weekdayDay')}
-            timeText={formatEventTime(day, clockFormat)}
+            timeText={formatOutlookTime(day, clockFormat)}
             hasPassed={hasEventPassed(day, nowMs)}
             onPress={() => onDayPress(day.isoDate)}
           />

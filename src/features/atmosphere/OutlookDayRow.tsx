@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatOutlookResult } from '@/domain/scoring/describeOutlookDay';
 import { isUncertainDay, type OutlookDay } from '@/domain/scoring/outlook';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { SCORE_APPEARANCES } from '@/theme/weatherColors';
 
@@ -43,7 +44,7 @@ export function OutlookDayRow({
           {dateText}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {hasPassed ? `Was ${timeText}` : timeText}
+          {attachUnits(hasPassed ? `Was ${timeText}` : timeText)}
         </Text>
       </View>
       {day.status === 'scored' ? (

@@ -11,10 +11,18 @@ import { CloudLayers } from './CloudLayers';
 export const SCENERY_HEIGHT = 92;
 const RIDGE_HEIGHT = 44;
 
-/** Selects a picture; the result is not the altitude at the location. */
-function getPictureAltitudeDeg(day: OutlookDay): number {
-  if (day.status === 'no-data') return -5;
-  return day.status === 'no-event' && day.polarState === 'polar-night' ? -10 : 0.7;
+/** Each selects a picture, and is not the sun's position at the location. */
+const SUN_PICTURES = {
+  onHorizon: { sunAltitudeDeg: 0.7, sunX: 0.4 },
+  midnightSun: { sunAltitudeDeg: 5, sunX: 0.8 },
+  dusk: { sunAltitudeDeg: -5, sunX: 0.4 },
+  night: { sunAltitudeDeg: -10, sunX: 0.4 },
+};
+
+function getSunPicture(day: OutlookDay): { sunAltitudeDeg: number; sunX: number } {
+  if (day.status === 'scored') return SUN_PICTURES.onHorizon;
+  if (day.status === 'no-data') return SUN_PICTURES.dusk;
+  return day.polarState === 'polar-night' ? SUN_PICTURES.night : SUN_PICTURES.midnightSun;
 }
 
 /** The background of the hero: the sky that the score promises, or the polar sky. */
@@ -32,10 +40,9 @@ export function OutlookSky({ day }: { day: OutlookDay }): ReactElement {
       style={StyleSheet.absoluteFill}
     >
       <SkyScene
-        sunAltitudeDeg={getPictureAltitudeDeg(day)}
+        {...getSunPicture(day)}
         skyColors={appearance?.skyColors}
         sunOpacity={appearance?.sunOpacity}
-        sunX={0.4}
         ridgeHeight={RIDGE_HEIGHT}
         textExtent={textExtent}
       />

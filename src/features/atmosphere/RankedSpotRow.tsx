@@ -3,8 +3,13 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatEventDay, formatEventTime, formatOutlookResult } from '@/domain/scoring/describeOutlookDay';
+import {
+  formatOutlookDayName,
+  formatOutlookResult,
+  formatOutlookTime,
+} from '@/domain/scoring/describeOutlookDay';
 import type { RankedSpot } from '@/domain/scoring/spotRanking';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { formatDistance } from '@/domain/units/formatMeasurement';
 import { useClockFormat, useUnitSystem } from '@/state/hooks/usePreferences';
@@ -27,11 +32,11 @@ export function RankedSpotRow({ rankedSpot, rank, nowMs, onPress }: RankedSpotRo
   const styles = useStyles();
   const { spot, distanceMeters, nextDay } = rankedSpot;
   const unitSystem = useUnitSystem();
-  const timeText = formatEventTime(nextDay, useClockFormat(spot.timeZone));
+  const timeText = formatOutlookTime(nextDay, useClockFormat(spot.timeZone));
   const eventText =
     nextDay.status === 'no-event'
       ? timeText
-      : `${formatEventDay(nextDay, getLocalIsoDate(nowMs, spot.timeZone))} ${timeText}`;
+      : `${formatOutlookDayName(nextDay, getLocalIsoDate(nowMs, spot.timeZone))} ${timeText}`;
   const distanceText =
     distanceMeters < MIN_SHOWN_DISTANCE_METERS ? 'here' : formatDistance(distanceMeters, unitSystem);
   const isScored = nextDay.status === 'scored';
@@ -51,7 +56,7 @@ export function RankedSpotRow({ rankedSpot, rank, nowMs, onPress }: RankedSpotRo
       <View style={styles.texts}>
         <Text variant="label">{spot.name}</Text>
         <Text variant="caption" color="textSecondary">
-          {eventText} · {distanceText}
+          {attachUnits(`${eventText} · ${distanceText}`)}
         </Text>
       </View>
       <OutlookResult day={nextDay} />

@@ -7,6 +7,7 @@ import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { describeOutlookDay, describePassedEvent } from '@/domain/scoring/describeOutlookDay';
 import type { OutlookDay } from '@/domain/scoring/outlook';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 import { SCORE_APPEARANCES } from '@/theme/weatherColors';
@@ -45,7 +46,7 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
         <View style={styles.header}>
           <View style={styles.titles}>
             <Text variant="label" color="onSky">
-              {caption}
+              {attachUnits(caption)}
             </Text>
             <Text role="heading" variant="display" color="onSky">
               {headline}
@@ -67,7 +68,7 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
             </View>
           )}
         </View>
-        <Text color="onSky">{summary}</Text>
+        <Text color="onSky">{attachUnits(summary)}</Text>
         {verdict !== undefined && (
           <Text variant="label" color="onSky">
             {verdict}
@@ -82,8 +83,8 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
 const useStyles = createThemedStyles(({ colors }) => ({
   hero: { borderRadius: RADII.hero, overflow: 'hidden', backgroundColor: colors.ground },
   sky: { minHeight: 260, padding: 20, paddingBottom: SCENERY_HEIGHT },
-  passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.xs },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 2 },
+  passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 6 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },
   score: { fontSize: 28, lineHeight: 36 },
 }));

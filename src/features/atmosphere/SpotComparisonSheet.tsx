@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Sheet } from '@/components/sheet/Sheet';
+import type { HorizonEventKind } from '@/domain/horizon/horizonEvents';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import type { SkyEvent } from '@/domain/scoring/outlook';
 import type { Spot } from '@/domain/spots/spot';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useAppStore } from '@/state/AppContext';
@@ -16,7 +16,7 @@ import { SpotRanking } from './SpotRanking';
 
 interface SpotComparisonSheetProps {
   origin: ZonedCoordinates;
-  event: SkyEvent;
+  event: HorizonEventKind;
   onClose(): void;
 }
 

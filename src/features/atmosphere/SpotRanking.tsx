@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import type { HorizonEventKind } from '@/domain/horizon/horizonEvents';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import type { SkyEvent } from '@/domain/scoring/outlook';
 import type { Spot } from '@/domain/spots/spot';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { formatFetchTime } from '@/domain/weather/formatFetchTime';
@@ -20,7 +20,7 @@ import { useSpotComparison } from './useSpotComparison';
 
 interface SpotRankingProps {
   origin: ZonedCoordinates;
-  event: SkyEvent;
+  event: HorizonEventKind;
   nowMs: number;
   onSpotPress(spot: Spot): void;
 }

@@ -1,7 +1,6 @@
-import { useState } from 'react';
-
 import type { Coordinates } from '@/domain/location/coordinates';
 import { useAppStore } from '@/state/AppContext';
+import { useExclusiveTask } from '@/state/hooks/useExclusiveTask';
 
 interface ForecastRefresh {
   isRefreshing: boolean;
@@ -10,18 +9,11 @@ interface ForecastRefresh {
 
 /** A refresh that the user asks for: it ignores the age of the cache and reports a failure. */
 export function useForecastRefresh(location: Coordinates): ForecastRefresh {
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const fetchForecasts = useAppStore('forecasts', (state) => state.fetchForecasts);
   const showSnackbar = useAppStore('snackbar', (state) => state.showSnackbar);
-
-  return {
-    isRefreshing,
-    async refreshForecast() {
-      if (isRefreshing) return;
-      setIsRefreshing(true);
-      const hasSucceeded = await fetchForecasts([location]);
-      setIsRefreshing(false);
-      if (!hasSucceeded) showSnackbar({ text: 'Couldn’t reach the weather service' });
-    },
-  };
+  const { isRunning, runTask } = useExclusiveTask(async () => {
+    const hasSucceeded = await fetchForecasts([location]);
+    if (!hasSucceeded) showSnackbar({ text: 'Couldn’t reach the weather service' });
+  });
+  return { isRefreshing: isRunning, refreshForecast: runTask };
 }

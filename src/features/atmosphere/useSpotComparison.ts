@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import type { HorizonEventKind } from '@/domain/horizon/horizonEvents';
 import type { Coordinates } from '@/domain/location/coordinates';
-import type { SkyEvent } from '@/domain/scoring/outlook';
 import { listNearestSpots, type RankedSpot, rankSpots } from '@/domain/scoring/spotRanking';
 import { useAppStore } from '@/state/AppContext';
 
@@ -13,7 +13,11 @@ interface SpotComparison {
 }
 
 /** Fetches the outdated forecasts of the spots nearest to `origin` in one request, and ranks those spots. */
-export function useSpotComparison(origin: Coordinates, event: SkyEvent, nowMs: number): SpotComparison {
+export function useSpotComparison(
+  origin: Coordinates,
+  event: HorizonEventKind,
+  nowMs: number,
+): SpotComparison {
   const spots = useAppStore('spots', (state) => state.spots);
   const forecastsByKey = useAppStore('forecasts', (state) => state.forecastsByKey);
   const fetchOutdatedForecasts = useAppStore('forecasts', (state) => state.fetchOutdatedForecasts);

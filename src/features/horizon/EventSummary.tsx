@@ -33,7 +33,7 @@ export function EventSummary({ location, event, hasCountdown }: EventSummaryProp
         </Text>
         <EventBadge
           location={location}
-          eventMs={timestampMs}
+          event={event}
           detail={hasCountdown ? clockTime : formatBearing(bearingDeg)}
         />
       </View>

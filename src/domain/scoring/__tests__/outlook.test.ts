@@ -1,6 +1,6 @@
 import { LISBON, REYKJAVIK, SVALBARD, TROMSO } from '../../../../dev/sample-data/locations';
 import { createForecast } from '../../../../test/support/weatherFixtures';
-import { describeOutlookDay, formatEventTime } from '../describeOutlookDay';
+import { describeOutlookDay, formatOutlookTime } from '../describeOutlookDay';
 import { findNextOutlookDay, isUncertainDay, listOutlookDays } from '../outlook';
 
 function createSource(location, forecast = null, event = 'sunset') {
@@ -50,12 +50,12 @@ describe('findNextOutlookDay', () => {
   });
 });
 
-describe('formatEventTime', () => {
+describe('formatOutlookTime', () => {
   it('names the one day on which the sun rises and does not set', () => {
     const clockFormat = { timeZone: TROMSO.timeZone, uses24HourClock: true };
 
     const texts = listOutlookDays(createSource(TROMSO), '2027-05-15').map((day) =>
-      formatEventTime(day, clockFormat),
+      formatOutlookTime(day, clockFormat),
     );
 
     expect(texts.join(', ')).toMatch(/00:\d\d \+1 day, Midnight sun, Polar day/);
