@@ -38,9 +38,15 @@ export function CompassCard({ location }: { location: ActiveLocation }): ReactEl
         </CompassDial>
         <View style={[styles.readouts, isSideBySide && styles.sideBySideReadouts]}>
           {HORIZON_EVENT_KINDS.map((kind) => (
-            <EventBearingReadout key={kind} kind={kind} sunDay={sunDay} timeZone={location.timeZone} />
+            <EventBearingReadout
+              key={kind}
+              kind={kind}
+              sunDay={sunDay}
+              timeZone={location.timeZone}
+              isFullWidth={!isSideBySide}
+            />
           ))}
-          <SunBearingReadout location={location} />
+          <SunBearingReadout location={location} isFullWidth={!isSideBySide} />
         </View>
       </View>
       <TurnGuidance store={store} location={location} sunDay={sunDay} targetBearingDeg={targetBearingDeg} />

@@ -17,18 +17,23 @@ interface EventBearingReadoutProps {
   kind: HorizonEventKind;
   sunDay: SunDay;
   timeZone: string;
+  isFullWidth: boolean;
 }
 
-export function EventBearingReadout({ kind, sunDay, timeZone }: EventBearingReadoutProps): ReactElement {
+export function EventBearingReadout({
+  kind,
+  sunDay,
+  timeZone,
+  isFullWidth,
+}: EventBearingReadoutProps): ReactElement {
   const clockFormat = useClockFormat(timeZone);
   const event = findHorizonEvent(sunDay, kind);
-  const eventLabel = HORIZON_EVENT_LABELS[kind];
-  if (!event) return <BearingReadout color={SUN_COLORS[kind]} label={eventLabel} value="None" />;
+  const commonProps = { color: SUN_COLORS[kind], label: HORIZON_EVENT_LABELS[kind], isFullWidth };
+  if (!event) return <BearingReadout {...commonProps} value="None" />;
 
   return (
     <BearingReadout
-      color={SUN_COLORS[kind]}
-      label={eventLabel}
+      {...commonProps}
       clockTime={formatClockTime(event.timestampMs, clockFormat)}
       value={formatBearing(event.bearingDeg)}
       note={formatDayOffset(event.timestampMs, event.isoDate, timeZone)}

@@ -13,7 +13,12 @@ import { getSunMarkerColor } from '@/theme/mapColors';
 
 import { BearingReadout } from './BearingReadout';
 
-export function SunBearingReadout({ location }: { location: ZonedCoordinates }): ReactElement {
+interface SunBearingReadoutProps {
+  location: ZonedCoordinates;
+  isFullWidth: boolean;
+}
+
+export function SunBearingReadout({ location, isFullWidth }: SunBearingReadoutProps): ReactElement {
   const clockFormat = useClockFormat(location.timeZone);
   const nowMs = useNowMs(MINUTE_MS);
   const instantMs = useDisplayedInstantMs(location);
@@ -27,6 +32,7 @@ export function SunBearingReadout({ location }: { location: ZonedCoordinates }):
       clockTime={isNow ? undefined : formatClockTime(instantMs, clockFormat)}
       value={formatBearing(sunPosition.azimuthDeg)}
       note={describeSunHeight(sunPosition)}
+      isFullWidth={isFullWidth}
     />
   );
 }

@@ -7,8 +7,7 @@ import type { PolarSummary } from '@/domain/horizon/horizonSummary';
 import { POLAR_MESSAGES } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { formatDate } from '@/domain/time/formatDate';
-import { getLocalIsoDate } from '@/domain/time/isoDate';
-import { roundToMinute } from '@/domain/time/units';
+import { getDisplayedIsoDate } from '@/domain/time/isoDate';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
 
@@ -22,7 +21,7 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
   const clockFormat = useClockFormat(timeZone);
 
   function describeNextEvent(eventMs: number): string {
-    const date = formatDate(getLocalIsoDate(roundToMinute(eventMs), timeZone), 'dayMonth');
+    const date = formatDate(getDisplayedIsoDate(eventMs, timeZone), 'dayMonth');
     return `Next ${nextEventKind} ${date}, ${formatClockTime(eventMs, clockFormat)}`;
   }
 

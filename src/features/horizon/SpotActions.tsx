@@ -1,11 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { WrapRow } from '@/components/WrapRow';
 import type { ActiveLocation } from '@/domain/location/location';
 import type { Spot } from '@/domain/spots/spot';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
+import { SPACING } from '@/theme';
 
 import { EditSpotSheet } from '../spots/EditSpotSheet';
 import { SaveSpotSheet } from '../spots/SaveSpotSheet';
@@ -19,15 +21,26 @@ export function SpotActions({ location }: { location: ActiveLocation }): ReactEl
     <>
       <WrapRow>
         {activeSpot ? (
-          <Button label="Edit spot" icon="create-outline" onPress={() => setEditedSpot(activeSpot)} />
+          <Button
+            label="Edit spot"
+            icon="create-outline"
+            onPress={() => setEditedSpot(activeSpot)}
+            style={styles.button}
+          />
         ) : (
-          <Button label="Save spot" icon="bookmark-outline" onPress={() => setIsSaving(true)} />
+          <Button
+            label="Save spot"
+            icon="bookmark-outline"
+            onPress={() => setIsSaving(true)}
+            style={styles.button}
+          />
         )}
         <Button
           label="My spots"
           icon="list-outline"
           variant="tonal"
           onPress={() => router.navigate('/spots')}
+          style={styles.button}
         />
       </WrapRow>
       {isSaving && <SaveSpotSheet location={location} onClose={() => setIsSaving(false)} />}
@@ -35,3 +48,8 @@ export function SpotActions({ location }: { location: ActiveLocation }): ReactEl
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Both buttons fit one row on a 320 pt screen.
+  button: { paddingHorizontal: SPACING.sm },
+});
