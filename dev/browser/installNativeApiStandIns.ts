@@ -2,7 +2,7 @@ import { BackHandler, TextInput } from 'react-native';
 
 /** Supplies the two React Native APIs that the app or its libraries call and that react-native-web lacks. */
 export function installNativeApiStandIns(): void {
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
 
   // Escape is the Android back button: the newest listener that returns true consumes it.
   const backListeners = new Set<() => unknown>();

@@ -51,6 +51,15 @@ describe('a tap on a reminder', () => {
     expect(router.canDismiss()).toBe(false);
   });
 
+  it('closes a sheet of the screen that it leaves', async () => {
+    const { standIns } = await renderApp({ route: '/golden-hour', scenario: 'reminders-on' });
+    await pressControl(/Change location/);
+
+    await tapReminder(standIns, 'rest');
+
+    expect(screen.queryByText('Search for a place', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('returns to today', async () => {
     const { standIns } = await renderApp({ route: '/golden-hour', scenario: 'reminders-on' });
     await pressControl('Next day');

@@ -6,6 +6,9 @@ export { ScrollView as BottomSheetScrollView, TextInput as BottomSheetTextInput 
 
 export function BottomSheetModal({ ref, children }) {
   const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true) }));
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
   return isPresented ? children : null;
 }

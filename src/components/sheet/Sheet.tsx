@@ -1,9 +1,5 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,20 +10,33 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { IsInSheetContext } from './IsInSheetContext';
 import { SheetBackground } from './SheetBackground';
+import { SheetLayer } from './SheetLayer';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
-  /** Called for the close button, the backdrop, a downward drag and Android back. The parent then unmounts the sheet. */
+  /**
+   * Called for the close button, the backdrop, a downward drag, Android back and navigation to another screen.
+   * The parent then unmounts the sheet.
+   */
   onClose(): void;
   /** Disables the downward drag, so that `onClose` can ask for confirmation while the sheet stays open. */
   hasUnsavedChanges?: boolean;
+  /** Must be false around a native view that scrolls vertically, whose touches the drag gesture would cancel. */
+  isDraggable?: boolean;
 }
 
 /**
  * A bottom sheet that is open while it is mounted. Its content renders at the root of the app: it has the
  * theme and the stores, but no context from the screen that opens it.
  */
-export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedChanges = false,
+  isDraggable = true,
+  children,
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -42,17 +51,25 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: S
   }, [onClose]);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
     });
     return () => {
       backSubscription.remove();
+      // Without this, the library retains a sheet that has not opened yet, or whose closing the keyboard interrupts.
+      modal?.dismiss();
       Keyboard.dismiss();
     };
   }, [requestClose]);
+
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (!isScreenFocused) requestClose();
+  }, [isScreenFocused, requestClose]);
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
@@ -60,9 +77,11 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: S
         {...backdropProps}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
+        // Snaps to `disappearsOnIndex`, which is no snap point, so only `onClose` decides whether the sheet closes.
         pressBehavior="collapse"
         onPress={requestClose}
         accessibilityLabel="Dismiss"
+        accessibilityHint="Closes this sheet"
       />
     ),
     [requestClose],
@@ -76,14 +95,16 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: S
       accessibilityLabel={null}
       topInset={insets.top + SPACING.lg}
       enablePanDownToClose={!hasUnsavedChanges}
+      enableContentPanningGesture={isDraggable}
       stackBehavior="push"
       keyboardBlurBehavior="restore"
+      containerComponent={SheetLayer}
       handleComponent={null}
       backgroundComponent={SheetBackground}
       backdropComponent={renderBackdrop}
       onDismiss={requestClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <View
           role="dialog"
           aria-modal
@@ -99,7 +120,7 @@ export function Sheet({ title, onClose, hasUnsavedChanges = false, children }: S
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
