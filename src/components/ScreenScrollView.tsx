@@ -1,4 +1,5 @@
-import type { ReactElement, Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, type RefObject, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -10,18 +11,21 @@ interface ScreenScrollViewProps extends Omit<ScrollViewProps, 'contentContainerS
   /** Scrolls the focused text field above the keyboard. */
   hasTextFields?: boolean;
   /** Applies only without `hasTextFields`. */
-  ref?: Ref<ScrollView>;
+  ref?: RefObject<ScrollView | null>;
 }
 
 /** Leaves space for the error message of the focused field and for a button below it. */
 const KEYBOARD_CLEARANCE = 112;
 
-/** A scrolling column of cards with the screen margins. */
+/** A scrolling column of cards with the screen margins. A tap on the active tab scrolls it to the top. */
 export function ScreenScrollView({
   hasTextFields,
   ref,
   ...scrollViewProps
 }: ScreenScrollViewProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
+  useScrollToTop(scrollViewRef);
   const paddingBottom = useScreenBottomPadding();
   const props: ScrollViewProps = {
     keyboardShouldPersistTaps: 'handled',
@@ -31,7 +35,7 @@ export function ScreenScrollView({
   return hasTextFields ? (
     <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />
   ) : (
-    <ScrollView ref={ref} {...props} />
+    <ScrollView ref={scrollViewRef} {...props} />
   );
 }
 

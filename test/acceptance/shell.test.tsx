@@ -1,6 +1,39 @@
 import { screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { ScrollView } from 'react-native';
 
-import { pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
+const FRAME_DURATION_MS = 17;
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('splash screen', () => {
+  it.each([
+    ['/', 'empty'],
+    ['/', null],
+    ['/', 'startup-error'],
+    ['/today', 'database-error'],
+    ['/no-such-route', 'empty'],
+  ])('is hidden after a launch at %s in the scenario %s', async (route, scenario) => {
+    await renderApp({ route, scenario });
+
+    expect(hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('remains while a widget link waits for its spot', async () => {
+    const openDatabase = () => new Promise(() => {});
+
+    await renderApp({
+      route: '/today',
+      prepareStandIns: ({ storage }) => Object.assign(storage, { openDatabase }),
+    });
+
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+});
 
 describe('app shell', () => {
   it('starts on a retry after the settings could not be read', async () => {
@@ -33,6 +66,15 @@ describe('app shell', () => {
     await pressControl('Go back');
 
     expect(getPathname()).toBe('/horizon');
+  });
+
+  it('scrolls to the top on a tap on the active tab', async () => {
+    await renderApp({ route: '/golden-hour' });
+
+    await pressControl('Golden Hour', 'tab');
+    await advanceTime(FRAME_DURATION_MS);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: true });
   });
 
   it('shows sun times while the database does not open', async () => {

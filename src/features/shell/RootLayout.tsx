@@ -1,14 +1,15 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { SheetProvider } from '@/components/sheet/SheetProvider';
 import { ThemeProvider, useTheme } from '@/theme';
 
 import { UnlockBanner } from '../achievements/UnlockBanner';
 import { useReminderNavigation } from '../reminders/useReminderNavigation';
 import { Snackbar } from './Snackbar';
+import { SplashScreenDismissal } from './SplashScreenDismissal';
 
 /** From iOS 26 a swipe anywhere goes back by default, which conflicts with panning a map or scrubbing a chart. */
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -24,11 +25,12 @@ export function RootLayout(): ReactElement {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <NavigationThemeProvider value={navigationTheme}>
             <Stack screenOptions={SCREEN_OPTIONS} />
           </NavigationThemeProvider>
-        </BottomSheetModalProvider>
+        </SheetProvider>
+        <SplashScreenDismissal />
         <UnlockBanner />
         <ThemeProvider colorScheme="dark">
           <Snackbar />

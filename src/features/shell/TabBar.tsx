@@ -11,12 +11,18 @@ import { TABS } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const activeRouteName = state.routes[state.index]?.name;
+  const activeRoute = state.routes[state.index];
+
+  function handleTabPress(routeName: string): void {
+    if (routeName !== activeRoute?.name) navigation.navigate(routeName);
+    // `useScrollToTop` listens for this event.
+    else navigation.emit({ type: 'tabPress', target: activeRoute.key, canPreventDefault: true });
+  }
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
       {TABS.map(({ routeName, label, icon, activeIcon }) => {
-        const isActive = routeName === activeRouteName;
+        const isActive = routeName === activeRoute?.name;
         const color = isActive ? 'primary' : 'textSecondary';
         return (
           <Touchable
@@ -24,13 +30,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={label}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(routeName)}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => handleTabPress(routeName)}
             style={styles.tab}
           >
             <View style={[styles.iconPill, isActive && styles.activeIconPill]}>
               <Icon name={isActive ? activeIcon : icon} size={23} color={color} />
             </View>
-            <Text variant="micro" color={color} numberOfLines={1}>
+            <Text variant="micro" color={color} numberOfLines={1} style={styles.label}>
               {label}
             </Text>
           </Touchable>
@@ -54,8 +62,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     width: 52,
     height: 32,
+    // The pill can overflow a short label, which leaves more space between the labels on a narrow screen.
+    marginHorizontal: -SPACING.xs,
     borderRadius: RADII.pill,
     overflow: 'hidden',
   },
+  label: { letterSpacing: -0.2 },
   activeIconPill: { backgroundColor: colors.primaryContainer },
 }));

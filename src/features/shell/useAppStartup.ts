@@ -22,7 +22,7 @@ export function useAppStartup(dependencies: AppDependencies): StartupState {
         ([runtime]) => setStartup({ status: 'ready', runtime }),
         () => setStartup({ status: 'failed', retryStartup: () => setStartup({ status: 'loading' }) }),
       );
-    } else {
+    } else if (startup.status === 'failed') {
       hideSplashScreen();
     }
   }, [dependencies, startup]);
