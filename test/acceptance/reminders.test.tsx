@@ -65,6 +65,17 @@ describe('reminder scheduling', () => {
     expect(await listPendingReminders(standIns)).toHaveLength(7);
   });
 
+  it('keeps a reminder that Android has not delivered when the app opens', async () => {
+    const { standIns } = await renderApp({ route: ROUTE, scenario: 'android-background' });
+    await waitForSync();
+
+    await suspendAndResume(standIns, '2027-10-12T18:50+01:00');
+    await waitForSync();
+
+    const reminders = await standIns.notifications.listScheduledReminders();
+    expect(reminders.map(({ id }) => id)).toContain('sunset-2027-10-12');
+  });
+
   it('has the same reminders after a restart', async () => {
     const { standIns } = await renderApp({ route: ROUTE, scenario: 'reminders-on' });
     const remindersBeforeRestart = await listPendingReminders(standIns);
@@ -198,6 +209,14 @@ describe('notification settings', () => {
 
     expect(screen.getByText('Next at 18:12 today')).toBeVisible();
     expect(screen.getByText('Next at 18:48 today')).toBeVisible();
+  });
+
+  it('shows no trigger after the system has rejected the reminders', async () => {
+    await renderApp({ route: ROUTE, scenario: 'reminders-error' });
+
+    await waitForSync();
+
+    expect(screen.getAllByText('May not arrive')).toHaveLength(2);
   });
 
   it('moves the triggers with the lead time', async () => {

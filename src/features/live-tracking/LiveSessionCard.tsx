@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { describeLiveSession } from '@/domain/live-session/describeLiveSession';
 import type { LiveSession } from '@/domain/live-session/liveSession';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useAppStore } from '@/state/AppContext';
 import { createThemedStyles, SPACING } from '@/theme';
 
@@ -35,7 +36,7 @@ export function LiveSessionCard({ session }: { session: LiveSession }): ReactEle
           {startText}
         </Text>
         <Text variant="caption" color="onSkySecondary" align="center" isTabular style={styles.sunEvent}>
-          {sunEventText}
+          {attachUnits(sunEventText ?? '')}
         </Text>
         <Text variant="caption" color="onSkySecondary" isTabular>
           {endText}

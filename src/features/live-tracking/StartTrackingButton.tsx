@@ -5,6 +5,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { getTrackingAvailableMs, MAX_SESSION_HOURS } from '@/domain/live-session/trackableGoldenHours';
 import type { ActiveLocation } from '@/domain/location/location';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatUpcomingTime } from '@/domain/time/formatUpcomingTime';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useAppStore } from '@/state/AppContext';
@@ -35,7 +36,7 @@ export function StartTrackingButton({
 
   const { goldenHour, isAvailable } = trackable;
   const formatTime = (timestampMs: number): string =>
-    formatUpcomingTime(timestampMs, todayIsoDate, clockFormat);
+    attachUnits(formatUpcomingTime(timestampMs, todayIsoDate, clockFormat));
 
   async function handlePress(): Promise<void> {
     setStatus('starting');

@@ -5,6 +5,7 @@ import { IconDisc } from '@/components/IconDisc';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import { REMINDER_SETTING_KEYS } from '@/domain/reminders/reminder';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useAppStore } from '@/state/AppContext';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
@@ -38,10 +39,10 @@ export function ReminderPreview({
         <IconDisc name="sunny" size={36} color="skyAccent" backgroundColor="skyTrack" />
         <View style={styles.texts}>
           <Text variant="label" color="onSky">
-            {reminder.title}
+            {attachUnits(reminder.title)}
           </Text>
           <Text variant="caption" color="onSky">
-            {reminder.body}
+            {attachUnits(reminder.body)}
           </Text>
         </View>
       </View>

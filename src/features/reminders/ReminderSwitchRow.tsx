@@ -10,9 +10,9 @@ import { useSetting } from '@/state/hooks/usePreferences';
 import type { NextReminder } from './useNextReminders';
 
 const ROW_TEXTS: Record<ReminderKind, { icon: IconName; title: string; description: string }> = {
-  golden: { icon: 'sunny-outline', title: 'Golden-hour start', description: 'As the evening turns warm' },
-  sunset: { icon: 'compass-outline', title: 'Sunset', description: 'With the direction to face' },
-  rest: { icon: 'moon-outline', title: 'Rest Light', description: 'Time to warm your screen' },
+  golden: { icon: 'sunny-outline', title: 'Golden-hour start', description: 'For the evening light' },
+  sunset: { icon: 'compass-outline', title: 'Sunset', description: 'With its direction' },
+  rest: { icon: 'moon-outline', title: 'Rest Light', description: 'To warm your screen' },
   morningGolden: { icon: 'cafe-outline', title: 'Morning golden hour', description: 'For the early start' },
 };
 
@@ -29,6 +29,7 @@ export function ReminderSwitchRow({
 }: ReminderSwitchRowProps): ReactElement {
   const [isEnabled, setIsEnabled] = useSetting(REMINDER_SETTING_KEYS[kind]);
   const access = useAppStore('reminders', (state) => state.access);
+  const hasSchedulingFailed = useAppStore('reminders', (state) => state.hasSchedulingFailed);
   const requestAccess = useAppStore('reminders', (state) => state.requestAccess);
 
   async function handleChange(isOn: boolean): Promise<void> {
@@ -41,6 +42,7 @@ export function ReminderSwitchRow({
     if (!isEnabled) return ROW_TEXTS[kind].description;
     if (access !== 'granted') return 'Waiting for permission';
     if (!nextReminders) return 'Waiting for a place';
+    if (hasSchedulingFailed) return 'May not arrive';
     const next = nextReminders.find((reminder) => reminder.kind === kind);
     return next ? `Next at ${next.triggerText}` : `None in the next ${REMINDER_LOOKAHEAD_DAYS} days`;
   }
