@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 
 import type { IsoDate } from '@/domain/time/isoDate';
 
-import { useAppStore } from '../AppContext';
 import { useTodayIsoDate } from './useClock';
+import { useSelection } from './useSelection';
 
 interface SelectedDate {
   isoDate: IsoDate;
@@ -15,8 +15,8 @@ interface SelectedDate {
 
 export function useSelectedDate(timeZone: string): SelectedDate {
   const todayIsoDate = useTodayIsoDate(timeZone);
-  const isoDate = useAppStore('selection', (state) => state.isoDate) ?? todayIsoDate;
-  const storeDate = useAppStore('selection', (state) => state.selectDate);
+  const isoDate = useSelection((state) => state.isoDate) ?? todayIsoDate;
+  const storeDate = useSelection((state) => state.selectDate);
   const selectDate = useCallback(
     (nextIsoDate: IsoDate, cursorMs?: number) =>
       storeDate(nextIsoDate === todayIsoDate ? null : nextIsoDate, cursorMs),
