@@ -7,14 +7,13 @@ import { describeLight, formatLux, formatLuxDigits } from '@/domain/light-intens
 import { LIGHT_SOURCE_LABELS } from '@/domain/light-intensity/lightEstimate';
 import { isBehindRidge } from '@/domain/ridge/ridgeShade';
 import { computeSunPosition } from '@/domain/solar';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { CursorResetButton } from '@/features/chart-cursor/CursorResetButton';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import { LIGHT_SOURCE_COLOR_NAMES } from '@/theme/chartColors';
 
 import { type LightReadoutProps, useCursorLight } from './useCursorLight';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 /** Leads with the larger estimate. Where that is twilight, the sunlight figure is beneath it. */
 export function IntensityHeadline({ timeline, forecast }: LightReadoutProps): ReactElement {
@@ -23,7 +22,7 @@ export function IntensityHeadline({ timeline, forecast }: LightReadoutProps): Re
   const sourceLabel = LIGHT_SOURCE_LABELS[light.source];
   const timeText = formatTimelineInstant(timeline, instantMs);
   const isShaded = isBehindRidge(spot, computeSunPosition(timeline.location, instantMs));
-  const sunlightText = `sunlight ${formatLux(light.sunlightLux)}`.replaceAll(' ', NO_BREAK_SPACE);
+  const sunlightText = `sunlight\u00A0${attachUnits(formatLux(light.sunlightLux))}`;
   const isNight = light.source === 'night';
 
   return (

@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 import { HeroSky, MAX_TEXT_WIDTH, TEXT_FREE_HEIGHT } from './HeroSky';
@@ -42,7 +43,7 @@ export function HeroFrame({
         </View>
         {value}
         <Text variant="captionBold" color="onSky" style={styles.caption}>
-          {caption}
+          {attachUnits(caption)}
         </Text>
       </View>
       <View style={styles.rings}>{children}</View>
@@ -74,7 +75,7 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   rings: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },

@@ -5,12 +5,15 @@ import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
 import type { RingCaption, RingReading } from '@/domain/light-times/heroRings';
 import { joinTimeText } from '@/domain/light-times/timeText';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useTheme } from '@/theme';
 import { RING_COLORS } from '@/theme/ringColors';
 
 const RING_SIZE = 76;
 /** The ring does not grow with the text size, so the text inside it has a lower limit than other text. */
 const MAX_READING_FONT_SCALE = 1.15;
+/** Above this, a 12-hour time is wider than its column on a 320 pt screen. */
+const MAX_TIME_FONT_SCALE = 1.3;
 
 export function HeroRing({ caption, reading }: { caption: RingCaption; reading: RingReading }): ReactElement {
   const { colors } = useTheme();
@@ -50,8 +53,14 @@ export function HeroRing({ caption, reading }: { caption: RingCaption; reading: 
       <Text variant="captionBold" color="onSky" align="center" style={styles.label}>
         {label}
       </Text>
-      <Text variant="caption" color="onSkySecondary" align="center" isTabular>
-        {time.value}
+      <Text
+        variant="caption"
+        color="onSkySecondary"
+        align="center"
+        isTabular
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+      >
+        {attachUnits(time.value)}
       </Text>
       {time.note && (
         <Text variant="micro" color="onSkySecondary" align="center">

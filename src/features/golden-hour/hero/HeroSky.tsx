@@ -6,9 +6,9 @@ import { SkyScene } from '@/components/sky/SkyScene';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSunPosition } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
-import { useAppStore } from '@/state/AppContext';
 import { useDisplayedInstantMs } from '@/state/hooks/useDisplayedInstantMs';
 import { useClockFormat } from '@/state/hooks/usePreferences';
+import { useSelection } from '@/state/hooks/useSelection';
 import { SPACING } from '@/theme';
 
 /** The height of the ridges and the bright sky above them, where no text lies. */
@@ -28,7 +28,7 @@ const INITIAL_SIZE = { width: 358, height: 200 };
 export function HeroSky({ location }: { location: ZonedCoordinates }): ReactElement {
   const [size, setSize] = useState(INITIAL_SIZE);
   const instantMs = useDisplayedInstantMs(location);
-  const hasCursor = useAppStore('selection', (state) => state.cursorMs !== null);
+  const hasCursor = useSelection((state) => state.cursorMs !== null);
   const clockFormat = useClockFormat(location.timeZone);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

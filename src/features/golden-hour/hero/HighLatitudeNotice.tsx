@@ -5,6 +5,7 @@ import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, SPACING } from '@/theme';
 
 const ICONS: Record<HighLatitudeState['kind'], IconName> = {
@@ -24,7 +25,7 @@ export function HighLatitudeNotice({ state }: { state: HighLatitudeState }): Rea
           {state.title}
         </Text>
         <Text variant="caption" color="onSkySecondary">
-          {state.message}
+          {attachUnits(state.message)}
         </Text>
       </View>
     </View>
