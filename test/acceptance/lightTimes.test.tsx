@@ -36,8 +36,8 @@ describe('Light times', () => {
     const markedRows = screen.getAllByRole('listitem').filter((row) => within(row).queryByText('Now'));
 
     expect(markedRows.map((row) => row.props['aria-label'])).toEqual([
-      'Civil twilight, 19:03–19:30, 27 min, now',
-      'Blue hour, 19:19–19:30, 11 min, now',
+      'Civil twilight, 19:03–19:30, 27 min, ends in 5 min, now',
+      'Blue hour, 19:19–19:30, 11 min, ends in 5 min, now',
     ]);
   });
 

@@ -12,8 +12,9 @@ import {
   THRESHOLDS_DEG,
   type TimeInterval,
 } from '../solar';
-import { formatDuration, getRoundedDurationMs } from '../time/formatDuration';
-import { HOUR_MS } from '../time/units';
+import { formatDuration } from '../time/formatDuration';
+import { containsTimestamp } from '../time/interval';
+import { HOUR_MS, MINUTE_MS, roundToMinute } from '../time/units';
 import { formatInteger } from '../units/formatMeasurement';
 import { findHalfDayBandPeriod, LIGHT_BAND_LABELS, type LightBand } from './bandPeriods';
 import { HORIZON_EVENTS } from './dayHalves';
@@ -127,9 +128,26 @@ export function listLightTimeRows(day: LightDay, half: DayHalf, directSun: Direc
   ]);
 }
 
-/** Returns "in 48 min" for an instant within the next two hours, else null. */
+export function isInProgress(occurrence: Occurrence, nowMs: number): boolean {
+  return occurrence.kind === 'period' && containsTimestamp(occurrence.interval, nowMs);
+}
+
+function formatLeadTime(prefix: string, targetMs: number, nowMs: number): string | null {
+  // The current minute is the one that a clock shows, so it is rounded down.
+  const leadTimeMs = roundToMinute(targetMs) - (nowMs - (nowMs % MINUTE_MS));
+  return leadTimeMs > 0 && leadTimeMs <= MAX_LEAD_TIME_MS ? `${prefix} ${formatDuration(leadTimeMs)}` : null;
+}
+
+/** Returns "in 48 min" for an instant and "ends in 5 min" for a period in progress, up to two hours ahead. */
 export function describeLeadTime(occurrence: Occurrence, nowMs: number): string | null {
-  if (occurrence.kind !== 'instant') return null;
-  const leadTimeMs = getRoundedDurationMs({ startMs: nowMs, endMs: occurrence.timestampMs });
-  return leadTimeMs > 0 && leadTimeMs <= MAX_LEAD_TIME_MS ? `in ${formatDuration(leadTimeMs)}` : null;
+  switch (occurrence.kind) {
+    case 'instant':
+      return formatLeadTime('in', occurrence.timestampMs, nowMs);
+    case 'period':
+      return isInProgress(occurrence, nowMs)
+        ? formatLeadTime('ends in', occurrence.interval.endMs, nowMs)
+        : null;
+    case 'none':
+      return null;
+  }
 }

@@ -99,4 +99,14 @@ describe('describeLeadTime', () => {
   ])('describes an instant %d minutes ahead as %p', (leadMinutes, expectedText) => {
     expect(describeLeadTime({ kind: 'instant', timestampMs: leadMinutes * MINUTE_MS }, 0)).toBe(expectedText);
   });
+
+  it.each([
+    [9, null],
+    [25.9, 'ends in 5 min'],
+    [30, null],
+  ])('describes a period from minute 10 to 30, at minute %d, as %p', (nowMinutes, expectedText) => {
+    const interval = { startMs: 10 * MINUTE_MS, endMs: 30 * MINUTE_MS };
+
+    expect(describeLeadTime({ kind: 'period', interval }, nowMinutes * MINUTE_MS)).toBe(expectedText);
+  });
 });

@@ -5,12 +5,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '@/components/Text';
 import {
   describeLeadTime,
+  isInProgress,
   type LightTimeRow,
   type LightTimeSubject,
 } from '@/domain/light-times/lightTimeRows';
 import { joinTimeText } from '@/domain/light-times/timeText';
-import { containsTimestamp } from '@/domain/time/interval';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
+import { attachUnits } from '@/domain/text/attachUnits';
+import { SECOND_MS } from '@/domain/time/units';
 import { useClockSelector } from '@/state/hooks/useClock';
 import { RADII, SPACING, useTheme } from '@/theme';
 import { type Tone, TONE_COLORS } from '@/theme/tones';
@@ -25,11 +26,8 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { subject, title, time, detail, occurrence } = row;
-  const leadTime = useClockSelector(MINUTE_MS, (nowMs) => describeLeadTime(occurrence, nowMs));
-  const isCurrent = useClockSelector(
-    SECOND_MS,
-    (nowMs) => occurrence.kind === 'period' && containsTimestamp(occurrence.interval, nowMs),
-  );
+  const leadTime = useClockSelector(SECOND_MS, (nowMs) => describeLeadTime(occurrence, nowMs));
+  const isCurrent = useClockSelector(SECOND_MS, (nowMs) => isInProgress(occurrence, nowMs));
 
   const occurs = occurrence.kind !== 'none';
   const tone = occurs ? TONES_BY_SUBJECT[subject] : undefined;
@@ -73,7 +71,7 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
               </View>
             )}
             <Text variant="caption" color="textSecondary" style={styles.detailText}>
-              {compact([detail, leadTime]).join(' · ')}
+              {attachUnits(compact([detail, leadTime]).join(' · '))}
             </Text>
           </View>
           {time.note && (
