@@ -65,6 +65,10 @@ describe('the chart cursor', () => {
     expect(altitudeCard.queryText('Wed 08:04')).toBeVisible();
   });
 
+  it('cannot step before the start of the chart', () => {
+    expect(screen.getByRole('button', { name: 'One minute earlier' })).toBeDisabled();
+  });
+
   it('moves with a screen reader’s increment', async () => {
     await stepScrubArea('altitude-chart', 'increment');
 

@@ -41,7 +41,8 @@ describe('the sun altitude card', () => {
       '3.3°',
       '103° ESE',
       '17× height',
-      /^7,[34]00 lux if clear$/,
+      'Light if clear',
+      /^7,[34]00 lux$/,
     ]) {
       expect(altitudeCard.queryText(expectedText)).toBeVisible();
     }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TextButton } from '@/components/TextButton';
 import { useAppStore } from '@/state/AppContext';
+import { useSelection } from '@/state/hooks/useSelection';
 
 interface CursorResetButtonProps {
   isToday: boolean;
@@ -10,8 +11,11 @@ interface CursorResetButtonProps {
 }
 
 /** Appears while there is a cursor. */
-export function CursorResetButton({ isToday, onReset }: CursorResetButtonProps): ReactElement | null {
-  const hasCursor = useAppStore('selection', (state) => state.cursorMs !== null);
+export const CursorResetButton = memo(function CursorResetButton({
+  isToday,
+  onReset,
+}: CursorResetButtonProps): ReactElement | null {
+  const hasCursor = useSelection((state) => state.cursorMs !== null);
   const moveCursor = useAppStore('selection', (state) => state.moveCursor);
   if (!hasCursor) return null;
 
@@ -21,4 +25,4 @@ export function CursorResetButton({ isToday, onReset }: CursorResetButtonProps):
   }
 
   return <TextButton label={isToday ? 'Now' : 'Reset'} onPress={resetCursor} />;
-}
+});

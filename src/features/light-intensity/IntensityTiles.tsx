@@ -1,8 +1,10 @@
+import sum from 'lodash/sum';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { StatTile } from '@/components/StatTile';
+import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { formatTimelineInstant } from '@/domain/charts/chartTimeline';
 import {
   computeExposure,
@@ -26,6 +28,8 @@ interface IntensityTilesProps extends LightReadoutProps {
 }
 
 const TILE_WIDTHS = [114, 172];
+/** Where the exposure needs a row of its own, the first two tiles still share one. */
+const NARROW_TILE_WIDTHS = [114, 132];
 
 /** The cloud loss, the time to a one-stop change and the exposure at the cursor. */
 export function IntensityTiles({ timeline, forecast, isForecastLoading }: IntensityTilesProps): ReactElement {
@@ -33,12 +37,14 @@ export function IntensityTiles({ timeline, forecast, isForecastLoading }: Intens
   const [aperture] = useSetting('exposureAperture');
   const [iso] = useSetting('exposureIso');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { width, onLayout } = useMeasuredWidth();
+  const isNarrow = width < sum(TILE_WIDTHS) + SPACING.sm;
   const change = findOneStopChange(timeline.location, forecast, instantMs);
   const exposure = light.source === 'night' ? null : computeExposure(light.lux, { aperture, iso });
 
   return (
-    <View style={styles.tiles}>
-      <ReadoutRow tileWidths={TILE_WIDTHS}>
+    <View onLayout={onLayout} style={styles.tiles}>
+      <ReadoutRow tileWidths={isNarrow ? NARROW_TILE_WIDTHS : TILE_WIDTHS}>
         {light.cloudLoss === null ? (
           <StatTile label={isForecastLoading ? 'Loading cloud' : 'No forecast'} value="Clear sky" />
         ) : (

@@ -1,33 +1,38 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { SHORT_PHASE_LABELS } from '@/domain/charts/altitudeLabels';
 import { type ChartTimeline, formatTimelineInstant, getTimelinePhase } from '@/domain/charts/chartTimeline';
-import { formatLux } from '@/domain/light-intensity/describeLight';
-import { estimateLightAt } from '@/domain/light-intensity/lightEstimate';
 import type { LightPhase } from '@/domain/solar';
 import { CursorResetButton } from '@/features/chart-cursor/CursorResetButton';
 import { useCursorInstantMs } from '@/state/hooks/useDisplayedInstantMs';
-import { useForecast } from '@/state/hooks/useForecast';
+import { useSelection } from '@/state/hooks/useSelection';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import type { Tone } from '@/theme/tones';
 
 interface AltitudeHeadlineProps {
   timeline: ChartTimeline;
+  width: number;
   onCursorReset(): void;
 }
 
 const PHASE_TONES: Partial<Record<LightPhase, Tone>> = { golden: 'primary', blue: 'blue' };
 
-/** The time, phase and illuminance at the cursor. Its height is constant, so the chart stays under the finger. */
-export function AltitudeHeadline({ timeline, onCursorReset }: AltitudeHeadlineProps): ReactElement {
+/** At the default text size, these fit a weekday and time, the longest badge and the reset button. */
+const ROW_WIDTH_24_HOUR = 294;
+const ROW_WIDTH_12_HOUR = 326;
+
+/** The time and phase at the cursor. Its height does not depend on them, so the chart stays under the finger. */
+export function AltitudeHeadline({ timeline, width, onCursorReset }: AltitudeHeadlineProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const instantMs = useCursorInstantMs(timeline.defaultInstantMs);
-  const forecastState = useForecast(timeline.location);
-  const forecast = forecastState.status === 'ready' ? forecastState.forecast : null;
-  const light = estimateLightAt(timeline.location, forecast, instantMs);
+  const hasCursor = useSelection((state) => state.cursorMs !== null);
   const phase = getTimelinePhase(timeline, instantMs);
+  const badge = <Badge label={SHORT_PHASE_LABELS[phase]} tone={PHASE_TONES[phase]} />;
+  const rowWidth = timeline.clockFormat.uses24HourClock ? ROW_WIDTH_24_HOUR : ROW_WIDTH_12_HOUR;
+  const isSingleRow = width >= rowWidth * fontScale;
 
   return (
     <View style={styles.headline}>
@@ -35,35 +40,26 @@ export function AltitudeHeadline({ timeline, onCursorReset }: AltitudeHeadlinePr
         <Text variant="title" isTabular>
           {formatTimelineInstant(timeline, instantMs)}
         </Text>
-        <CursorResetButton isToday={timeline.isToday} onReset={onCursorReset} />
+        {isSingleRow && badge}
+        <View style={styles.trailing}>
+          {hasCursor ? (
+            <CursorResetButton isToday={timeline.isToday} onReset={onCursorReset} />
+          ) : (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              Drag the sun
+            </Text>
+          )}
+        </View>
       </View>
-      <View style={styles.phaseRow}>
-        <Badge label={SHORT_PHASE_LABELS[phase]} tone={PHASE_TONES[phase]} />
-        {light.source !== 'night' && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            isTabular
-            numberOfLines={1}
-            style={styles.illuminance}
-          >
-            {formatLux(light.lux)}
-            {light.cloudLoss === null && ' if clear'}
-          </Text>
-        )}
-      </View>
+      {!isSingleRow && <View style={styles.badgeRow}>{badge}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headline: { marginTop: -SPACING.md },
-  timeRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: MIN_TOUCH_SIZE,
-  },
-  phaseRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginTop: -SPACING.xs },
-  illuminance: { flexShrink: 1 },
+  // The negative margins keep the reset button's touch target from adding visible space.
+  headline: { marginTop: -SPACING.md, marginBottom: -SPACING.sm },
+  timeRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_SIZE },
+  trailing: { flex: 1, alignItems: 'flex-end' },
+  badgeRow: { flexDirection: 'row', marginTop: -SPACING.xs, marginBottom: SPACING.sm },
 });

@@ -3,19 +3,28 @@ import type { ReactElement } from 'react';
 import { StatTile } from '@/components/StatTile';
 import { createAltitudeReadout } from '@/domain/charts/altitudeReadout';
 import type { ChartTimeline } from '@/domain/charts/chartTimeline';
+import { formatLux } from '@/domain/light-intensity/describeLight';
 import type { RidgeAngles } from '@/domain/ridge/directSun';
+import type { TimeInterval } from '@/domain/time/interval';
 import { ReadoutRow } from '@/features/chart-cursor/ReadoutRow';
-import { useCursorInstantMs } from '@/state/hooks/useDisplayedInstantMs';
+import { useCursorLight } from '@/features/light-intensity/useCursorLight';
+import { useForecast } from '@/state/hooks/useForecast';
+
+import { MinuteStepper } from './MinuteStepper';
 
 interface AltitudeTilesProps {
   timeline: ChartTimeline;
+  interval: TimeInterval;
   ridgeAngles: RidgeAngles | null;
 }
 
-const TILE_WIDTHS = [74, 100, 105];
+const TILE_WIDTHS = [74, 100, 105, 114, 172];
 
-export function AltitudeTiles({ timeline, ridgeAngles }: AltitudeTilesProps): ReactElement {
-  const instantMs = useCursorInstantMs(timeline.defaultInstantMs);
+/** The readings at the cursor, and the control that steps it. */
+export function AltitudeTiles({ timeline, interval, ridgeAngles }: AltitudeTilesProps): ReactElement {
+  const forecastState = useForecast(timeline.location);
+  const forecast = forecastState.status === 'ready' ? forecastState.forecast : null;
+  const { instantMs, light } = useCursorLight(timeline, forecast);
   const { altitude, direction, shadow } = createAltitudeReadout(timeline.location, instantMs, ridgeAngles);
 
   return (
@@ -23,6 +32,15 @@ export function AltitudeTiles({ timeline, ridgeAngles }: AltitudeTilesProps): Re
       <StatTile label="Altitude" value={altitude} />
       <StatTile label="Direction" value={direction} />
       <StatTile label="Shadow" value={shadow} />
+      {light.source === 'night' ? (
+        <StatTile label="Light" value="Night sky" />
+      ) : (
+        <StatTile
+          label={light.cloudLoss === null ? 'Light if clear' : 'Light'}
+          value={formatLux(light.lux)}
+        />
+      )}
+      <MinuteStepper timeline={timeline} interval={interval} />
     </ReadoutRow>
   );
 }

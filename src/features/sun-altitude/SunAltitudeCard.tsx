@@ -17,7 +17,6 @@ import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 
 import { AltitudeHeadline } from './AltitudeHeadline';
 import { AltitudeTiles } from './AltitudeTiles';
-import { MinuteStepper } from './MinuteStepper';
 import { useAltitudeRange } from './useAltitudeRange';
 
 const RANGE_OPTIONS: readonly SegmentOption<AltitudeRange>[] = [
@@ -43,7 +42,7 @@ export function SunAltitudeCard({ location }: { location: ActiveLocation }): Rea
       range={range}
       onRangeChange={selectRange}
     >
-      <AltitudeHeadline timeline={timeline} onCursorReset={showDefaultInstant} />
+      <AltitudeHeadline timeline={timeline} width={width} onCursorReset={showDefaultInstant} />
       <View onLayout={onLayout}>
         <AltitudeChart
           coordinates={location}
@@ -69,8 +68,7 @@ export function SunAltitudeCard({ location }: { location: ActiveLocation }): Rea
         />
       </View>
       {note !== undefined && <Notice icon="information-circle-outline" message={note} tone="blue" />}
-      <AltitudeTiles timeline={timeline} ridgeAngles={spot} />
-      <MinuteStepper timeline={timeline} interval={interval} />
+      <AltitudeTiles timeline={timeline} interval={interval} ridgeAngles={spot} />
     </ChartCard>
   );
 }
