@@ -36,17 +36,13 @@ export interface PlacedLabel<Kind> {
 
 const HORIZONTAL_CLEARANCE = 5;
 /** More than half the width of the widest curve stroke. */
-const CURVE_VERTICAL_CLEARANCE = 3;
+const VERTICAL_CLEARANCE = 3;
 const ROW_STEP = 4;
 /** A label moves this far from one anchor before it prefers the next. */
 const LATER_ANCHOR_COST = 8;
 
-function listCurveObstacles(curve: readonly Point[]): Box[] {
-  return listSegmentBoxes(curve).map((box) => ({
-    ...box,
-    top: box.top - CURVE_VERTICAL_CLEARANCE,
-    bottom: box.bottom + CURVE_VERTICAL_CLEARANCE,
-  }));
+function addVerticalClearance(box: Box): Box {
+  return { ...box, top: box.top - VERTICAL_CLEARANCE, bottom: box.bottom + VERTICAL_CLEARANCE };
 }
 
 /** Returns the parts of `bounds` in which `row` is clear of all `obstacles`. */
@@ -102,13 +98,13 @@ export function placeLabels<Kind>(
   curve: readonly Point[],
   fixedObstacles: readonly Box[],
 ): PlacedLabel<Kind>[] {
-  const obstacles = [...listCurveObstacles(curve), ...fixedObstacles];
+  const obstacles = [...listSegmentBoxes(curve).map(addVerticalClearance), ...fixedObstacles];
   const labels: PlacedLabel<Kind>[] = [];
   for (const request of requests) {
     const label = placeLabel(request, obstacles);
     if (!label) continue;
     labels.push(label);
-    obstacles.push(label.box);
+    obstacles.push(addVerticalClearance(label.box));
   }
   return labels;
 }
