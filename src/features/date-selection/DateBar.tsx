@@ -8,8 +8,8 @@ import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays, MAX_SELECTABLE_DATE, MIN_SELECTABLE_DATE } from '@/domain/time/isoDate';
-import { useAppStore } from '@/state/AppContext';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
+import { useSelection } from '@/state/hooks/useSelection';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 import { DatePickerSheet } from './DatePickerSheet';
@@ -18,7 +18,7 @@ export function DateBar({ timeZone }: { timeZone: string }): ReactElement {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { isoDate, todayIsoDate, isToday, selectDate } = useSelectedDate(timeZone);
-  const isStoredDateToday = useAppStore('selection', (state) => state.isoDate === todayIsoDate);
+  const isStoredDateToday = useSelection((state) => state.isoDate === todayIsoDate);
   const dateLabel = isToday
     ? `Today, ${formatDate(isoDate, 'weekdayDayMonth')}`
     : formatDate(isoDate, 'weekdayDayMonthYear');

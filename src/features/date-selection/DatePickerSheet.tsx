@@ -28,7 +28,7 @@ export function DatePickerSheet({
   }
 
   return (
-    <Sheet title="Choose a date" onClose={onClose}>
+    <Sheet title="Choose a date" isDraggable={false} onClose={onClose}>
       <DatePicker
         isoDate={draftIsoDate}
         minIsoDate={MIN_SELECTABLE_DATE}
