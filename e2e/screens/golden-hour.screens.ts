@@ -10,6 +10,8 @@ const STATES: ScreenState[] = [
   { name: 'during-golden-hour', now: '2027-10-12T17:45:00Z' },
   { name: 'morning-blue-hour', now: '2027-10-12T06:20:00Z' },
   { name: 'night-offline', scenario: 'offline', now: '2027-10-12T21:30:00Z' },
+  { name: 'sun-times-error', scenario: 'sun-times-error' },
+  { name: 'no-location', scenario: 'location-denied' },
   { name: 'another-date', reachState: selectNextDay },
   { name: 'polar-day', position: SVALBARD, now: '2027-06-21T10:00:00Z' },
   { name: 'midnight-sun-planned', position: REINE, now: '2027-06-20T10:00:00Z', reachState: selectNextDay },
