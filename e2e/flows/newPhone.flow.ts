@@ -22,3 +22,12 @@ test('a journal moves to a new phone through a backup', async ({ page }) => {
   await openApp(page, { scenario: null, route: '/gallery' });
   await expect(page.getByText('Tagus on fire')).toBeVisible();
 });
+
+test('a refused backup scrolls its message into view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { route: '/settings/backup', scenario: 'backup-damaged' });
+
+  await page.getByRole('button', { name: 'Choose a backup' }).click();
+
+  await expect(page.getByText('This backup is damaged')).toBeInViewport();
+});

@@ -49,7 +49,7 @@ export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): Re
             tone="success"
             icon="checkmark-circle"
             title="Backup saved"
-            message={`Copy the folder “${outcome.summary.directoryName}” to your new phone, or keep it somewhere safe.`}
+            message={`It’s in “${outcome.summary.directoryName}”. Keep that folder somewhere other than this phone.`}
           />
           <SkippedPhotosCard
             photos={outcome.summary.skippedPhotos}
@@ -70,7 +70,7 @@ export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): Re
           {hasReminders && <ReminderProblemNotice />}
           <SkippedPhotosCard
             photos={outcome.summary.skippedPhotos}
-            advice="Copy the whole backup folder again, then restore once more to add them."
+            advice="Copy the whole backup folder again, then restore once more."
           />
         </>
       );

@@ -1,59 +1,60 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { StackScreen } from '@/components/StackScreen';
-import { Text } from '@/components/Text';
+import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { StackHeader } from '@/components/StackHeader';
 import { useAppStore } from '@/state/AppContext';
 
 import { JournalUnavailable } from '../shell/JournalUnavailable';
 import { BackupOutcomeNotice } from './BackupOutcomeNotice';
 import { ExportCard } from './ExportCard';
+import { RestoreCard } from './RestoreCard';
 import { RestorePreviewSheet } from './RestorePreviewSheet';
 import { TransferProgressView } from './TransferProgressView';
 import { useBackupTask } from './useBackupTask';
 
 export function BackupScreen(): ReactElement {
   const loadStatus = useAppStore('spots', (state) => state.loadStatus);
-  const {
-    task,
-    isExporting,
-    isOpeningBackup,
-    startExport,
-    chooseBackup,
-    startRestore,
-    stopTransfer,
-    resetTask,
-  } = useBackupTask();
+  const { task, isExporting, isOpeningBackup, ...actions } = useBackupTask();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const outcome =
+    task.status === 'idle' || task.status === 'opened' || task.status === 'running' ? null : task;
+
+  // On a small phone the buttons are below the first screenful, and the outcome is at the top.
+  useEffect(() => {
+    if (outcome) scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [outcome]);
 
   function renderContent(): ReactElement {
-    if (task.status === 'running') return <TransferProgressView transfer={task} onStop={stopTransfer} />;
+    if (task.status === 'running')
+      return <TransferProgressView transfer={task} onStop={actions.stopTransfer} />;
     if (loadStatus === 'failed' || loadStatus === 'newer-version')
       return <JournalUnavailable failure={loadStatus} />;
     return (
       <>
-        {task.status !== 'idle' && task.status !== 'opened' && <BackupOutcomeNotice outcome={task} />}
-        <ExportCard isDisabled={isOpeningBackup} onExport={startExport} />
-        <Card title="Restore">
-          <Text color="textSecondary">
-            Adds the spots, photos and achievements that this phone doesn’t have yet. Nothing here is deleted
-            or replaced, so it’s safe to run twice.
-          </Text>
-          <Button
-            label="Choose a backup"
-            icon="folder-open-outline"
-            variant="tonal"
-            isBusy={isOpeningBackup}
-            isDisabled={isExporting}
-            onPress={chooseBackup}
-          />
-        </Card>
+        {outcome && <BackupOutcomeNotice outcome={outcome} />}
+        <ExportCard isDisabled={isOpeningBackup} onExport={actions.startExport} />
+        <RestoreCard
+          isBusy={isOpeningBackup}
+          isDisabled={isExporting}
+          onChooseBackup={actions.chooseBackup}
+        />
         {task.status === 'opened' && (
-          <RestorePreviewSheet manifest={task.backup.manifest} onRestore={startRestore} onClose={resetTask} />
+          <RestorePreviewSheet
+            manifest={task.backup.manifest}
+            onRestore={actions.startRestore}
+            onClose={actions.resetTask}
+          />
         )}
       </>
     );
   }
 
-  return <StackScreen title="Backup and restore">{renderContent()}</StackScreen>;
+  return (
+    <Screen>
+      <StackHeader title="Backup and restore" />
+      <ScreenScrollView ref={scrollViewRef}>{renderContent()}</ScreenScrollView>
+    </Screen>
+  );
 }

@@ -25,7 +25,11 @@ export function ExportCard({
       <ListRow
         icon="archive-outline"
         title={lastBackupText}
-        subtitle={`${formatCount(photoCount, 'photo')} and ${formatCount(spotCount, 'spot')} on this phone`}
+        subtitle={
+          photoCount + spotCount === 0
+            ? 'No photos or spots on this phone'
+            : `${formatCount(photoCount, 'photo')} and ${formatCount(spotCount, 'spot')} on this phone`
+        }
       />
       <Text color="textSecondary">
         Your journal is left out of your phone’s cloud backup, so your photos stay private. Save a copy to a

@@ -16,12 +16,12 @@ export function describeBackupProblem(problem: BackupProblem): { title: string; 
     case 'too-large':
       return {
         title: 'This backup’s list is over 50 MB',
-        message: `${MANIFEST_FILE_NAME} is too large to open. ${UNCHANGED}`,
+        message: `The file ${MANIFEST_FILE_NAME} is too large to open. ${UNCHANGED}`,
       };
     case 'malformed':
       return {
         title: 'This backup is damaged',
-        message: `${MANIFEST_FILE_NAME} is cut short, or is no longer UTF-8 JSON. Copy the backup again from where you made it. ${UNCHANGED}`,
+        message: `The file ${MANIFEST_FILE_NAME} is cut short or unreadable. Copy the backup again from where you made it. ${UNCHANGED}`,
       };
     case 'invalid-field':
       return {

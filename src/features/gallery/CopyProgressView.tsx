@@ -34,7 +34,7 @@ export function CopyProgressView({
       <View style={styles.controls}>
         <BarGauge label={title} fraction={fraction} />
         <Text variant="caption" color="textSecondary" align="center">
-          Keep Longlight open until it’s done.
+          Please keep Longlight open.
         </Text>
         <Button label={stopLabel} variant="tonal" onPress={onStop} style={styles.stopButton} />
       </View>
