@@ -31,6 +31,7 @@ defineScreenStates('gallery', [
     reachState: (page) => page.getByRole('button', { name: 'Library' }).click(),
   },
   { name: 'detail', route: getPhotoRoute(0) },
+  { name: 'detail-12-hour', route: getPhotoRoute(2), scenario: 'long-text' },
   { name: 'detail-no-location', route: getPhotoRoute(1), scenario: 'unusual-photos' },
   { name: 'detail-missing-file', route: getPhotoRoute(3), scenario: 'unusual-photos' },
   { name: 'viewer', route: `${getPhotoRoute(3)}/view` },
@@ -56,7 +57,7 @@ defineScreenStates('gallery', [
       await page.getByRole('button', { name: 'Choose another' }).waitFor();
     },
   },
-  { name: 'editor', route: `${getPhotoRoute(0)}/edit` },
+  { name: 'editor', route: `${getPhotoRoute(0)}/edit`, scenario: 'long-text' },
   {
     name: 'editor-location',
     route: `${getPhotoRoute(3)}/edit`,

@@ -33,7 +33,7 @@ export const IMPORT_FAILURE_TEXTS: Record<ImportFailure, { title: string; messag
     message: 'Choose a JPEG, HEIC, PNG or WebP image.',
   },
   undecodable: {
-    title: 'Your phone can’t open this photo',
+    title: 'Couldn’t open this photo',
     message: 'It may be damaged. If it’s a RAW or TIFF file, export it as a JPEG first.',
   },
   unreadable: {

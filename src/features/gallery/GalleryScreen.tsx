@@ -4,6 +4,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { FilterChipRow } from '@/components/FilterChipRow';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { TabHeader } from '@/components/TabHeader';
 import { PHOTO_KIND_LABELS, PHOTO_KINDS } from '@/domain/photos/photo';
 import { formatCount, formatInteger } from '@/domain/units/formatMeasurement';
@@ -43,7 +44,12 @@ export function GalleryScreen(): ReactElement {
 
   function renderContent(): ReactElement {
     if (loadStatus === 'loading') return <GridSkeleton />;
-    if (loadStatus !== 'ready') return <JournalUnavailable failure={loadStatus} />;
+    if (loadStatus !== 'ready')
+      return (
+        <ScreenScrollView>
+          <JournalUnavailable failure={loadStatus} />
+        </ScreenScrollView>
+      );
     if (photos.length === 0) return <EmptyGallery library={library} />;
     return (
       <>

@@ -1,5 +1,6 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type GalleryRow, listGalleryRows } from '@/domain/photos/galleryRows';
@@ -15,8 +16,12 @@ const getRowType = (row: GalleryRow): string => (row.startsMonth ? 'month-start'
 
 export function PhotoGrid({ photos }: { photos: readonly Photo[] }): ReactElement {
   const rows = useMemo(() => listGalleryRows(photos), [photos]);
+  const listRef = useRef<FlashListRef<GalleryRow>>(null);
+  useScrollToTop(listRef);
+
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}

@@ -1,5 +1,7 @@
+import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
@@ -7,6 +9,7 @@ import { StatTile } from '@/components/StatTile';
 import { WrapRow } from '@/components/WrapRow';
 import { formatAperture } from '@/domain/photos/cameraSettings';
 import type { Photo } from '@/domain/photos/photo';
+import { SPACING } from '@/theme';
 
 /** Shows the camera details that `photo` has, and nothing if it has none. */
 export function CameraCard({ photo }: { photo: Photo }): ReactElement | null {
@@ -25,11 +28,18 @@ export function CameraCard({ photo }: { photo: Photo }): ReactElement | null {
       {title !== undefined && <ListRow icon="camera-outline" title={title} subtitle={subtitle} />}
       {settings.length > 0 && (
         <WrapRow>
-          {settings.map((setting) => (
-            <StatTile key={setting.label} {...setting} />
+          {/* The tiles wrap in pairs, so that the fourth is never alone in a row. */}
+          {chunk(settings, 2).map((pair, pairIndex) => (
+            <View key={pairIndex} style={styles.pair}>
+              {pair.map((setting) => (
+                <StatTile key={setting.label} {...setting} />
+              ))}
+            </View>
           ))}
         </WrapRow>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });

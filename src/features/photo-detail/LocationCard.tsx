@@ -10,6 +10,7 @@ import { MAX_LOCATION_NAME_LENGTH } from '@/domain/location/location';
 import { getCaptureMinuteMs } from '@/domain/photos/captureTime';
 import type { Photo } from '@/domain/photos/photo';
 import type { PhotoLocation } from '@/domain/photos/photoLocation';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { useAppStore, useStores } from '@/state/AppContext';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
@@ -18,7 +19,7 @@ export function LocationCard({ photo, location }: { photo: Photo; location: Phot
   const stores = useStores();
   const spot = useAppStore('spots', (state) => state.spots.find(({ id }) => id === location.spotId));
   const { selectDate } = useSelectedDate(location.timeZone);
-  const coordinatesText = formatCoordinates(location);
+  const coordinatesText = attachUnits(formatCoordinates(location));
 
   function showOnHorizon(): void {
     const { selectPlace, selectSpot } = stores.location.getState();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatCaptureTime, formatUtcOffset, getCaptureIsoDate } from '@/domain/photos/captureTime';
 import type { Photo } from '@/domain/photos/photo';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { getUtcOffsetMinutes } from '@/domain/time/timeZone';
 import { SPACING } from '@/theme';
@@ -20,7 +21,8 @@ export function PhotoCaption({ photo }: { photo: Photo }): ReactElement {
         {photo.title}
       </Text>
       <Text color="textSecondary">
-        {formatDate(getCaptureIsoDate(photo), 'full')} · {formatCaptureTime(photo, uses24HourClock)}
+        {formatDate(getCaptureIsoDate(photo), 'full')} ·{' '}
+        {attachUnits(formatCaptureTime(photo, uses24HourClock))}
         {!isPhoneOffset && ` (${formatUtcOffset(photo.utcOffsetMinutes)})`}
       </Text>
       {photo.note !== null && (
