@@ -5,7 +5,6 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useSetting, useUnitSystem } from '@/state/hooks/usePreferences';
-import { SPACING } from '@/theme';
 
 const APPEARANCE_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -26,7 +25,7 @@ export function DisplayCard(): ReactElement {
   const unitSystem = useUnitSystem();
 
   return (
-    <Card title="Appearance" style={{ gap: SPACING.sm }}>
+    <Card title="Appearance">
       <SegmentedControl
         label="Appearance"
         options={APPEARANCE_OPTIONS}

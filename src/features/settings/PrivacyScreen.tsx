@@ -9,7 +9,7 @@ import { TopicCard } from './TopicCard';
 
 export function PrivacyScreen(): ReactElement {
   return (
-    <StackScreen title="Privacy" subtitle="No account, no ads, no tracking">
+    <StackScreen title="Privacy" subtitle="No ads, no tracking">
       <SectionHeader title="What stays on your phone" />
       {ON_DEVICE_TOPICS.map((topic) => (
         <TopicCard key={topic.title} {...topic} />
