@@ -76,8 +76,8 @@ export function TargetCard({ form, onOpenMap }: TargetCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  source: { flexGrow: 1, minWidth: '48%', paddingHorizontal: SPACING.sm },
-  fields: { flexDirection: 'row', gap: SPACING.sm },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, columnGap: SPACING.md },
+  source: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.sm },
+  fields: { flexDirection: 'row', gap: SPACING.md },
   field: { flex: 1 },
 });

@@ -14,7 +14,7 @@ const RIDGE_HEIGHT = 44;
 /** Each selects a picture, and is not the sun's position at the location. */
 const SUN_PICTURES = {
   onHorizon: { sunAltitudeDeg: 0.7, sunX: 0.4 },
-  midnightSun: { sunAltitudeDeg: 5, sunX: 0.8 },
+  midnightSun: { sunAltitudeDeg: 2.5, sunX: 0.8 },
   dusk: { sunAltitudeDeg: -5, sunX: 0.4 },
   night: { sunAltitudeDeg: -10, sunX: 0.4 },
 };

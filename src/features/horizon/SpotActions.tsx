@@ -51,5 +51,5 @@ export function SpotActions({ location }: { location: ActiveLocation }): ReactEl
 
 const styles = StyleSheet.create({
   // Both buttons fit one row on a 320 pt screen.
-  button: { paddingHorizontal: SPACING.sm },
+  button: { paddingHorizontal: SPACING.md },
 });
