@@ -198,10 +198,13 @@ describe('Horizon behind Golden Hour', () => {
     await pressControl('Golden Hour', 'tab');
   }
 
-  it('does not re-render the map, the compass or the sky during a scrub', async () => {
+  it.each([
+    ['a scrub', () => intensityCard.dragChart(0.5)],
+    ['a date change', () => pressControl('Next day')],
+  ])('does not re-render the map, the compass or the sky on %s', async (_title, performAction) => {
     await openGoldenHourOverHorizon();
 
-    const regions = await listRerenderedRegions(CURSOR_REGIONS, () => intensityCard.dragChart(0.5));
+    const regions = await listRerenderedRegions(CURSOR_REGIONS, performAction);
 
     expect(regions).toEqual(['elsewhere']);
   });
