@@ -20,12 +20,18 @@ defineScreenStates('location', [
     reachState: (page) => page.getByRole('button', { name: 'Use my location' }).click(),
   },
   { name: 'locating', scenario: 'no-position-fix' },
+  { name: 'long-name', scenario: 'long-text', reachState: openSwitcher },
   { name: 'switcher', reachState: openSwitcher },
   { name: 'last-position', scenario: 'location-withdrawn', reachState: openSwitcher },
 ]);
 
 defineScreenStates('place-search', [
   { name: 'start', route: '/place-search' },
+  {
+    name: 'typing',
+    route: '/place-search',
+    reachState: (page) => page.getByLabel('Place name or coordinates').fill('Cabo'),
+  },
   {
     name: 'results',
     route: '/place-search',

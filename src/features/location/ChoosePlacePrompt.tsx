@@ -46,5 +46,5 @@ export function ChoosePlacePrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flex: 1, maxWidth: 300, gap: SPACING.sm },
+  actions: { width: 256, gap: SPACING.sm },
 });

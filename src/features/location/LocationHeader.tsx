@@ -1,14 +1,26 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { TabHeader } from '@/components/TabHeader';
+import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { describeLocationTime } from '@/domain/location/describeLocationTime';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useAppStore } from '@/state/AppContext';
 import { useClockSelector } from '@/state/hooks/useClock';
 
 import { LocationSwitcherSheet } from './LocationSwitcherSheet';
+
+/** Below this width the title takes the space of the search button. The switcher also leads to the search. */
+const MIN_WIDTH_WITH_SEARCH = 360;
+/** The number of characters that fit at the full title size and the default font scale. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 18;
+
+/** Replaces the spaces in the last phrase of `caption` with no-break spaces, so that it wraps after the "·". */
+function joinLastPhrase(caption: string): string {
+  return caption.replace(/[^· ][^·]*$/, (phrase) => phrase.replaceAll(' ', '\u00A0'));
+}
 
 export function LocationHeader(): ReactElement {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
@@ -18,25 +30,31 @@ export function LocationHeader(): ReactElement {
   const caption = useClockSelector(MINUTE_MS, (nowMs) =>
     location ? describeLocationTime(location, positionStatus, device, nowMs) : 'Longlight',
   );
-  const title = location?.name ?? 'No place';
+  const title = location?.name ?? 'No place yet';
+  const { fontScale } = useWindowDimensions();
+  const { width, onLayout } = useMeasuredWidth(MIN_WIDTH_WITH_SEARCH);
+  const isNarrow = width < MIN_WIDTH_WITH_SEARCH;
 
   return (
-    <>
+    <View onLayout={onLayout}>
       <TabHeader
-        caption={caption}
+        caption={joinLastPhrase(caption)}
         title={title}
+        isCompact={isNarrow || title.length * fontScale > MAX_FULL_SIZE_TITLE_LENGTH}
         titleAction={{
           accessibilityLabel: `${title}, ${caption}. Change location`,
           onPress: () => setIsSwitcherOpen(true),
         }}
       >
-        <IconButton
-          icon="search-outline"
-          label="Search a place"
-          onPress={() => router.navigate('/place-search')}
-        />
+        {!isNarrow && (
+          <IconButton
+            icon="search-outline"
+            label="Search a place"
+            onPress={() => router.navigate('/place-search')}
+          />
+        )}
       </TabHeader>
       {isSwitcherOpen && <LocationSwitcherSheet onClose={() => setIsSwitcherOpen(false)} />}
-    </>
+    </View>
   );
 }
