@@ -65,3 +65,14 @@ test('a swiped row slides back when the deletion fails', async ({ page }) => {
   await expect(page.getByText(/Couldn’t delete/)).toBeVisible();
   await expect(card).toBeInViewport({ ratio: 1 });
 });
+
+test('typing brings the Search button into view after the saved spots were scrolled', async ({ page }) => {
+  await openApp(page, { route: '/place-search', scenario: 'medium-journal' });
+  await page.getByText('Saved spots').hover();
+  await page.mouse.wheel(0, 800);
+  await expect(page.getByText('Saved spots')).not.toBeInViewport();
+
+  await page.getByLabel('Place name or coordinates').fill('Atlantis');
+
+  await expect(page.getByRole('button', { name: 'Search', exact: true })).toBeInViewport();
+});

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { DATA_SOURCES } from '@/content/dataSources';
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { Place } from '@/domain/location/place';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatCount } from '@/domain/units/formatMeasurement';
 
 import { AttributionLink } from '../attribution/AttributionLink';
@@ -43,9 +44,8 @@ export function PlaceResults({ search, onSubmit, onSelect }: PlaceResultsProps):
           icon="map-outline"
           title="No places found"
           message="Check the spelling, try the nearest town, or paste coordinates."
-        >
-          <AttributionLink source={DATA_SOURCES.placeSearch} />
-        </EmptyState>
+        />
+        <AttributionLink source={DATA_SOURCES.placeSearch} />
       </Card>
     );
   }
@@ -56,7 +56,7 @@ export function PlaceResults({ search, onSubmit, onSelect }: PlaceResultsProps):
           key={index}
           icon="location-outline"
           title={place.name}
-          subtitle={[place.region, formatCoordinates(place)].filter(Boolean).join('\n')}
+          subtitle={[place.region, attachUnits(formatCoordinates(place))].filter(Boolean).join('\n')}
           onPress={() => onSelect(place)}
         />
       ))}

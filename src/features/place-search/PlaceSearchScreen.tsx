@@ -11,6 +11,7 @@ import { addTimeZone } from '@/domain/location/location';
 import type { Place } from '@/domain/location/place';
 import { parsePlaceQuery } from '@/domain/location/placeQuery';
 import type { Spot } from '@/domain/spots/spot';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useStores } from '@/state/AppContext';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 
@@ -60,7 +61,7 @@ export function PlaceSearchScreen(): ReactElement {
 
   return (
     <Screen>
-      <StackHeader title="Search a place" />
+      <StackHeader title="Find a place" />
       <View style={styles.field}>
         <SearchField
           label="Place name or coordinates"
@@ -85,7 +86,7 @@ export function PlaceSearchScreen(): ReactElement {
           <Card title="Coordinates">
             <ListRow
               icon="pin-outline"
-              title={formatCoordinates(query.coordinates)}
+              title={attachUnits(formatCoordinates(query.coordinates))}
               subtitle="Use this location"
               onPress={() => selectCoordinates(query.coordinates)}
             />

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { SectionHeader } from '@/components/SectionHeader';
@@ -24,9 +24,14 @@ export function SavedSpotChoices({ query, onSelect, children }: SavedSpotChoices
   const activeSpotId = useAppStore('location', (state) => state.activeLocation?.spotId);
   const matchingSpots = filterSpots(spots, query);
   const listedSpots = matchingSpots.length > 0 ? matchingSpots : spots;
+  const listRef = useRef<FlashListRef<Spot>>(null);
+
+  // The results of a new query are in the header.
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   return (
     <FlashList
+      ref={listRef}
       data={listedSpots}
       keyExtractor={(spot) => spot.id}
       keyboardShouldPersistTaps="handled"
