@@ -5,6 +5,7 @@ import { FullWidthArtwork } from '@/components/artwork/FullWidthArtwork';
 import { ARTICLE_SCENES } from '@/components/artwork/scenes/articleScenes';
 import { Text } from '@/components/Text';
 import type { Article } from '@/content/articles';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { RADII, SPACING } from '@/theme';
 
 import { ArticleDiagramCard } from './ArticleDiagramCard';
@@ -17,7 +18,7 @@ export function ArticleBody({ article }: { article: Article }): ReactElement {
         <Text role="heading" variant="title" style={styles.title}>
           {article.title}
         </Text>
-        <Text style={styles.paragraph}>{article.introduction}</Text>
+        <Text style={styles.paragraph}>{attachUnits(article.introduction)}</Text>
       </View>
       <ArticleDiagramCard article={article} />
       {article.sections.map(({ heading, paragraphs }) => (
@@ -27,7 +28,7 @@ export function ArticleBody({ article }: { article: Article }): ReactElement {
           </Text>
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} style={styles.paragraph}>
-              {paragraph}
+              {attachUnits(paragraph)}
             </Text>
           ))}
         </View>

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { YearLightChart } from '@/components/charts/YearLightChart';
 import { Text } from '@/components/Text';
 import { type Article, getExampleIsoDate } from '@/content/articles';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { useStores } from '@/state/AppContext';
 import { useTodayIsoDate } from '@/state/hooks/useClock';
@@ -22,7 +23,7 @@ export function ArticleDiagramCard({ article }: { article: Article }): ReactElem
   const { uses24HourClock } = useClockFormat(location.timeZone);
   const isoDate = getExampleIsoDate(article, useTodayIsoDate(location.timeZone));
   const year = Number(isoDate.slice(0, 4));
-  const dayMonth = formatDate(isoDate, 'dayMonth');
+  const dayMonth = attachUnits(formatDate(isoDate, 'dayMonth'));
 
   function openExample(): void {
     stores.location.getState().selectPlace(location);
@@ -40,12 +41,7 @@ export function ArticleDiagramCard({ article }: { article: Article }): ReactElem
         <DayDiagram location={location} isoDate={isoDate} />
       )}
       <Text variant="caption">{diagram.caption}</Text>
-      <Button
-        label={`See ${dayMonth} in Golden Hour`}
-        icon="sunny-outline"
-        variant="tonal"
-        onPress={openExample}
-      />
+      <Button label={`See ${dayMonth} in Golden Hour`} variant="tonal" onPress={openExample} />
     </Card>
   );
 }

@@ -10,12 +10,15 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { FamousLocation } from '@/content/famous-locations';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 
 import { useFamousSpot } from './useFamousSpot';
 
 const ARTWORK_HEIGHT_RATIO = 1.2;
+/** At a larger scale, the longest one-word name breaks on a 320 pt screen. */
+const MAX_NAME_FONT_SCALE = 1.3;
 
 export function FamousLocationCard({
   location,
@@ -50,14 +53,14 @@ export function FamousLocationCard({
           />
         </View>
         <View style={styles.texts}>
-          <Text variant="label" color="onSky">
+          <Text variant="label" color="onSky" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {location.name}
           </Text>
           <Text variant="caption" color="onSkySecondary">
             {location.country}
           </Text>
           <Text variant="captionBold" color="skyAccent" isTabular>
-            {sunsetText.title}
+            {attachUnits(sunsetText.title)}
           </Text>
         </View>
       </Touchable>
@@ -78,6 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1, borderRadius: RADII.card, overflow: 'hidden', backgroundColor: colors.ground },
   link: { flexGrow: 1 },
   scrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 64 },
-  texts: { marginTop: -36, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  texts: { marginTop: -36, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
   saveButton: { position: 'absolute', top: 0, right: 0 },
 }));

@@ -19,7 +19,7 @@ export function TipCard({ card, isPickOfTheDay }: TipCardProps): ReactElement {
       <View style={styles.illustration}>
         <FullWidthArtwork key={card.id} createScene={INSPIRATION_SCENES[card.id]} />
       </View>
-      <View accessible style={styles.texts}>
+      <View style={styles.texts}>
         <Text variant="overline" color="primary">
           {isPickOfTheDay ? `Pick of the day · ${card.tag}` : card.tag}
         </Text>

@@ -67,19 +67,21 @@ export function OnboardingScreen(): ReactElement {
           </View>
         </View>
         <View style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}>
-          {PRIVACY_POINTS.map(({ icon, title, detail }) => (
-            <View key={title} accessible style={styles.point}>
-              <IconDisc name={icon} size={44} color="primary" backgroundColor="skyTrack" />
-              <View style={styles.pointTexts}>
-                <Text variant="label" color="onSky">
-                  {title}
-                </Text>
-                <Text variant="caption" color="onSkySecondary">
-                  {detail}
-                </Text>
+          <View style={styles.points}>
+            {PRIVACY_POINTS.map(({ icon, title, detail }) => (
+              <View key={title} accessible style={styles.point}>
+                <IconDisc name={icon} size={44} color="primary" backgroundColor="skyTrack" />
+                <View style={styles.pointTexts}>
+                  <Text variant="label" color="onSky">
+                    {title}
+                  </Text>
+                  <Text variant="caption" color="onSkySecondary">
+                    {detail}
+                  </Text>
+                </View>
               </View>
-            </View>
-          ))}
+            ))}
+          </View>
           <View style={styles.actions}>
             <Button label="Continue" isBusy={isRequesting} onPress={handleContinue} />
             <Button
@@ -99,11 +101,12 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: DARK_PALETTE.ground },
   content: { flexGrow: 1 },
   // The padding keeps the titles above the clouds on a short screen.
-  hero: { flexGrow: 1, paddingBottom: 184 },
+  hero: { flexGrow: 1, paddingBottom: 176 },
   titles: { flexGrow: 0.7, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
   tagline: { fontSize: 17 },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xxl },
+  footer: { flexGrow: 0.2, gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xs },
+  points: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
   point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   pointTexts: { flex: 1 },
-  actions: { gap: SPACING.sm, marginTop: SPACING.xl },
+  actions: { gap: SPACING.sm },
 });

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { WrapRow } from '@/components/WrapRow';
 import type { ActiveLocation } from '@/domain/location/location';
+import { attachUnits } from '@/domain/text/attachUnits';
 
 import { useRestLight } from './useRestLight';
 import { WarmthBar } from './WarmthBar';
@@ -21,7 +22,7 @@ export function RestLightCard({ location }: { location: ActiveLocation }): React
         <View>
           <Text variant="heading">{title}</Text>
           <Text variant="caption" color="textSecondary">
-            {detail}
+            {attachUnits(detail)}
           </Text>
         </View>
         <WarmthBar stage={schedule?.stage} />

@@ -6,6 +6,7 @@ import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSunPosition } from '@/domain/solar';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
@@ -29,7 +30,7 @@ export function RestLightOverview({ location }: { location: ZonedCoordinates }):
           <Text variant="title" color="onSky">
             {title}
           </Text>
-          <Text color="onSkySecondary">{detail}</Text>
+          <Text color="onSkySecondary">{attachUnits(detail)}</Text>
         </View>
       </View>
       {schedule && (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { RestLightStage } from '@/domain/rest-light/restLightState';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { REST_LIGHT_COLORS } from '@/theme/restLightColors';
 
@@ -40,7 +41,7 @@ export function StagePreview({ stage, currentStage, timeText }: StagePreviewProp
         {label}
       </Text>
       <Text variant="caption" color="textSecondary" align="center" isTabular>
-        {timeText}
+        {attachUnits(timeText)}
       </Text>
     </View>
   );

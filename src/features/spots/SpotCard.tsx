@@ -65,11 +65,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   body: { paddingTop: SPACING.lg, paddingBottom: SPACING.md },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     minHeight: 61,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { Spot } from '@/domain/spots/spot';
+import { attachUnits } from '@/domain/text/attachUnits';
 
 interface SpotChoiceRowProps {
   spot: Spot;
@@ -15,7 +16,7 @@ export function SpotChoiceRow({ spot, isSelected, onSelect }: SpotChoiceRowProps
     <ListRow
       icon={isSelected ? 'bookmark' : 'bookmark-outline'}
       title={spot.name}
-      subtitle={formatCoordinates(spot)}
+      subtitle={attachUnits(formatCoordinates(spot))}
       isSelected={isSelected}
       onPress={() => onSelect(spot)}
     />

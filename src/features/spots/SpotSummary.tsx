@@ -8,6 +8,7 @@ import { type Coordinates, formatCoordinates } from '@/domain/location/coordinat
 import { computeSunPosition } from '@/domain/solar';
 import { describeSpotDistance, describeSpotRidges } from '@/domain/spots/describeSpot';
 import type { Spot } from '@/domain/spots/spot';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useUnitSystem } from '@/state/hooks/usePreferences';
 import { RADII, SPACING } from '@/theme';
 
@@ -37,13 +38,13 @@ export function SpotSummary({ spot, origin, nowMs }: SpotSummaryProps): ReactEle
         <Text variant="heading">{spot.name}</Text>
         <View style={styles.distanceRow}>
           <Text variant="captionBold" color="textSecondary" style={styles.distance}>
-            {origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot)}
+            {attachUnits(origin ? describeSpotDistance(origin, spot, unitSystem) : formatCoordinates(spot))}
           </Text>
           <Icon name="create-outline" size={18} color="textSecondary" />
         </View>
         {ridgeText !== null && (
           <Text variant="caption" color="textSecondary">
-            {ridgeText}
+            {attachUnits(ridgeText)}
           </Text>
         )}
         {spot.note !== null && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Spot } from '@/domain/spots/spot';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { RADII, SPACING, SUN_COLORS } from '@/theme';
 
@@ -16,7 +17,7 @@ export function SpotSunset({ spot }: { spot: Spot }): ReactElement {
       <View style={styles.dot} />
       <View style={styles.texts}>
         <Text variant={sunDay.sunsetMs === null ? 'captionBold' : 'label'} isTabular>
-          {title}
+          {attachUnits(title)}
         </Text>
         {detail !== '' && (
           <Text variant="caption" color="textSecondary">
@@ -29,7 +30,7 @@ export function SpotSunset({ spot }: { spot: Spot }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   dot: { width: 10, height: 10, borderRadius: RADII.pill, backgroundColor: SUN_COLORS.sunset },
-  texts: { flexShrink: 1 },
+  texts: { flex: 1 },
 });
