@@ -23,7 +23,9 @@ test('keeps an edited sheet open after a tap on its backdrop and Keep editing', 
   await expect(page.getByLabel('Note (optional)')).toHaveValue('Park by the church');
 });
 
-test('keeps the focused field visible when a full-height sheet shrinks, as above a keyboard', async ({ page }) => {
+test('keeps the focused field visible when a full-height sheet shrinks, as above a keyboard', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 440 });
   await openSpotForm(page);
 
