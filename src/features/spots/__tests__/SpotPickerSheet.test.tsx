@@ -1,5 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { createSampleSpots } from '../../../../dev/sample-data/sampleSpots';
 import { seedSpots } from '../../../../dev/scenarios/seedStorage';
@@ -18,9 +18,10 @@ async function renderPicker(spots, props = {}) {
   const standIns = createStandIns(openMemoryDatabase);
   await seedSpots(standIns, spots);
   const onSelect = jest.fn();
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <AppProviders dependencies={toAppDependencies(standIns)}>
+  const dependencies = toAppDependencies(standIns);
+  renderRouter({
+    index: () => (
+      <AppProviders dependencies={dependencies}>
         <SpotPickerSheet
           title="Spots"
           selectedSpotId={null}
@@ -29,8 +30,8 @@ async function renderPicker(spots, props = {}) {
           {...props}
         />
       </AppProviders>
-    </SafeAreaInsetsContext>,
-  );
+    ),
+  });
   // One pass each for start-up and for loading the spots.
   await advanceTime();
   await advanceTime();
