@@ -86,8 +86,6 @@ export function createFileStorageStandIn(storage: StorageStandIn): FileStorageSt
     getFreeByteCount: () => (storage.isDiskFull ? 0 : Infinity),
     async copyFileIn(sourceUri, relativePath) {
       const bytes = standIn.readFile(sourceUri);
-      // As on a phone, a failed copy leaves a partial file.
-      bytesByUri.set(DOCUMENTS_URI + relativePath, new Uint8Array());
       throwInjectedFailure('copyFileIn', relativePath);
       throwIfDiskFull();
       bytesByUri.set(DOCUMENTS_URI + relativePath, bytes);

@@ -6,7 +6,7 @@ export interface FileStorage {
   getFileUri(relativePath: string): string;
   hasFile(relativePath: string): boolean;
   getFreeByteCount(): number;
-  /** Creates parent directories and replaces an existing file. A failure can leave a partial file. */
+  /** Creates parent directories and replaces an existing file. The file appears whole or not at all. */
   copyFileIn(sourceUri: string, relativePath: string): Promise<void>;
   /** A missing file is not an error. */
   deleteFile(relativePath: string): Promise<void>;

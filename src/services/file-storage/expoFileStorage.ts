@@ -38,7 +38,15 @@ export function createExpoFileStorage(): FileStorage {
     async copyFileIn(sourceUri, relativePath) {
       const destination = getDocumentFile(relativePath);
       destination.parentDirectory.create({ intermediates: true, idempotent: true });
-      await new File(sourceUri).copy(destination, { overwrite: true });
+      // The move is a rename, so an interrupted copy leaves nothing at `relativePath`.
+      const partialFile = new File(Paths.cache, `${destination.name}.partial`);
+      try {
+        await new File(sourceUri).copy(partialFile, { overwrite: true });
+        await partialFile.move(destination, { overwrite: true });
+      } catch (error) {
+        attempt(() => partialFile.delete());
+        throw error;
+      }
     },
 
     async deleteFile(relativePath) {

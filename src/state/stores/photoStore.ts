@@ -71,13 +71,7 @@ export function createPhotoStore(
   }
 
   async function writeMissingFile(sourceUri: string, relativePath: string): Promise<void> {
-    if (fileStorage.hasFile(relativePath)) return;
-    try {
-      await fileStorage.copyFileIn(sourceUri, relativePath);
-    } catch (error) {
-      await fileStorage.deleteFile(relativePath);
-      throw error;
-    }
+    if (!fileStorage.hasFile(relativePath)) await fileStorage.copyFileIn(sourceUri, relativePath);
   }
 
   async function resolveInterruptedWrites(storedPhotos: readonly Photo[]): Promise<void> {
