@@ -1,8 +1,16 @@
+import pickBy from 'lodash/pickBy';
 import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { resolveSunDay, resolveSunDays, type SunDay } from '@/domain/solar';
-import type { IsoDate } from '@/domain/time/isoDate';
+import {
+  getSunTimesKey,
+  type RemoteSunTimesByKey,
+  resolveSunDay,
+  resolveSunDays,
+  type SunDay,
+} from '@/domain/solar';
+import { type IsoDate, listIsoDates } from '@/domain/time/isoDate';
 
 import { useAppStore } from '../AppContext';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -10,15 +18,24 @@ import { useIsScreenActive } from './useIsScreenActive';
 /** Stepping through dates requests only the last one, which stays within the service's 5 requests a second. */
 const REQUEST_DEBOUNCE_MS = 300;
 
+/** Subscribes to the records of `isoDates` alone, so that a response for another date or location renders nothing. */
+function useRemoteRecords(location: ZonedCoordinates, isoDates: readonly IsoDate[]): RemoteSunTimesByKey {
+  const keys = isoDates.map((isoDate) => getSunTimesKey(location, isoDate));
+  return useAppStore(
+    'sunTimes',
+    useShallow((state) => pickBy(state.remoteByKey, (_, key) => keys.includes(key))),
+  );
+}
+
 /** Returns the merged `SunDay` at once. It makes no request. */
 export function useSunDay(location: ZonedCoordinates, isoDate: IsoDate): SunDay {
-  const remoteByKey = useAppStore('sunTimes', (state) => state.remoteByKey);
+  const remoteByKey = useRemoteRecords(location, [isoDate]);
   return useMemo(() => resolveSunDay(location, isoDate, remoteByKey), [location, isoDate, remoteByKey]);
 }
 
 /** Like `useSunDay`, for `dayCount` consecutive days. */
 export function useSunDays(location: ZonedCoordinates, firstIsoDate: IsoDate, dayCount: number): SunDay[] {
-  const remoteByKey = useAppStore('sunTimes', (state) => state.remoteByKey);
+  const remoteByKey = useRemoteRecords(location, listIsoDates(firstIsoDate, dayCount));
   return useMemo(
     () => resolveSunDays(location, firstIsoDate, dayCount, remoteByKey),
     [location, firstIsoDate, dayCount, remoteByKey],
