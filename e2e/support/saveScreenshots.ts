@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+/** The journal and the stand-in responses arrive after the first frame, and can change the screen's height. */
+const LOAD_DURATION_MS = 800;
 const SETTLE_DURATION_MS = 400;
 const MAX_SCREENSHOT_HEIGHT = 5000;
 
@@ -43,6 +45,7 @@ function measureOverflowHeight() {
 
 /** Saves the screen in each variant and theme, at its full scroll height unless it is a very long list. */
 export async function saveScreenshots(page: Page, pathPrefix: string) {
+  await page.waitForTimeout(LOAD_DURATION_MS);
   for (const { name, width, height, textScale } of SELECTED_VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DURATION_MS);
