@@ -57,11 +57,7 @@ export function sampleGradient(
 }
 
 /** Returns the sky at `position` of a sequence with `skies` at ascending `stops`. */
-function sampleSkies(
-  stops: readonly number[],
-  skies: readonly SkyColors[],
-  position: number,
-): SkyColors {
+function sampleSkies(stops: readonly number[], skies: readonly SkyColors[], position: number): SkyColors {
   const sampleStop = (stopIndex: 0 | 1 | 2 | 3): string =>
     sampleGradient(
       stops,
