@@ -42,7 +42,7 @@ export function DateBar({ timeZone }: { timeZone: string }): ReactElement {
         onPress={() => setIsPickerOpen(true)}
         style={styles.date}
       >
-        <Icon name="calendar-outline" size={18} color="primary" />
+        {isToday && <Icon name="calendar-outline" size={18} color="primary" />}
         <Text variant="label" style={styles.dateLabel}>
           {dateLabel}
         </Text>
