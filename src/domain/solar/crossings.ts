@@ -31,8 +31,9 @@ interface MonotonicSegment extends TimeInterval {
 /** Every threshold within ±23° is crossed in both directions during this time, even at a pole. */
 export const ANNUAL_SEARCH_DURATION_MS = 367 * DAY_MS;
 
-/** Convergence is quadratic, so the error after a step of this size is a few milliseconds at most. */
-const TOLERANCE_MS = 1000;
+/** Convergence is quadratic: after a Newton step of at most this size, the altitude is within 0.0002° of the threshold. */
+const CONVERGED_STEP_MS = 30_000;
+const MIN_BRACKET_MS = 1000;
 
 function createSegment(arc: AltitudeArc, startMs: number, endMs: number): MonotonicSegment {
   const startSinAltitude = getSinAltitude(arc, startMs);
@@ -71,7 +72,7 @@ function solveCrossingMs(segment: MonotonicSegment, sinThreshold: number): numbe
   let upperMs = segment.endMs;
   let estimateMs = estimateCrossingMs(segment, sinThreshold);
 
-  while (upperMs - lowerMs > TOLERANCE_MS) {
+  while (upperMs - lowerMs > MIN_BRACKET_MS) {
     const isInBracket = estimateMs > lowerMs && estimateMs < upperMs;
     if (!isInBracket) estimateMs = (lowerMs + upperMs) / 2;
 
@@ -82,7 +83,7 @@ function solveCrossingMs(segment: MonotonicSegment, sinThreshold: number): numbe
 
     const stepMs = residual / getSinAltitudePerMs(arc, estimateMs);
     estimateMs -= stepMs;
-    if (Math.abs(stepMs) < TOLERANCE_MS) return estimateMs;
+    if (Math.abs(stepMs) < CONVERGED_STEP_MS) return estimateMs;
   }
   return (lowerMs + upperMs) / 2;
 }
