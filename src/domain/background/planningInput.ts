@@ -1,9 +1,7 @@
-import pickBy from 'lodash/pickBy';
-
 import {
-  getSunTimesKey,
   joinSunDayPeriods,
   type LightPeriod,
+  pickRemoteRecords,
   type RemoteSunTimesByKey,
   resolveSunDays,
   type SunDay,
@@ -44,6 +42,5 @@ export function resolvePlanningDays(input: PlanningInput, nowMs: number): Planni
 /** Returns `input` without the remote records of other locations and dates, which cannot change a plan. */
 export function omitUnusedRemoteRecords(input: PlanningInput, nowMs: number): PlanningInput {
   const isoDates = listIsoDates(getFirstIsoDate(input, nowMs), PLANNING_DAY_COUNT);
-  const usedKeys = isoDates.map((isoDate) => getSunTimesKey(input.location, isoDate));
-  return { ...input, remoteByKey: pickBy(input.remoteByKey, (_, key) => usedKeys.includes(key)) };
+  return { ...input, remoteByKey: pickRemoteRecords(input.remoteByKey, input.location, isoDates) };
 }

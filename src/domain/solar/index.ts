@@ -16,6 +16,7 @@ export {
   findRemoteTimeZone,
   getSunTimesKey,
   mergeSunDay,
+  pickRemoteRecords,
   type RemoteSunEvent,
   type RemoteSunTimes,
   type RemoteSunTimesByKey,

@@ -1,3 +1,5 @@
+import pickBy from 'lodash/pickBy';
+
 import { type Coordinates, getLocationKey } from '../location/coordinates';
 import type { IsoDate } from '../time/isoDate';
 import { MINUTE_MS } from '../time/units';
@@ -24,6 +26,15 @@ const MAX_DEVIATION_MS = 2 * MINUTE_MS;
 
 export function getSunTimesKey(coordinates: Coordinates, isoDate: IsoDate): string {
   return `${getLocationKey(coordinates)},${isoDate}`;
+}
+
+export function pickRemoteRecords(
+  remoteByKey: RemoteSunTimesByKey,
+  coordinates: Coordinates,
+  isoDates: readonly IsoDate[],
+): RemoteSunTimesByKey {
+  const keys = isoDates.map((isoDate) => getSunTimesKey(coordinates, isoDate));
+  return pickBy(remoteByKey, (_, key) => keys.includes(key));
 }
 
 /** Returns the zone of any record for `coordinates`, whatever its date. */

@@ -1,10 +1,9 @@
-import pickBy from 'lodash/pickBy';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import {
-  getSunTimesKey,
+  pickRemoteRecords,
   type RemoteSunTimesByKey,
   resolveSunDay,
   resolveSunDays,
@@ -20,10 +19,9 @@ const REQUEST_DEBOUNCE_MS = 300;
 
 /** Subscribes to the records of `isoDates` alone, so that a response for another date or location renders nothing. */
 function useRemoteRecords(location: ZonedCoordinates, isoDates: readonly IsoDate[]): RemoteSunTimesByKey {
-  const keys = isoDates.map((isoDate) => getSunTimesKey(location, isoDate));
   return useAppStore(
     'sunTimes',
-    useShallow((state) => pickBy(state.remoteByKey, (_, key) => keys.includes(key))),
+    useShallow((state) => pickRemoteRecords(state.remoteByKey, location, isoDates)),
   );
 }
 
