@@ -8,7 +8,7 @@ export interface PolarSummary {
   polarState: Exclude<PolarState, 'none'>;
   /** The event that ends the polar day or night. */
   nextEventKind: HorizonEventKind;
-  nextEventMs: number | null;
+  nextEventMs: number;
 }
 
 /** What the countdown card shows: a countdown today, and a clock time on any other date. */

@@ -1,14 +1,12 @@
 import {
   type AltitudeCrossing,
+  computeNearestCrossing,
   type Coordinates,
-  findAltitudeCrossings,
   type SunDay,
   type SunEvent,
   type TimeInterval,
 } from '../solar';
-import { ANNUAL_SEARCH_DURATION_MS } from '../solar/crossings';
 import type { ClockFormat } from '../time/formatClockTime';
-import { DAY_MS } from '../time/units';
 
 /** Consecutive merged days. A search reads them first, and continues with the calculation beyond their interval. */
 export interface LightTimeline extends TimeInterval {
@@ -25,9 +23,6 @@ export interface LightDay {
   clockFormat: ClockFormat;
 }
 
-/** Most searches end within weeks, so they advance in steps instead of solving a whole year. */
-const SEARCH_STEP_MS = 14 * DAY_MS;
-
 export function createLightTimeline(coordinates: Coordinates, sunDays: readonly SunDay[]): LightTimeline {
   return {
     coordinates,
@@ -36,26 +31,6 @@ export function createLightTimeline(coordinates: Coordinates, sunDays: readonly 
     endMs: Math.max(...sunDays.map((sunDay) => sunDay.endMs)),
     crossings: sunDays.flatMap((sunDay) => sunDay.crossings),
   };
-}
-
-function computeNearestCrossing(
-  coordinates: Coordinates,
-  thresholdsDeg: readonly number[],
-  originMs: number,
-  direction: 'forward' | 'backward',
-): AltitudeCrossing {
-  const isForward = direction === 'forward';
-  for (let distanceMs = 0; distanceMs < ANNUAL_SEARCH_DURATION_MS; distanceMs += SEARCH_STEP_MS) {
-    const startMs = isForward ? originMs + distanceMs : originMs - distanceMs - SEARCH_STEP_MS;
-    const crossings = findAltitudeCrossings(
-      coordinates,
-      { startMs, endMs: startMs + SEARCH_STEP_MS },
-      thresholdsDeg,
-    );
-    const nearest = crossings.at(isForward ? 0 : -1);
-    if (nearest) return nearest;
-  }
-  throw new RangeError(`thresholdsDeg must include an altitude within ±23°, received ${thresholdsDeg}`);
 }
 
 /** Returns the first crossing of any of `thresholdsDeg` that is later than `timestampMs`. */

@@ -3,8 +3,7 @@ import { POLAR_MESSAGES } from '../solar';
 import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { formatDuration } from '../time/formatDuration';
-import { getLocalIsoDate } from '../time/isoDate';
-import { roundToMinute } from '../time/units';
+import { getDisplayedIsoDate } from '../time/isoDate';
 import type { RestLightSchedule, RestLightStage, RestLightState } from './restLightState';
 
 interface RestLightAdvice {
@@ -55,12 +54,9 @@ export function describeRestLight(
   clockFormat: ClockFormat,
 ): RestLightSummary {
   if (state.status !== 'scheduled') {
-    const sentences = [POLAR_ADVICE[state.status]];
-    if (state.nextSunsetMs !== null) {
-      const nextSunsetIsoDate = getLocalIsoDate(roundToMinute(state.nextSunsetMs), clockFormat.timeZone);
-      sentences.push(`Sunsets return on ${formatDate(nextSunsetIsoDate, 'dayMonth')}.`);
-    }
-    return { title: POLAR_MESSAGES[state.status], detail: sentences.join(' '), schedule: null };
+    const nextSunsetIsoDate = getDisplayedIsoDate(state.nextSunsetMs, clockFormat.timeZone);
+    const detail = `${POLAR_ADVICE[state.status]} Sunsets return on ${formatDate(nextSunsetIsoDate, 'dayMonth')}.`;
+    return { title: POLAR_MESSAGES[state.status], detail, schedule: null };
   }
 
   const { stage, nightShiftMs, warmerMs, todayIsoDate } = state;

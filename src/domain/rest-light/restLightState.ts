@@ -23,7 +23,7 @@ export interface RestLightSchedule extends RestLightTimes {
 }
 
 export type RestLightState =
-  RestLightSchedule | { status: Exclude<PolarState, 'none'>; nextSunsetMs: number | null };
+  RestLightSchedule | { status: Exclude<PolarState, 'none'>; nextSunsetMs: number };
 
 type AdjacentDays = readonly [yesterday: SunDay, today: SunDay, tomorrow: SunDay];
 

@@ -63,7 +63,6 @@ function describeNextEvent(
   clockFormat: ClockFormat,
 ): string {
   const nextEventMs = findNextEventMs(coordinates, SUN_EVENTS[event], solarNoonMs);
-  if (nextEventMs === null) return `There is no ${event} to score.`;
   const isoDate = getDisplayedIsoDate(nextEventMs, clockFormat.timeZone);
   return `The next ${event} is on ${formatDate(isoDate, 'weekdayDayMonth')} at ${formatClockTime(nextEventMs, clockFormat)}.`;
 }

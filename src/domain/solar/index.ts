@@ -10,6 +10,7 @@ export {
   LIGHT_PHASES,
   type LightPhase,
 } from './lightPhases';
+export { computeNearestCrossing } from './nearestCrossing';
 export { computeSunPosition, type SunPosition } from './position';
 export {
   agreesWithCalculation,

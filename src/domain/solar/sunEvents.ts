@@ -1,5 +1,6 @@
 import type { Coordinates } from '../location/coordinates';
-import { type AltitudeCrossing, ANNUAL_SEARCH_DURATION_MS, findAltitudeCrossings } from './crossings';
+import type { AltitudeCrossing } from './crossings';
+import { computeNearestCrossing } from './nearestCrossing';
 import { THRESHOLDS_DEG } from './thresholds';
 
 /** A kind of crossing, such as sunset. */
@@ -34,9 +35,13 @@ export function findEventMs(crossings: readonly AltitudeCrossing[], event: SunEv
   return matches.at(event.direction === 'rising' ? 0 : -1)?.timestampMs ?? null;
 }
 
-/** Searches one year for the first `event` from `afterMs`: the end of a polar day or night, for example. */
-export function findNextEventMs(coordinates: Coordinates, event: SunEvent, afterMs: number): number | null {
-  const interval = { startMs: afterMs, endMs: afterMs + ANNUAL_SEARCH_DURATION_MS };
-  const crossings = findAltitudeCrossings(coordinates, interval, [event.thresholdDeg]);
-  return crossings.find((crossing) => isSameEvent(crossing, event))?.timestampMs ?? null;
+/** Returns the first `event` from `afterMs`: the end of a polar day or night, for example. */
+export function findNextEventMs(coordinates: Coordinates, event: SunEvent, afterMs: number): number {
+  const { direction, timestampMs } = computeNearestCrossing(
+    coordinates,
+    [event.thresholdDeg],
+    afterMs,
+    'forward',
+  );
+  return direction === event.direction ? timestampMs : findNextEventMs(coordinates, event, timestampMs + 1);
 }

@@ -22,10 +22,7 @@ export function describePolarSun(
 ): SunDescription {
   const { title, eventName } = POLAR_TEXTS[polarState];
   const eventMs = findNextEventMs(location, SUN_EVENTS[eventName], timestampMs);
-  const sunSummary =
-    eventMs === null
-      ? title
-      : `Next ${eventName} ${formatDate(getLocalIsoDate(eventMs, location.timeZone), 'dayMonth')}`;
+  const sunSummary = `Next ${eventName} ${formatDate(getLocalIsoDate(eventMs, location.timeZone), 'dayMonth')}`;
   return {
     sunHeadline: { title, clockText: `No ${eventName}` },
     sunSummary,

@@ -30,7 +30,7 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
       <Text role="heading" variant="title" color="onSky" style={styles.title}>
         {POLAR_MESSAGES[polarState]}
       </Text>
-      {nextEventMs !== null && <Badge tone="sky" label={describeNextEvent(nextEventMs)} />}
+      <Badge tone="sky" label={describeNextEvent(nextEventMs)} />
     </View>
   );
 }
