@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { REYKJAVIK, SVALBARD } from '../../dev/sample-data/locations';
+import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 function clickButton(name: string | RegExp) {
@@ -24,7 +25,10 @@ defineScreenStates('explore', [
     name: 'unlock-banner',
     route: '/famous-locations/chobe-river',
     scenario: 'near-unlock',
-    reachState: clickButton('Save spot'),
+    async reachState(page) {
+      await disableDismissTimeouts(page);
+      await clickButton('Save spot')(page);
+    },
   },
   { name: 'rest-light', route: '/rest-light', now: '2027-10-12T18:15:00Z' },
   { name: 'rest-light-late-sunset', route: '/rest-light', position: REYKJAVIK, now: '2027-06-21T22:30:00Z' },
@@ -35,6 +39,8 @@ defineScreenStates('explore', [
   { name: 'inspiration', route: '/inspiration' },
   { name: 'article-altitude-diagram', route: '/articles/midnight-sun' },
   { name: 'article-year-diagram', route: '/articles/polar-night' },
+  { name: 'article-white-nights', route: '/articles/white-nights' },
+  { name: 'article-polar-photography', route: '/articles/polar-photography' },
   {
     name: 'article-write-error',
     route: '/articles/polar-twilights',

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 function openSpotEditor(page: Page) {
@@ -20,6 +21,17 @@ defineScreenStates('spots', [
     route: '/spots',
     scenario: 'medium-journal',
     reachState: (page) => page.getByLabel('Filter spots').fill('Atlantis'),
+  },
+  {
+    name: 'undo-delete',
+    route: '/spots',
+    scenario: 'long-text',
+    async reachState(page) {
+      await disableDismissTimeouts(page);
+      await openSpotEditor(page);
+      await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+      await page.getByRole('button', { name: 'Undo' }).waitFor();
+    },
   },
   { name: 'empty', route: '/spots', scenario: 'empty' },
   { name: 'unavailable', route: '/spots', scenario: 'database-error' },

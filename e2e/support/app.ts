@@ -26,6 +26,15 @@ export const test = baseTest.extend({
   },
 });
 
+/** Drops later timeouts of four seconds or more, so that a banner or a snackbar is not dismissed. */
+export function disableDismissTimeouts(page: Page) {
+  return page.evaluate(() => {
+    const setBrowserTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs = 0) =>
+      delayMs < 4000 ? setBrowserTimeout(callback, delayMs) : 0;
+  });
+}
+
 /** Opens the dev entry point, by default with the `demo` scenario at `LISBON_EVENING`. */
 export async function openApp(
   page: Page,
