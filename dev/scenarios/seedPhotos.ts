@@ -1,6 +1,8 @@
 import range from 'lodash/range';
 
-import { createRepositories } from '@/data/repositories/createRepositories';
+import { createDatabaseProvider } from '@/data/database/createDatabaseProvider';
+import { createPhotoTable } from '@/data/repositories/photoRepository';
+import { createSpotRepository } from '@/data/repositories/spotRepository';
 import type { Photo, PhotoDetails } from '@/domain/photos/photo';
 import { getPhotoPaths } from '@/domain/photos/photoPaths';
 import { computeSunDay } from '@/domain/solar';
@@ -41,8 +43,8 @@ export async function seedSamplePhotos(
   { clock, files, storage }: StandIns,
   photoCount: number,
 ): Promise<void> {
-  const repositories = createRepositories(storage.openDatabase);
-  const spots = await repositories.spots.listSpots();
+  const getDatabase = createDatabaseProvider(storage.openDatabase);
+  const spots = await createSpotRepository(getDatabase).listSpots();
   const photos: Photo[] = [];
 
   for (const [demoIndex, demoPhoto] of DEMO_PHOTOS.entries()) {
@@ -60,7 +62,7 @@ export async function seedSamplePhotos(
       photos.push({ ...details, ...paths, id, title, takenAtMs, createdAtMs: takenAtMs });
     }
   }
-  await repositories.photos.insertMissingPhotos(photos);
+  await createPhotoTable(getDatabase).insertRows(photos, 'skip');
 }
 
 export function seedDemoPhotos(standIns: StandIns): Promise<void> {

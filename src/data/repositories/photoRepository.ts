@@ -1,6 +1,6 @@
 import type { Photo } from '@/domain/photos/photo';
 
-import { createTable } from '../database/createTable';
+import { createTable, type Table } from '../database/createTable';
 import type { DatabaseProvider } from '../database/database';
 
 export interface PhotoRepository {
@@ -8,13 +8,11 @@ export interface PhotoRepository {
   listPhotos(): Promise<Photo[]>;
   /** Inserts `photo`, or updates the row with its id. Resolves to the row, whose `spotId` is null if the spot is deleted. */
   savePhoto(photo: Photo): Promise<Photo>;
-  /** Inserts the `photos` whose id is not stored yet, and resolves to their count. */
-  insertMissingPhotos(photos: readonly Photo[]): Promise<number>;
   deletePhoto(photoId: string): Promise<void>;
 }
 
-export function createPhotoRepository(getDatabase: DatabaseProvider): PhotoRepository {
-  const table = createTable<Photo>(getDatabase, 'photos', [
+export function createPhotoTable(getDatabase: DatabaseProvider): Table<Photo> {
+  return createTable<Photo>(getDatabase, 'photos', [
     'id',
     'filePath',
     'thumbnailPath',
@@ -34,7 +32,10 @@ export function createPhotoRepository(getDatabase: DatabaseProvider): PhotoRepos
     'note',
     'createdAtMs',
   ]);
+}
 
+export function createPhotoRepository(getDatabase: DatabaseProvider): PhotoRepository {
+  const table = createPhotoTable(getDatabase);
   return {
     listPhotos: () => table.selectRows('ORDER BY takenAtMs DESC, createdAtMs DESC'),
     async savePhoto(photo) {
@@ -46,7 +47,6 @@ export function createPhotoRepository(getDatabase: DatabaseProvider): PhotoRepos
       await table.insertRows([row], 'update');
       return row;
     },
-    insertMissingPhotos: (photos) => table.insertRows(photos, 'skip'),
     deletePhoto: (photoId) => table.deleteRows('WHERE id = ?', [photoId]),
   };
 }
