@@ -1,7 +1,7 @@
 import type { ZonedCoordinates } from '../location/coordinates';
 import { findNextEventMs, POLAR_MESSAGES, SUN_EVENTS } from '../solar';
 import { formatDate } from '../time/formatDate';
-import { getLocalIsoDate } from '../time/isoDate';
+import { getDisplayedIsoDate } from '../time/isoDate';
 import type { WidgetEvent } from './widgetEvents';
 import type { WidgetSunContent } from './widgetTimeline';
 
@@ -22,7 +22,7 @@ export function describePolarSun(
 ): SunDescription {
   const { title, eventName } = POLAR_TEXTS[polarState];
   const eventMs = findNextEventMs(location, SUN_EVENTS[eventName], timestampMs);
-  const sunSummary = `Next ${eventName} ${formatDate(getLocalIsoDate(eventMs, location.timeZone), 'dayMonth')}`;
+  const sunSummary = `Next ${eventName} ${formatDate(getDisplayedIsoDate(eventMs, location.timeZone), 'dayMonth')}`;
   return {
     sunHeadline: { title, clockText: `No ${eventName}` },
     sunSummary,
