@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { addTimeZone } from '@/domain/location/location';
-import { computeSunDay } from '@/domain/solar';
+import { computeSunDay, listLightPeriods } from '@/domain/solar';
 
 import { ARTICLE_IDS, ARTICLES, countArticleWords, getExampleIsoDate } from '../articles';
 
@@ -38,10 +38,10 @@ describe('articles', () => {
     (articleId, expectedPolarState, expectedPhases) => {
       const { location, monthDay } = findArticle(articleId).example;
 
-      const { polarState, periods } = computeSunDay(location, `2027-${monthDay}`);
+      const sunDay = computeSunDay(location, `2027-${monthDay}`);
 
-      expect(polarState).toBe(expectedPolarState);
-      expect(uniq(periods.map(({ phase }) => phase))).toEqual(expectedPhases);
+      expect(sunDay.polarState).toBe(expectedPolarState);
+      expect(uniq(listLightPeriods(location, sunDay).map(({ phase }) => phase))).toEqual(expectedPhases);
     },
   );
 });

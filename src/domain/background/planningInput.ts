@@ -1,11 +1,5 @@
-import {
-  joinSunDayPeriods,
-  type LightPeriod,
-  pickRemoteRecords,
-  type RemoteSunTimesByKey,
-  resolveSunDays,
-  type SunDay,
-} from '../solar';
+import { createLightTimeline, type LightTimeline } from '../light-times/lightTimeline';
+import { pickRemoteRecords, type RemoteSunTimesByKey, resolveSunDays } from '../solar';
 import type { ClockFormat } from '../time/formatClockTime';
 import { addDays, getLocalIsoDate, type IsoDate, listIsoDates } from '../time/isoDate';
 import type { BackgroundLocation } from './backgroundLocation';
@@ -17,11 +11,9 @@ export interface PlanningInput {
   remoteByKey: RemoteSunTimesByKey;
 }
 
-export interface PlanningDays {
+export interface PlanningDays extends LightTimeline {
   location: BackgroundLocation;
   clockFormat: ClockFormat;
-  sunDays: SunDay[];
-  periods: LightPeriod[];
 }
 
 /** Yesterday, today, the widget's 14 days, and 2 more for the events that its last entries count down to. */
@@ -36,7 +28,7 @@ export function resolvePlanningDays(input: PlanningInput, nowMs: number): Planni
   const { location, uses24HourClock, remoteByKey } = input;
   const sunDays = resolveSunDays(location, getFirstIsoDate(input, nowMs), PLANNING_DAY_COUNT, remoteByKey);
   const clockFormat = { timeZone: location.timeZone, uses24HourClock };
-  return { location, clockFormat, sunDays, periods: joinSunDayPeriods(sunDays) };
+  return { ...createLightTimeline(location, sunDays), location, clockFormat };
 }
 
 /** Returns `input` without the remote records of other locations and dates, which cannot change a plan. */

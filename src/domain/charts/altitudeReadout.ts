@@ -1,3 +1,4 @@
+import { listRoundedPeriods } from '../light-times/lightTimeline';
 import { formatAltitude, formatBearing } from '../location/bearing';
 import { RADIANS_PER_DEGREE } from '../math/angles';
 import type { RidgeAngles } from '../ridge/directSun';
@@ -11,12 +12,7 @@ import {
 } from '../solar';
 import { formatClockTime } from '../time/formatClockTime';
 import { containsTimestamp } from '../time/interval';
-import {
-  type ChartTimeline,
-  describeTimelineInterval,
-  getTimelinePhase,
-  listTimelinePeriods,
-} from './chartTimeline';
+import { type ChartTimeline, describeTimelineInterval, getTimelinePhase } from './chartTimeline';
 import { getCurveStepMs } from './geometry';
 
 interface AltitudeReadout {
@@ -58,7 +54,7 @@ export function describeAltitudeInstant(timeline: ChartTimeline, instantMs: numb
 export function describeAltitudeChart(timeline: ChartTimeline, interval: TimeInterval): string {
   const samples = sampleSunAltitudes(timeline.location, interval, getCurveStepMs(interval));
   const altitudesDeg = samples.map((sample) => sample.altitudeDeg);
-  const periodSentences = listTimelinePeriods(timeline)
+  const periodSentences = listRoundedPeriods(timeline)
     .filter(
       ({ phase, startMs }) =>
         (phase === 'golden' || phase === 'blue') && containsTimestamp(interval, startMs),

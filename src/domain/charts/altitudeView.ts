@@ -10,8 +10,9 @@ import {
   type TimeInterval,
 } from '../solar';
 import { formatClockTime } from '../time/formatClockTime';
+import { roundIntervalToMinutes } from '../time/interval';
 import { HOUR_MS, roundToMinute } from '../time/units';
-import { type ChartTimeline, getFullDayInterval, isOnChart, roundIntervalToMinutes } from './chartTimeline';
+import { type ChartTimeline, getFullDayInterval, isOnChart } from './chartTimeline';
 
 type TwilightRange = 'dawn' | 'dusk';
 export type AltitudeRange = 'full-day' | TwilightRange;

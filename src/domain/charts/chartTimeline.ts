@@ -1,20 +1,17 @@
+import { type LightTimeline, listRoundedPeriods } from '../light-times/lightTimeline';
 import type { ZonedCoordinates } from '../location/coordinates';
-import {
-  computeSunPosition,
-  getLightPhase,
-  joinSunDayPeriods,
-  type LightPeriod,
-  type LightPhase,
-  type SunDay,
-} from '../solar';
+import { computeSunPosition, getLightPhase, type LightPhase, type SunDay } from '../solar';
 import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
-import { containsTimestamp, type TimeInterval } from '../time/interval';
+import { containsTimestamp, roundIntervalToMinutes, type TimeInterval } from '../time/interval';
 import { getDisplayedIsoDate } from '../time/isoDate';
 import { DAY_MS, roundToMinute } from '../time/units';
 
-/** What the altitude chart and the intensity chart share. None of it changes when the cursor moves. */
-export interface ChartTimeline {
+/**
+ * What the altitude chart and the intensity chart share. It covers every interval that a chart can show, and
+ * none of it changes when the cursor moves.
+ */
+export interface ChartTimeline extends LightTimeline {
   location: ZonedCoordinates;
   clockFormat: ClockFormat;
   isToday: boolean;
@@ -22,12 +19,6 @@ export interface ChartTimeline {
   defaultInstantMs: number;
   /** The selected date. */
   sunDay: SunDay;
-  /** Consecutive days around `sunDay` that cover every interval that a chart can show. */
-  sunDays: readonly SunDay[];
-}
-
-export function roundIntervalToMinutes({ startMs, endMs }: TimeInterval): TimeInterval {
-  return { startMs: roundToMinute(startMs), endMs: roundToMinute(endMs) };
 }
 
 /** Unlike `containsTimestamp`, includes the end of `interval`, which is the right edge of a chart. */
@@ -39,24 +30,15 @@ export function startsAtCurrentMinute(timeline: ChartTimeline, interval: TimeInt
   return timeline.isToday && interval.startMs === timeline.defaultInstantMs;
 }
 
-/** Returns the light periods with their ends rounded to the minute, as their clock times are. */
-export function listTimelinePeriods(timeline: ChartTimeline): LightPeriod[] {
-  return joinSunDayPeriods(timeline.sunDays).map((period) => ({
-    ...period,
-    ...roundIntervalToMinutes(period),
-  }));
-}
-
 /** Returns the phase at the minute `instantMs`. It changes at the same clock time as in the list of light times. */
 export function getTimelinePhase(timeline: ChartTimeline, instantMs: number): LightPhase {
-  const period = listTimelinePeriods(timeline).find((candidate) => containsTimestamp(candidate, instantMs));
+  const period = listRoundedPeriods(timeline).find((candidate) => containsTimestamp(candidate, instantMs));
   return period?.phase ?? getLightPhase(computeSunPosition(timeline.location, instantMs).altitudeDeg);
 }
 
 /** Returns whether a cursor that moves from `fromMs` to `toMs` passes the horizon or the edge of a band. */
 export function crossesBandEdge(timeline: ChartTimeline, fromMs: number, toMs: number): boolean {
-  return timeline.sunDays
-    .flatMap((sunDay) => sunDay.crossings)
+  return timeline.crossings
     .map((crossing) => roundToMinute(crossing.timestampMs))
     .some((edgeMs) => edgeMs > Math.min(fromMs, toMs) && edgeMs <= Math.max(fromMs, toMs));
 }

@@ -50,7 +50,7 @@ export function findBandPeriod(timeline: LightTimeline, band: LightBand, timesta
  * `period` is the next one. A period that spans solar noon belongs to both halves.
  */
 export function findHalfDayBandPeriod(
-  { timeline, sunDay }: LightDay,
+  { timeline, sunDay }: Pick<LightDay, 'timeline' | 'sunDay'>,
   band: LightBand,
   half: DayHalf,
 ): { period: BandPeriod; occurs: boolean } {

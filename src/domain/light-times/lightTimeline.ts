@@ -2,17 +2,22 @@ import {
   type AltitudeCrossing,
   computeNearestCrossing,
   type Coordinates,
+  type LightPeriod,
+  splitIntoLightPeriods,
   type SunDay,
   type SunEvent,
   type TimeInterval,
 } from '../solar';
 import type { ClockFormat } from '../time/formatClockTime';
+import { roundIntervalToMinutes } from '../time/interval';
 
 /** Consecutive merged days. A search reads them first, and continues with the calculation beyond their interval. */
 export interface LightTimeline extends TimeInterval {
   coordinates: Coordinates;
   sunDays: readonly SunDay[];
   crossings: readonly AltitudeCrossing[];
+  /** They tile the interval, so the first and last are clipped. `findBandPeriod` returns a whole period. */
+  periods: readonly LightPeriod[];
 }
 
 /** The input of the view models that describe one date. */
@@ -24,13 +29,18 @@ export interface LightDay {
 }
 
 export function createLightTimeline(coordinates: Coordinates, sunDays: readonly SunDay[]): LightTimeline {
-  return {
-    coordinates,
-    sunDays,
+  const interval = {
     startMs: Math.min(...sunDays.map((sunDay) => sunDay.startMs)),
     endMs: Math.max(...sunDays.map((sunDay) => sunDay.endMs)),
-    crossings: sunDays.flatMap((sunDay) => sunDay.crossings),
   };
+  const crossings = sunDays.flatMap((sunDay) => sunDay.crossings);
+  const periods = splitIntoLightPeriods(coordinates, interval, crossings);
+  return { ...interval, coordinates, sunDays, crossings, periods };
+}
+
+/** Returns the light periods with their ends rounded to the minute, as their clock times are. */
+export function listRoundedPeriods({ periods }: LightTimeline): LightPeriod[] {
+  return periods.map((period) => ({ ...period, ...roundIntervalToMinutes(period) }));
 }
 
 /** Returns the first crossing of any of `thresholdsDeg` that is later than `timestampMs`. */

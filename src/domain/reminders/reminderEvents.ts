@@ -1,8 +1,9 @@
 import uniqBy from 'lodash/uniqBy';
 
-import type { PlanningDays } from '../background/planningInput';
+import { findHalfDayBandPeriod } from '../light-times/bandPeriods';
+import type { LightTimeline } from '../light-times/lightTimeline';
 import { getRestLightTimes } from '../rest-light/restLightTimes';
-import { findDayHalfPeriod, type LightPeriod, type SunDay, type TimeInterval } from '../solar';
+import type { SunDay, TimeInterval } from '../solar';
 import type { ReminderKind } from './reminder';
 
 /** What a reminder announces. Rest Light ends at its warmer stage; a sunset has no duration. */
@@ -11,19 +12,17 @@ export interface ReminderEvent extends TimeInterval {
   sunDay: SunDay;
 }
 
-function findEventInterval(
-  kind: ReminderKind,
-  sunDay: SunDay,
-  periods: readonly LightPeriod[],
-): TimeInterval | null {
+function findEventInterval(kind: ReminderKind, sunDay: SunDay, timeline: LightTimeline): TimeInterval | null {
   const { sunsetMs } = sunDay;
   switch (kind) {
-    case 'golden':
-      return findDayHalfPeriod(periods, sunDay, 'evening', 'golden');
+    case 'golden': {
+      const { period, occurs } = findHalfDayBandPeriod({ timeline, sunDay }, 'golden', 'evening');
+      return occurs ? period : null;
+    }
     case 'morningGolden': {
-      const period = findDayHalfPeriod(periods, sunDay, 'morning', 'golden');
+      const { period, occurs } = findHalfDayBandPeriod({ timeline, sunDay }, 'golden', 'morning');
       // A golden hour that spans midnight is the evening one of the day before.
-      return period && period.startMs >= sunDay.startMs ? period : null;
+      return occurs && period.startMs >= sunDay.startMs ? period : null;
     }
     case 'sunset':
       return sunsetMs === null ? null : { startMs: sunsetMs, endMs: sunsetMs };
@@ -36,9 +35,9 @@ function findEventInterval(
 }
 
 /** Returns the events of `kind` in time order. A golden hour that lasts several days counts once. */
-export function listReminderEvents(kind: ReminderKind, { sunDays, periods }: PlanningDays): ReminderEvent[] {
-  const events = sunDays.flatMap((sunDay) => {
-    const interval = findEventInterval(kind, sunDay, periods);
+export function listReminderEvents(kind: ReminderKind, timeline: LightTimeline): ReminderEvent[] {
+  const events = timeline.sunDays.flatMap((sunDay) => {
+    const interval = findEventInterval(kind, sunDay, timeline);
     return interval ? [{ kind, sunDay, startMs: interval.startMs, endMs: interval.endMs }] : [];
   });
   return uniqBy(events, 'startMs');

@@ -2,7 +2,9 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 
-import { findDayHalfPeriod, LIGHT_PHASES, type LightPeriod, type LightPhase, type SunDay } from '../solar';
+import { findHalfDayBandPeriod } from '../light-times/bandPeriods';
+import { type LightDay, type LightTimeline, listRoundedPeriods } from '../light-times/lightTimeline';
+import { LIGHT_PHASES, type LightPeriod, type LightPhase } from '../solar';
 import { getOverlapMs, type TimeInterval } from '../time/interval';
 import { HOUR_MS, roundToMinute } from '../time/units';
 import type { Forecast } from '../weather/forecast';
@@ -43,20 +45,15 @@ function createShootWindow(
   };
 }
 
-/** Returns consecutive 60-minute windows from `startMs`. `periods` must cover them. */
+/** Returns consecutive 60-minute windows from `startMs`. `timeline` must cover them. */
 export function listShootWindows(
   startMs: number,
-  periods: readonly LightPeriod[],
+  timeline: LightTimeline,
   forecast: Forecast,
 ): ShootWindow[] {
-  // Whole minutes keep each duration in agreement with the clock times that are shown.
-  const roundedPeriods = periods.map((period) => ({
-    phase: period.phase,
-    startMs: roundToMinute(period.startMs),
-    endMs: roundToMinute(period.endMs),
-  }));
+  const periods = listRoundedPeriods(timeline);
   return range(SHOOT_WINDOW_COUNT).map((index) =>
-    createShootWindow(startMs + index * HOUR_MS, roundedPeriods, forecast),
+    createShootWindow(startMs + index * HOUR_MS, periods, forecast),
   );
 }
 
@@ -66,7 +63,8 @@ export function findBestShootWindow(windows: readonly ShootWindow[]): ShootWindo
 }
 
 /** Returns the start at which the middle window opens with the evening golden hour, or null if there is none. */
-export function getEveningWindowsStartMs(sunDay: SunDay): number | null {
-  const goldenHour = findDayHalfPeriod(sunDay.periods, sunDay, 'evening', 'golden');
-  return goldenHour && roundToMinute(goldenHour.startMs) - HOUR_MS;
+export function getEveningWindowsStartMs(day: LightDay): number | null {
+  const { period, occurs } = findHalfDayBandPeriod(day, 'golden', 'evening');
+  // Near a pole the period can have started weeks earlier.
+  return occurs ? roundToMinute(Math.max(period.startMs, day.sunDay.startMs)) - HOUR_MS : null;
 }

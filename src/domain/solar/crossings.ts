@@ -2,7 +2,6 @@ import uniq from 'lodash/uniq';
 
 import type { Coordinates } from '../location/coordinates';
 import { containsTimestamp, type TimeInterval } from '../time/interval';
-import { DAY_MS } from '../time/units';
 import {
   type AltitudeArc,
   findExtremumMs,
@@ -27,9 +26,6 @@ interface MonotonicSegment extends TimeInterval {
   endSinAltitude: number;
   isRising: boolean;
 }
-
-/** Every threshold within ±23° is crossed in both directions during this time, even at a pole. */
-export const ANNUAL_SEARCH_DURATION_MS = 367 * DAY_MS;
 
 /** Convergence is quadratic: after a Newton step of at most this size, the altitude is within 0.0002° of the threshold. */
 const CONVERGED_STEP_MS = 30_000;

@@ -2,7 +2,7 @@ export type { Coordinates } from '../location/coordinates';
 export type { TimeInterval } from '../time/interval';
 export { type AltitudeSample, sampleSunAltitudes } from './altitudeSamples';
 export { type AltitudeCrossing, type CrossingDirection, findAltitudeCrossings } from './crossings';
-export { findCurrentOrNextPeriod, type LightPeriod, listLightPeriods } from './lightPeriods';
+export { type LightPeriod, listLightPeriods, splitIntoLightPeriods } from './lightPeriods';
 export {
   getLightPhase,
   LIGHT_PHASE_BANDS,
@@ -23,13 +23,6 @@ export {
   type RemoteSunTimesByKey,
 } from './remoteSunTimes';
 export { computeSunDay, POLAR_MESSAGES, type PolarState, type SunDay } from './sunDay';
-export {
-  type DayHalf,
-  findDayHalfPeriod,
-  getDayHalfInterval,
-  joinSunDayPeriods,
-  resolveSunDay,
-  resolveSunDays,
-} from './sunDaySeries';
+export { type DayHalf, getDayHalfInterval, resolveSunDay, resolveSunDays } from './sunDaySeries';
 export { findEventMs, findNextEventMs, SUN_EVENTS, type SunEvent } from './sunEvents';
 export { ALL_THRESHOLDS_DEG, THRESHOLDS_DEG } from './thresholds';

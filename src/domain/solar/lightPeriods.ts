@@ -22,7 +22,7 @@ function getAdjacentPhases({ thresholdDeg, direction }: AltitudeCrossing): {
 }
 
 /** Joins each run of consecutive `periods` that have the same phase into one period. */
-export function joinLightPeriods(periods: readonly LightPeriod[]): LightPeriod[] {
+function joinLightPeriods(periods: readonly LightPeriod[]): LightPeriod[] {
   const joinedPeriods: LightPeriod[] = [];
   for (const period of periods) {
     const previous = joinedPeriods.at(-1);
@@ -62,13 +62,4 @@ export function listLightPeriods(coordinates: Coordinates, interval: TimeInterva
     interval,
     findAltitudeCrossings(coordinates, interval, ALL_THRESHOLDS_DEG),
   );
-}
-
-/** Returns the period of `phase` in `periods` that is in progress at `timestampMs`, else the next one. */
-export function findCurrentOrNextPeriod(
-  periods: readonly LightPeriod[],
-  phase: LightPhase,
-  timestampMs: number,
-): LightPeriod | null {
-  return periods.find((period) => period.phase === phase && period.endMs > timestampMs) ?? null;
 }

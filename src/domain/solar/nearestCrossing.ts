@@ -1,7 +1,9 @@
 import type { Coordinates } from '../location/coordinates';
 import { DAY_MS } from '../time/units';
-import { type AltitudeCrossing, ANNUAL_SEARCH_DURATION_MS, findAltitudeCrossings } from './crossings';
+import { type AltitudeCrossing, findAltitudeCrossings } from './crossings';
 
+/** Every threshold within ±23° is crossed in both directions during this time, even at a pole. */
+const ANNUAL_SEARCH_DURATION_MS = 367 * DAY_MS;
 /** Most searches end within weeks, so they advance in steps instead of solving a whole year. */
 const SEARCH_STEP_MS = 14 * DAY_MS;
 

@@ -3,7 +3,6 @@ import type { TimeInterval } from '../time/interval';
 import { getLocalTimestampMs, type IsoDate } from '../time/isoDate';
 import { DAY_MS } from '../time/units';
 import { type AltitudeCrossing, findAltitudeCrossings } from './crossings';
-import { type LightPeriod, splitIntoLightPeriods } from './lightPeriods';
 import { computeSunPosition, computeTransitMs, getEpochMeanNoonMs } from './position';
 import { findEventMs, SUN_EVENTS } from './sunEvents';
 import { ALL_THRESHOLDS_DEG, THRESHOLDS_DEG } from './thresholds';
@@ -33,8 +32,6 @@ export interface SunDay extends SunDayTimes {
   /** When the sun is up, clipped to the day; null in polar night. */
   daylight: TimeInterval | null;
   polarState: PolarState;
-  /** Clipped to the day. `joinSunDayPeriods` restores a period that spans solar midnight. */
-  periods: LightPeriod[];
 }
 
 function getPolarState(crossesHorizon: boolean, noonAltitudeDeg: number): PolarState {
@@ -65,7 +62,6 @@ export function buildSunDay(coordinates: Coordinates, times: SunDayTimes): SunDa
     noonAltitudeDeg,
     daylight: polarState === 'polar-night' ? null : { startMs: daylightStartMs, endMs: daylightEndMs },
     polarState,
-    periods: splitIntoLightPeriods(coordinates, times, times.crossings),
   };
 }
 

@@ -1,8 +1,6 @@
 import type { ZonedCoordinates } from '../location/coordinates';
-import { getOverlapMs, type TimeInterval } from '../time/interval';
+import type { TimeInterval } from '../time/interval';
 import { type IsoDate, listIsoDates } from '../time/isoDate';
-import { joinLightPeriods, type LightPeriod } from './lightPeriods';
-import type { LightPhase } from './lightPhases';
 import { getSunTimesKey, mergeSunDay, type RemoteSunTimesByKey } from './remoteSunTimes';
 import { computeSunDay, type SunDay } from './sunDay';
 
@@ -31,27 +29,8 @@ export function resolveSunDays(
   return listIsoDates(firstIsoDate, dayCount).map((isoDate) => resolveSunDay(location, isoDate, remoteByKey));
 }
 
-/** Returns the periods of consecutive `sunDays` as one sequence, clipped only at its two ends. */
-export function joinSunDayPeriods(sunDays: readonly SunDay[]): LightPeriod[] {
-  return joinLightPeriods(sunDays.flatMap((sunDay) => sunDay.periods));
-}
-
 export function getDayHalfInterval(sunDay: SunDay, half: DayHalf): TimeInterval {
   return half === 'morning'
     ? { startMs: sunDay.startMs, endMs: sunDay.solarNoonMs }
     : { startMs: sunDay.solarNoonMs, endMs: sunDay.endMs };
-}
-
-/**
- * Returns the period of `phase` in `periods` that belongs to one `half` of `sunDay`, or null if there is none.
- * A period that spans solar noon belongs to both halves.
- */
-export function findDayHalfPeriod(
-  periods: readonly LightPeriod[],
-  sunDay: SunDay,
-  half: DayHalf,
-  phase: LightPhase,
-): LightPeriod | null {
-  const halfInterval = getDayHalfInterval(sunDay, half);
-  return periods.find((period) => period.phase === phase && getOverlapMs(period, halfInterval) > 0) ?? null;
 }

@@ -5,19 +5,19 @@ import { Card } from '@/components/Card';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
+import { findHalfDayBandPeriod } from '@/domain/light-times/bandPeriods';
 import { formatBearing } from '@/domain/location/bearing';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { findDayHalfPeriod } from '@/domain/solar';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { formatDate } from '@/domain/time/formatDate';
-import { useClockFormat } from '@/state/hooks/usePreferences';
+import { useLightDay } from '@/state/hooks/useLightDay';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 
 /** This evening's light at `location`. */
 export function TodayCard({ location }: { location: ZonedCoordinates }): ReactElement {
   const { sunDay, sunsetText } = useTodaySunset(location);
-  const clockFormat = useClockFormat(location.timeZone);
-  const goldenHour = findDayHalfPeriod(sunDay.periods, sunDay, 'evening', 'golden');
+  const day = useLightDay(location, sunDay.isoDate);
+  const { period, occurs } = findHalfDayBandPeriod(day, 'golden', 'evening');
 
   return (
     <Card title={`Today there · ${formatDate(sunDay.isoDate, 'weekdayDayMonth')}`}>
@@ -31,9 +31,9 @@ export function TodayCard({ location }: { location: ZonedCoordinates }): ReactEl
           </Text>
         )}
       </View>
-      {goldenHour && (
+      {occurs && (
         <WrapRow>
-          <StatTile label="Golden hour from" value={formatClockTime(goldenHour.startMs, clockFormat)} />
+          <StatTile label="Golden hour from" value={formatClockTime(period.startMs, day.clockFormat)} />
           {sunDay.sunsetAzimuthDeg !== null && (
             <StatTile label="Sunset direction" value={formatBearing(sunDay.sunsetAzimuthDeg)} />
           )}

@@ -5,7 +5,7 @@ import { ChartCard } from '@/components/charts/ChartCard';
 import { IntensityChart } from '@/components/charts/IntensityChart';
 import type { SegmentOption } from '@/components/SegmentedControl';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
-import { listTimelinePeriods, startsAtCurrentMinute } from '@/domain/charts/chartTimeline';
+import { startsAtCurrentMinute } from '@/domain/charts/chartTimeline';
 import {
   describeIntensityChart,
   getIntensityInterval,
@@ -14,6 +14,7 @@ import {
 } from '@/domain/charts/intensityView';
 import { formatLightEstimate } from '@/domain/light-intensity/describeLight';
 import { estimateLightAt } from '@/domain/light-intensity/lightEstimate';
+import { listRoundedPeriods } from '@/domain/light-times/lightTimeline';
 import type { ActiveLocation } from '@/domain/location/location';
 import { ChartScrubber } from '@/features/chart-cursor/ChartScrubber';
 import { useChartAnchor } from '@/features/chart-cursor/useChartAnchor';
@@ -63,7 +64,7 @@ export function LightIntensityCard({ location }: { location: ActiveLocation }): 
           interval={interval}
           clockFormat={timeline.clockFormat}
           startsNow={startsAtCurrentMinute(timeline, interval)}
-          periods={listTimelinePeriods(timeline)}
+          periods={listRoundedPeriods(timeline)}
           width={width}
           renderOverlay={(plot) => (
             <ChartScrubber

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { getTrackingAvailableMs, MAX_SESSION_HOURS } from '@/domain/live-session/trackableGoldenHours';
+import { getTrackingAvailableMs, MAX_SESSION_HOURS } from '@/domain/live-session/trackableGoldenHour';
 import type { ActiveLocation } from '@/domain/location/location';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { formatUpcomingTime } from '@/domain/time/formatUpcomingTime';
@@ -23,18 +23,13 @@ interface StartTrackingButtonProps {
   replacesSession: boolean;
 }
 
-export function StartTrackingButton({
-  location,
-  replacesSession,
-}: StartTrackingButtonProps): ReactElement | null {
-  const trackable = useTrackableGoldenHour(location);
+export function StartTrackingButton({ location, replacesSession }: StartTrackingButtonProps): ReactElement {
+  const { goldenHour, isAvailable } = useTrackableGoldenHour(location);
   const todayIsoDate = useTodayIsoDate(location.timeZone);
   const clockFormat = useClockFormat(location.timeZone);
   const startSession = useAppStore('liveSession', (state) => state.startSession);
   const [status, setStatus] = useState<'idle' | 'starting' | TrackingProblem>('idle');
-  if (!trackable) return null;
 
-  const { goldenHour, isAvailable } = trackable;
   const formatTime = (timestampMs: number): string =>
     attachUnits(formatUpcomingTime(timestampMs, todayIsoDate, clockFormat));
 

@@ -5,12 +5,10 @@ import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { ActiveLocation } from '@/domain/location/location';
 import { getEveningWindowsStartMs, listShootWindows } from '@/domain/scoring/shootWindows';
-import { joinSunDayPeriods } from '@/domain/solar';
-import { addDays } from '@/domain/time/isoDate';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
+import { useLightDay } from '@/state/hooks/useLightDay';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
-import { useSunDay, useSunDays } from '@/state/hooks/useSunDays';
 
 import { SelectedDateForecast } from '../forecast/SelectedDateForecast';
 import { ShootWindowTiles } from './ShootWindowTiles';
@@ -19,10 +17,8 @@ import { ShootWindowTiles } from './ShootWindowTiles';
 export function ShootWindowCard({ location }: { location: ActiveLocation }): ReactElement {
   const { isoDate, isToday } = useSelectedDate(location.timeZone);
   const nowMs = useNowMs(MINUTE_MS);
-  const sunDay = useSunDay(location, isoDate);
-  // Near midnight the windows reach into the previous or the next solar day.
-  const periods = joinSunDayPeriods(useSunDays(location, addDays(isoDate, -1), 3));
-  const startMs = isToday ? nowMs : getEveningWindowsStartMs(sunDay);
+  const day = useLightDay(location, isoDate);
+  const startMs = isToday ? nowMs : getEveningWindowsStartMs(day);
 
   return (
     <Card
@@ -43,7 +39,7 @@ export function ShootWindowCard({ location }: { location: ActiveLocation }): Rea
             />
           ) : (
             <ShootWindowTiles
-              shootWindows={listShootWindows(startMs, periods, forecast)}
+              shootWindows={listShootWindows(startMs, day.timeline, forecast)}
               timeZone={location.timeZone}
               nowMs={nowMs}
             />

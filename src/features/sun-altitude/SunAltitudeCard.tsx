@@ -8,7 +8,8 @@ import type { SegmentOption } from '@/components/SegmentedControl';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { describeAltitudeChart, describeAltitudeInstant } from '@/domain/charts/altitudeReadout';
 import type { AltitudeRange } from '@/domain/charts/altitudeView';
-import { listTimelinePeriods, startsAtCurrentMinute } from '@/domain/charts/chartTimeline';
+import { startsAtCurrentMinute } from '@/domain/charts/chartTimeline';
+import { listRoundedPeriods } from '@/domain/light-times/lightTimeline';
 import type { ActiveLocation } from '@/domain/location/location';
 import { ChartScrubber } from '@/features/chart-cursor/ChartScrubber';
 import { useChartTimeline } from '@/features/chart-cursor/useChartTimeline';
@@ -50,7 +51,7 @@ export function SunAltitudeCard({ location }: { location: ActiveLocation }): Rea
           clockFormat={timeline.clockFormat}
           startsNow={startsAtCurrentMinute(timeline, interval)}
           eventTimesMs={eventTimesMs}
-          periods={range === 'full-day' ? undefined : listTimelinePeriods(timeline)}
+          periods={range === 'full-day' ? undefined : listRoundedPeriods(timeline)}
           ridgeAngles={spot}
           width={width}
           renderOverlay={(plot) => (

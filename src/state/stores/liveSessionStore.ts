@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { storedLiveSession } from '@/data/storage/backgroundValues';
 import { describeLiveSession, type LiveActivityContent } from '@/domain/live-session/describeLiveSession';
 import type { LiveSession } from '@/domain/live-session/liveSession';
-import type { TrackableGoldenHour } from '@/domain/live-session/trackableGoldenHours';
+import type { TrackableGoldenHour } from '@/domain/live-session/trackableGoldenHour';
 import type { ActiveLocation } from '@/domain/location/location';
 
 import type { AppDependencies } from '../AppDependencies';

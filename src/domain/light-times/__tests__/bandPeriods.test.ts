@@ -78,6 +78,21 @@ describe('findBandPeriod', () => {
   });
 });
 
+describe('findHalfDayBandPeriod', () => {
+  it('gives the evening and the next morning the same golden hour when it spans midnight', () => {
+    const day = createLightDay(REINE, '2027-06-21');
+
+    const evening = findHalfDayBandPeriod(day, 'golden', 'evening');
+
+    expect(evening.period.endMs).toBeGreaterThan(day.sunDay.endMs);
+    expect(findHalfDayBandPeriod(createLightDay(REINE, '2027-06-22'), 'golden', 'morning')).toEqual(evening);
+  });
+
+  it('reports a band that does not occur', () => {
+    expect(findHalfDayBandPeriod(createLightDay(REINE, '2027-06-21'), 'blue', 'evening').occurs).toBe(false);
+  });
+});
+
 describe('getPeriodKind', () => {
   it.each([
     ['morning', LISBON, '2027-10-12', 'morning'],

@@ -1,17 +1,17 @@
-import { LISBON, SVALBARD } from '../../../../dev/sample-data/locations';
+import { LISBON, NORTH_POLE, SVALBARD } from '../../../../dev/sample-data/locations';
+import { createLightDay } from '../../../../test/support/createLightDay';
 import { createForecast } from '../../../../test/support/weatherFixtures';
-import { computeSunDay } from '../../solar';
-import { MINUTE_MS } from '../../time/units';
+import { HOUR_MS, MINUTE_MS, roundToMinute } from '../../time/units';
 import { findBestShootWindow, getEveningWindowsStartMs, listShootWindows } from '../shootWindows';
 
 // Golden hour is 18:27–19:19, blue hour 19:19–19:30, and night begins at 20:31.
-const sunDay = computeSunDay(LISBON, '2027-10-12');
+const day = createLightDay(LISBON, '2027-10-12');
 const parseLisbonTime = (isoTime) => Date.parse(`2027-10-12T${isoTime}:00+01:00`);
 
 function listWindowsFrom(isoTime, getOverrides) {
   return listShootWindows(
     parseLisbonTime(isoTime),
-    sunDay.periods,
+    day.timeline,
     createForecast('2027-10-12T00:00:00+01:00', 24, getOverrides),
   );
 }
@@ -63,10 +63,16 @@ describe('findBestShootWindow', () => {
 
 describe('getEveningWindowsStartMs', () => {
   it('starts one hour before the evening golden hour', () => {
-    expect(getEveningWindowsStartMs(sunDay)).toBe(parseLisbonTime('17:27'));
+    expect(getEveningWindowsStartMs(day)).toBe(parseLisbonTime('17:27'));
+  });
+
+  it('stays at the selected date when the golden hour started weeks earlier', () => {
+    const polarDay = createLightDay(NORTH_POLE, '2027-03-25');
+
+    expect(getEveningWindowsStartMs(polarDay)).toBe(roundToMinute(polarDay.sunDay.startMs) - HOUR_MS);
   });
 
   it('returns null on a date without a golden hour', () => {
-    expect(getEveningWindowsStartMs(computeSunDay(SVALBARD, '2027-06-21'))).toBeNull();
+    expect(getEveningWindowsStartMs(createLightDay(SVALBARD, '2027-06-21'))).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { LISBON, REINE, REYKJAVIK, SVALBARD } from '../../../../dev/sample-data/locations';
+import { LISBON, REYKJAVIK, SVALBARD } from '../../../../dev/sample-data/locations';
 import {
   coordinatesArbitrary,
   PROPERTY_SEED,
@@ -9,14 +9,7 @@ import {
 import { addTimeZone } from '../../location/location';
 import { formatClockRange } from '../../time/formatClockTime';
 import { addDays, getLocalIsoDate } from '../../time/isoDate';
-import {
-  computeSunDay,
-  findDayHalfPeriod,
-  findNextEventMs,
-  joinSunDayPeriods,
-  resolveSunDays,
-  SUN_EVENTS,
-} from '..';
+import { computeSunDay, findNextEventMs, listLightPeriods, SUN_EVENTS } from '..';
 
 const KUUSAMO = { latitude: 65.96, longitude: 29.19, timeZone: 'Europe/Helsinki' };
 const KIRUNA = { latitude: 67.86, longitude: 20.23, timeZone: 'Europe/Stockholm' };
@@ -70,7 +63,7 @@ describe('computeSunDay', () => {
   });
 
   it('has one golden hour across noon in polar night', () => {
-    const periods = computeSunDay(KIRUNA, '2018-12-18').periods.filter(
+    const periods = listLightPeriods(KIRUNA, computeSunDay(KIRUNA, '2018-12-18')).filter(
       ({ phase }) => phase === 'golden' || phase === 'blue',
     );
 
@@ -108,23 +101,5 @@ describe('findNextEventMs', () => {
     const sunsetMs = findNextEventMs(KUUSAMO, SUN_EVENTS.sunset, Date.UTC(2015, 5, 16));
 
     expect(getLocalIsoDate(sunsetMs, KUUSAMO.timeZone)).toBe('2015-06-30');
-  });
-});
-
-describe('findDayHalfPeriod', () => {
-  it('gives the evening and the next morning the same golden hour when it spans midnight', () => {
-    const sunDays = resolveSunDays(REINE, '2027-06-21', 2, {});
-    const periods = joinSunDayPeriods(sunDays);
-
-    const eveningPeriod = findDayHalfPeriod(periods, sunDays[0], 'evening', 'golden');
-
-    expect(eveningPeriod.endMs).toBeGreaterThan(sunDays[0].endMs);
-    expect(findDayHalfPeriod(periods, sunDays[1], 'morning', 'golden')).toBe(eveningPeriod);
-  });
-
-  it('returns null for a phase that does not occur', () => {
-    const sunDay = computeSunDay(REINE, '2027-06-21');
-
-    expect(findDayHalfPeriod(sunDay.periods, sunDay, 'evening', 'blue')).toBeNull();
   });
 });

@@ -1,13 +1,13 @@
 import { LISBON, NORTH_POLE, REINE, SVALBARD } from '../../../../dev/sample-data/locations';
+import { createLightDay } from '../../../../test/support/createLightDay';
 import { computeReferencePosition } from '../../../../test/support/referenceSun';
 import { getLocalIsoDate } from '../../time/isoDate';
-import { getTrackingAvailableMs, listTrackableGoldenHours } from '../trackableGoldenHours';
+import { findTrackableGoldenHour, getTrackingAvailableMs } from '../trackableGoldenHour';
 
 function findGoldenHour(location, isoInstant) {
   const nowMs = Date.parse(isoInstant);
-  return listTrackableGoldenHours(location, getLocalIsoDate(nowMs, location.timeZone), {}).find(
-    ({ endMs }) => endMs > nowMs,
-  );
+  const { timeline } = createLightDay(location, getLocalIsoDate(nowMs, location.timeZone));
+  return findTrackableGoldenHour(timeline, nowMs);
 }
 
 describe('trackable golden hours', () => {
