@@ -17,7 +17,7 @@ function createPlatformProject(platform, testMatch) {
         '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list|@hookform))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/flash-list))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -5,6 +5,8 @@ import { clampNumber, interpolateNumber } from '@/domain/math/interpolation';
 
 import { DARK_PALETTE } from './palettes';
 
+extend([a11yPlugin]);
+
 /** Gradient colours from the top of the sky to the horizon, at `SKY_STOP_OFFSETS`. */
 export type SkyColors = readonly [string, string, string, string];
 
@@ -91,5 +93,3 @@ export function getScrimOpacity(skyColors: SkyColors, textExtent: number): numbe
   while (getContrast(opacity) < MIN_TEXT_CONTRAST) opacity += SCRIM_OPACITY_STEP;
   return opacity;
 }
-
-extend([a11yPlugin]);

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { IANAZone } from 'luxon';
 
+import { PROPERTY_SEED } from '../../../../test/support/arbitraries';
 import { getUtcOffsetMinutes } from '../timeZone';
 
 afterEach(() => jest.restoreAllMocks());
@@ -14,7 +15,7 @@ describe('getUtcOffsetMinutes', () => {
         (timeZone, timestampMs) =>
           getUtcOffsetMinutes(timestampMs, timeZone) === IANAZone.create(timeZone).offset(timestampMs),
       ),
-      { numRuns: 1000 },
+      { seed: PROPERTY_SEED, numRuns: 1000 },
     );
   });
 
