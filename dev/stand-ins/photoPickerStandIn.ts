@@ -29,7 +29,7 @@ export function createPhotoPickerStandIn(files: FileStorageStandIn): PhotoPicker
   const standIn: PhotoPickerStandIn = {
     chooseFiles: async () => [SAMPLE_LIBRARY_PHOTO],
     pendingFiles: [],
-    pickPhotos: async () => writeSourceFiles(await standIn.chooseFiles()),
+    pickPhotos: async (maxCount) => writeSourceFiles((await standIn.chooseFiles()).slice(0, maxCount)),
     takePendingPhotos: () => writeSourceFiles(standIn.pendingFiles.splice(0)),
   };
   return standIn;

@@ -44,11 +44,11 @@ describe('batch import', () => {
     expect(screen.getByText('Title required')).toBeVisible();
   });
 
-  it('takes the first 50 from a picker that ignores the limit', async () => {
+  it('states the limit when the picker has truncated the selection', async () => {
     await pickFromLibrary(createLibraryPhotos(53));
 
     expect(screen.getByRole('button', { name: 'Import 50 photos' })).toBeVisible();
-    expect(screen.getByText(/Add the remaining 3 photos afterwards/)).toBeVisible();
+    expect(screen.getByText(/imports 50 photos at a time/)).toBeVisible();
   });
 
   it('applies a chosen kind to every photo', async () => {
@@ -83,7 +83,7 @@ describe('batch import', () => {
 
     expect(screen.getByText('2 of 3 imported')).toBeVisible();
     expect(screen.getByText('packing-list.jpg')).toBeVisible();
-    expect(screen.getByText('This file isn’t a photo')).toBeVisible();
+    expect(screen.getByText('Not a photo')).toBeVisible();
   });
 
   it('retries only the photos whose write failed', async () => {

@@ -8,7 +8,6 @@ import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { type BatchOptions, batchOptionsSchema } from '@/domain/photos/batchImport';
-import { MAX_IMPORT_COUNT } from '@/domain/photos/sourceFile';
 import { formatCount } from '@/domain/units/formatMeasurement';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useAppStore } from '@/state/AppContext';
@@ -22,8 +21,7 @@ import { useBatchImport } from './useBatchImport';
 import { useStagedFiles } from './useStagedFiles';
 
 export function BatchImportScreen(): ReactElement {
-  const stagedFiles = useStagedFiles();
-  const files = stagedFiles.slice(0, MAX_IMPORT_COUNT);
+  const files = useStagedFiles();
   const showSnackbar = useAppStore('snackbar', (state) => state.showSnackbar);
   const { state, runImport, cancelImport } = useBatchImport(files);
   const { control, formState, handleSubmit } = useForm<BatchOptions>({
@@ -47,14 +45,7 @@ export function BatchImportScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title="Import photos" />
-      {state.status === 'idle' && (
-        <BatchOptionsForm
-          control={control}
-          files={files}
-          omittedCount={stagedFiles.length - files.length}
-          onSubmit={submitForm}
-        />
-      )}
+      {state.status === 'idle' && <BatchOptionsForm control={control} files={files} onSubmit={submitForm} />}
       {state.status === 'running' && <BatchProgressView progress={state.progress} onCancel={cancelImport} />}
       {state.status === 'finished' && (
         <BatchSummaryView summary={state.summary} fileCount={files.length} onRetry={submitForm} />

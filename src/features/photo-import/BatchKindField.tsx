@@ -32,5 +32,5 @@ export function BatchKindField({ value, onChange }: BatchKindFieldProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

@@ -18,17 +18,10 @@ import { BatchPreview } from './BatchPreview';
 interface BatchOptionsFormProps {
   control: Control<BatchOptions>;
   files: readonly SourceFile[];
-  /** The number of chosen files beyond `MAX_IMPORT_COUNT`. */
-  omittedCount: number;
   onSubmit(): void;
 }
 
-export function BatchOptionsForm({
-  control,
-  files,
-  omittedCount,
-  onSubmit,
-}: BatchOptionsFormProps): ReactElement {
+export function BatchOptionsForm({ control, files, onSubmit }: BatchOptionsFormProps): ReactElement {
   const { field: kindField } = useController({ control, name: 'kind' });
   const { field: locationField } = useController({ control, name: 'location' });
   const [isChoosingLocation, setIsChoosingLocation] = useState(false);
@@ -37,11 +30,11 @@ export function BatchOptionsForm({
     <>
       <ScreenScrollView hasTextFields>
         <BatchPreview files={files} />
-        {omittedCount > 0 && (
+        {files.length === MAX_IMPORT_COUNT && (
           <Notice
             icon="information-circle-outline"
             tone="primary"
-            message={`Longlight imports ${MAX_IMPORT_COUNT} photos at a time. Add the remaining ${formatCount(omittedCount, 'photo')} afterwards.`}
+            message={`Longlight imports ${MAX_IMPORT_COUNT} photos at a time. If you have more, add them afterwards.`}
           />
         )}
         <Card>

@@ -1,19 +1,26 @@
-import groupBy from 'lodash/groupBy';
+import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { BarGauge } from '@/components/BarGauge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
 import type { BatchSummary } from '@/domain/photos/batchImport';
-import { IMPORT_FAILURE_TEXTS } from '@/domain/photos/sourceFile';
+import { IMPORT_FAILURE_TEXTS, type ImportFailure } from '@/domain/photos/sourceFile';
 import { formatCount } from '@/domain/units/formatMeasurement';
+
+/** Unlike the titles of `IMPORT_FAILURE_TEXTS`, these fit any number of files. */
+const FAILURE_TITLES: Record<ImportFailure, string> = {
+  'too-large': 'Over 100 MB',
+  'not-an-image': 'Not a photo',
+  undecodable: 'Couldn’t be opened',
+  unreadable: 'Couldn’t be read',
+  'write-failed': 'Couldn’t be saved',
+};
 
 interface BatchSummaryViewProps {
   summary: BatchSummary;
@@ -31,40 +38,42 @@ function describeRemainder(skippedCount: number, failureCount: number): string {
 export function BatchSummaryView({ summary, fileCount, onRetry }: BatchSummaryViewProps): ReactElement {
   const { importedCount, failures, retryableFiles } = summary;
   const skippedCount = fileCount - importedCount - failures.length;
-  const failuresByCause = groupBy(failures, 'failure');
+  const causes = uniq(failures.map(({ failure }) => failure));
 
   return (
     <ScreenScrollView>
       <Card>
-        <View accessible role="status">
-          <Text variant="title">
-            {importedCount} of {fileCount} imported
-          </Text>
-          <Text color="textSecondary">{describeRemainder(skippedCount, failures.length)}</Text>
-        </View>
-        <BarGauge label="Photos imported" fraction={importedCount / fileCount} />
+        <EmptyState
+          icon="images-outline"
+          title={`${importedCount} of ${fileCount} imported`}
+          message={describeRemainder(skippedCount, failures.length)}
+        />
+        <WrapRow>
+          {retryableFiles.length > 0 && (
+            <Button
+              label={skippedCount > 0 ? 'Import the rest' : 'Try again'}
+              variant="tonal"
+              onPress={onRetry}
+            />
+          )}
+          <Button label="Done" onPress={navigateBack} />
+        </WrapRow>
       </Card>
-      {Object.entries(IMPORT_FAILURE_TEXTS).map(
-        ([cause, texts]) =>
-          failuresByCause[cause] && (
-            <Card key={cause}>
-              <Notice icon="alert-circle-outline" tone="error" {...texts} />
-              {failuresByCause[cause].map(({ file }) => (
-                <ListRow key={file.uri} icon="document-outline" title={file.fileName} />
-              ))}
-            </Card>
-          ),
-      )}
-      <WrapRow>
-        {retryableFiles.length > 0 && (
-          <Button
-            label={skippedCount > 0 ? 'Import the rest' : 'Try again'}
-            variant="tonal"
-            onPress={onRetry}
+      {causes.map((cause) => (
+        <Card key={cause}>
+          <Notice
+            icon="alert-circle-outline"
+            tone="error"
+            title={FAILURE_TITLES[cause]}
+            message={IMPORT_FAILURE_TEXTS[cause].message}
           />
-        )}
-        <Button label="Done" onPress={navigateBack} />
-      </WrapRow>
+          {failures
+            .filter(({ failure }) => failure === cause)
+            .map(({ file }) => (
+              <ListRow key={file.uri} icon="document-outline" title={file.fileName} />
+            ))}
+        </Card>
+      ))}
     </ScreenScrollView>
   );
 }
