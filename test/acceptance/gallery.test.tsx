@@ -141,6 +141,17 @@ describe('photo library', () => {
     expect(standIns.systemUi.settingsOpenCount).toBe(1);
   });
 
+  it('no longer reports a failed pick after the user has left the gallery', async () => {
+    await renderApp({ route: '/gallery', scenario: 'photo-access-denied' });
+    await pressControl('Library');
+    expect(screen.getByText('Couldn’t get your photos')).toBeVisible();
+
+    await pressControl('Inspiration');
+    await pressControl('Back');
+
+    expect(screen.queryByText('Couldn’t get your photos')).toBeNull();
+  });
+
   it('refuses a file over 100 MB', async () => {
     await pickFromLibrary([{ fileName: 'panorama.tif', bytes: new Uint8Array(100_000_001) }]);
 

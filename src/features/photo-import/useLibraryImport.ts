@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { MAX_IMPORT_COUNT } from '@/domain/photos/sourceFile';
@@ -9,6 +10,7 @@ import { type NavigationMethod, openSourceFiles } from './openSourceFiles';
 export interface LibraryImport {
   /** Stays true after the picker closes, while it copies or downloads the chosen files. */
   isOpen: boolean;
+  /** Stays true until the next attempt, or until the user leaves the screen. */
   hasFailed: boolean;
   openLibrary(): Promise<void>;
 }
@@ -17,6 +19,8 @@ export function useLibraryImport(navigationMethod: NavigationMethod): LibraryImp
   const { photoPicker } = useDependencies();
   const stores = useStores();
   const [hasFailed, setHasFailed] = useState(false);
+  const isFocused = useIsFocused();
+  if (hasFailed && !isFocused) setHasFailed(false);
 
   const { isRunning, runTask } = useExclusiveTask(async () => {
     setHasFailed(false);
