@@ -15,7 +15,7 @@ import {
   restoreFromDrive,
 } from '../support/backup';
 import { listStoredPhotos } from '../support/gallery';
-import { advanceTime, pressControl, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 describe('restore', () => {
   it('shows what the backup holds before it changes anything', async () => {
@@ -26,6 +26,17 @@ describe('restore', () => {
 
     expect(screen.getByText('4 photos')).toBeVisible();
     expect(await readJournal(standIns)).toEqual(EMPTY_JOURNAL);
+  });
+
+  it('lists the picked directory once', async () => {
+    const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
+    const directory = await standIns.directoryPicker.pickDirectory();
+    const listSpy = jest.spyOn(directory, 'listEntries');
+    standIns.directoryPicker.pickDirectory = async () => directory;
+
+    await restoreFromDrive();
+
+    expect(listSpy).toHaveBeenCalledTimes(1);
   });
 
   it('does not overwrite a spot that was edited on this phone', async () => {
@@ -92,6 +103,17 @@ describe('restore', () => {
     await restoreFromDrive();
 
     expect(await readJournal(standIns)).toEqual(intactJournal);
+  });
+
+  it('is offered on a photo whose file is missing, and brings its picture back', async () => {
+    const { standIns, photo } = await deleteFileAfterBackup();
+    await restartApp(standIns, `/photos/${photo.id}`);
+
+    await pressControl('Restore it');
+    await restoreFromDrive();
+    await pressControl('Back');
+
+    expect(screen.getByRole('img', { name: photo.title })).toBeVisible();
   });
 
   it('keeps the edited details of a photo whose file it restores', async () => {

@@ -9,7 +9,7 @@ import {
   MAX_MANIFEST_BYTE_COUNT,
 } from '@/domain/backup/manifest';
 import { parseManifest } from '@/domain/backup/parseManifest';
-import type { ExternalDirectory } from '@/services/directory-picker/DirectoryPicker';
+import type { DirectoryListing, ExternalDirectory } from '@/services/directory-picker/DirectoryPicker';
 import type { FileStorage } from '@/services/file-storage/FileStorage';
 
 /** Returns the URI of the file at `relativePath`, or null if there is none. */
@@ -32,9 +32,10 @@ function findEntry<Entry extends { name: string }>(
 }
 
 /** A path is matched against directory listings and never joined to a URI, so it cannot leave `rootDirectory`. */
-function createFileFinder(rootDirectory: ExternalDirectory): FileFinder {
-  const listEntries = memoize((directory: ExternalDirectory) => directory.listEntries());
-
+function createFileFinder(
+  rootDirectory: ExternalDirectory,
+  listEntries: (directory: ExternalDirectory) => DirectoryListing,
+): FileFinder {
   function findUri(directory: ExternalDirectory, [name = '', ...remainingNames]: string[]): string | null {
     const { files, directories } = listEntries(directory);
     if (remainingNames.length === 0) return findEntry(files, name)?.uri ?? null;
@@ -50,12 +51,14 @@ export async function openBackup(
   fileStorage: FileStorage,
   pickedDirectory: ExternalDirectory,
 ): Promise<BackupOpening> {
-  const backupDirectories = pickedDirectory
-    .listEntries()
-    .directories.filter(({ name }) => name.startsWith(BACKUP_DIRECTORY_PREFIX));
+  // A listing blocks the JavaScript thread, and in Android's Downloads it queries every descendant.
+  const listEntries = memoize((directory: ExternalDirectory) => directory.listEntries());
+  const backupDirectories = listEntries(pickedDirectory).directories.filter(({ name }) =>
+    name.startsWith(BACKUP_DIRECTORY_PREFIX),
+  );
 
   for (const directory of [pickedDirectory, ...orderBy(backupDirectories, 'name', 'desc')]) {
-    const findFileUri = createFileFinder(directory);
+    const findFileUri = createFileFinder(directory, listEntries);
     const manifestUri = findFileUri(MANIFEST_FILE_NAME);
     if (manifestUri === null) continue;
 
