@@ -28,7 +28,7 @@ describe('photo detail', () => {
   it('shows the local time of capture on a phone in another zone', async () => {
     await renderPhotoDetail(3, 'unusual-photos');
 
-    expect(screen.getByText('Sunday 21 June 2026 · 23:30 (UTC+2)')).toBeVisible();
+    expect(screen.getByText('Sunday 21 June 2026 at 23:30 (UTC+2)')).toBeVisible();
   });
 
   it('offers to add a missing location', async () => {

@@ -154,6 +154,16 @@ describe('photo editor', () => {
     expect(screen.getAllByTestId('photo-tile')[0]).toHaveTextContent(/River of copper/);
   });
 
+  it('shows a placeholder for a stored photo that fails to load', async () => {
+    await renderPhotoDetail();
+    await pressControl('Edit');
+    const editorImage = screen.getAllByTestId('photo-image', { includeHiddenElements: true }).at(-1);
+
+    fireEvent(editorImage, 'error', { nativeEvent: { error: 'decoding failed' } });
+
+    expect(screen.getByText('No preview')).toBeVisible();
+  });
+
   it('returns to the gallery after deleting a photo with unsaved edits', async () => {
     await renderPhotoDetail();
     await pressControl('Edit');

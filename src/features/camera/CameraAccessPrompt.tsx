@@ -17,7 +17,7 @@ export function CameraAccessPrompt({ canRequestAgain, onRequest }: CameraAccessP
       <EmptyState
         icon="camera-outline"
         title="Camera access is off"
-        message="Allow it to capture skies here. Your photos stay on this phone."
+        message="Turn it on to take photos in Longlight. They stay on this phone."
       >
         {canRequestAgain && <Button label="Allow camera" onPress={onRequest} />}
         <Button

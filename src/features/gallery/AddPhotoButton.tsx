@@ -50,13 +50,13 @@ export function AddPhotoButton({ library }: { library: LibraryImport }): ReactEl
           <ListRow
             icon="camera-outline"
             title="Camera"
-            subtitle="Capture the sky as it is now"
+            subtitle="Capture the sky now"
             onPress={() => chooseSource(() => router.navigate('/photos/camera'))}
           />
           <ListRow
             icon="images-outline"
             title="Library"
-            subtitle={`Choose one photo, or up to ${MAX_IMPORT_COUNT}`}
+            subtitle={`Pick up to ${MAX_IMPORT_COUNT} photos`}
             onPress={() => chooseSource(library.openLibrary)}
           />
         </Sheet>

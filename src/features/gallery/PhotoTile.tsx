@@ -63,5 +63,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: SPACING.lg,
   },
   caption: { padding: SPACING.md, paddingRight: SPACING.sm },
-  scrim: { position: 'absolute', top: -52, bottom: 0, left: 0, right: 0 },
+  scrim: { position: 'absolute', top: -SPACING.xxl, bottom: 0, left: 0, right: 0 },
 }));

@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { StatTile } from '@/components/StatTile';
-import { WrapRow } from '@/components/WrapRow';
 import { formatAperture } from '@/domain/photos/cameraSettings';
 import type { Photo } from '@/domain/photos/photo';
 import { SPACING } from '@/theme';
@@ -16,7 +14,7 @@ export function CameraCard({ photo }: { photo: Photo }): ReactElement | null {
   const { camera, lens, focalMm, aperture, shutter, iso } = photo;
   const [title, subtitle] = compact([camera, lens]);
   const settings = compact([
-    focalMm !== null && { label: 'Focal', value: `${focalMm} mm` },
+    focalMm !== null && { label: 'Focal length', value: `${focalMm} mm` },
     aperture !== null && { label: 'Aperture', value: formatAperture(aperture) },
     shutter !== null && { label: 'Shutter', value: shutter },
     iso !== null && { label: 'ISO', value: String(iso) },
@@ -27,19 +25,20 @@ export function CameraCard({ photo }: { photo: Photo }): ReactElement | null {
     <Card title="Camera">
       {title !== undefined && <ListRow icon="camera-outline" title={title} subtitle={subtitle} />}
       {settings.length > 0 && (
-        <WrapRow>
-          {/* The tiles wrap in pairs, so that the fourth is never alone in a row. */}
-          {chunk(settings, 2).map((pair, pairIndex) => (
-            <View key={pairIndex} style={styles.pair}>
-              {pair.map((setting) => (
-                <StatTile key={setting.label} {...setting} />
-              ))}
+        <View style={styles.grid}>
+          {settings.map((setting) => (
+            <View key={setting.label} style={styles.cell}>
+              <StatTile {...setting} />
             </View>
           ))}
-        </WrapRow>
+        </View>
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Two columns of equal width.
+  cell: { flexGrow: 1, flexBasis: '40%' },
+});

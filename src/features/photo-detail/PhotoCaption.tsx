@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatCaptureTime, formatUtcOffset, getCaptureIsoDate } from '@/domain/photos/captureTime';
 import type { Photo } from '@/domain/photos/photo';
-import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { getUtcOffsetMinutes } from '@/domain/time/timeZone';
 import { SPACING } from '@/theme';
@@ -14,6 +13,9 @@ import { usePhoneClock } from '../photo-editor/usePhoneClock';
 export function PhotoCaption({ photo }: { photo: Photo }): ReactElement {
   const { timeZone, uses24HourClock } = usePhoneClock();
   const isPhoneOffset = getUtcOffsetMinutes(photo.takenAtMs, timeZone) === photo.utcOffsetMinutes;
+  const offsetText = isPhoneOffset ? '' : ` (${formatUtcOffset(photo.utcOffsetMinutes)})`;
+  // No-break spaces keep the time on one line.
+  const timeText = `at ${formatCaptureTime(photo, uses24HourClock)}${offsetText}`.replaceAll(' ', '\u00A0');
 
   return (
     <View style={styles.caption}>
@@ -21,9 +23,7 @@ export function PhotoCaption({ photo }: { photo: Photo }): ReactElement {
         {photo.title}
       </Text>
       <Text color="textSecondary">
-        {formatDate(getCaptureIsoDate(photo), 'full')} ·{' '}
-        {attachUnits(formatCaptureTime(photo, uses24HourClock))}
-        {!isPhoneOffset && ` (${formatUtcOffset(photo.utcOffsetMinutes)})`}
+        {formatDate(getCaptureIsoDate(photo), 'full')} {timeText}
       </Text>
       {photo.note !== null && (
         <Text selectable style={styles.note}>

@@ -8,17 +8,18 @@ import { PhotoImage } from '../gallery/PhotoImage';
 interface EditorPreviewProps {
   uri: string;
   thumbnailUri: string | null;
+  onError?(): void;
 }
 
 /** The whole photo at a fixed height, in front of its blurred thumbnail. */
-export function EditorPreview({ uri, thumbnailUri }: EditorPreviewProps): ReactElement {
+export function EditorPreview({ uri, thumbnailUri, onError }: EditorPreviewProps): ReactElement {
   const styles = useStyles();
   return (
     <View accessible role="img" aria-label="Your photo" style={styles.frame}>
       <View style={styles.backdrop}>
         {thumbnailUri !== null && <PhotoImage uri={thumbnailUri} blurRadius={24} />}
       </View>
-      <PhotoImage uri={uri} contentFit="contain" />
+      <PhotoImage uri={uri} contentFit="contain" onError={onError} />
     </View>
   );
 }

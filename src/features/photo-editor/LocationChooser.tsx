@@ -10,7 +10,7 @@ import { MapPointPicker } from '../map-picker/MapPointPicker';
 import { SpotPickerSheet } from '../spots/SpotPickerSheet';
 import { PositionOptionRow } from './PositionOptionRow';
 
-const TITLE = 'Where was it taken?';
+const TITLE = 'Photo location';
 
 interface LocationChooserProps {
   location: PhotoLocation | null;

@@ -100,5 +100,5 @@ export function PhotoEditor({
 }
 
 const styles = StyleSheet.create({
-  saveButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg },
+  saveButton: { minHeight: MIN_TOUCH_SIZE, minWidth: 72, paddingHorizontal: SPACING.md },
 });

@@ -14,7 +14,7 @@ export function StoredPhotoEditor({ photo }: { photo: Photo }): ReactElement {
   const spots = useAppStore('spots', (state) => state.spots);
   const updatePhoto = useAppStore('photos', (state) => state.updatePhoto);
   const phoneClock = usePhoneClock();
-  const { uri } = useStoredImage(photo.filePath);
+  const { uri, onError } = useStoredImage(photo.filePath);
   const { uri: thumbnailUri } = useStoredImage(photo.thumbnailPath);
 
   return (
@@ -22,7 +22,7 @@ export function StoredPhotoEditor({ photo }: { photo: Photo }): ReactElement {
       storedPhoto={photo}
       preview={
         uri ? (
-          <EditorPreview uri={uri} thumbnailUri={thumbnailUri} />
+          <EditorPreview uri={uri} thumbnailUri={thumbnailUri} onError={onError} />
         ) : (
           <PhotoPlaceholder filePath={photo.filePath} />
         )
