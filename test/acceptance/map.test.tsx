@@ -107,6 +107,12 @@ describe('the map', () => {
     expect(getMapProps().camera).toEqual({ center: BELEM, zoom: 11 });
   });
 
+  it('is in a container that view flattening does not remove', async () => {
+    await renderApp({ route: '/map' });
+
+    expect(screen.getByTestId('map-container')).toHaveProp('collapsable', false);
+  });
+
   it('opens at the location when a link has an invalid camera', async () => {
     await renderApp({ route: '/map?latitude=91&longitude=x&zoom=11' });
 

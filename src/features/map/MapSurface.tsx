@@ -41,7 +41,14 @@ export function MapSurface({
     <View style={styles.surface}>
       {/* After a timeout the map stays mounted below the panel, so that it can still load. */}
       {MapView && (
-        <View aria-hidden={!isMapVisible(status)} onTouchStart={onTouchStart} style={styles.map}>
+        <View
+          // With view flattening, a change of `aria-hidden` would detach the map. See `GoogleMapView`.
+          collapsable={false}
+          aria-hidden={!isMapVisible(status)}
+          testID="map-container"
+          onTouchStart={onTouchStart}
+          style={styles.map}
+        >
           <MapView layer={layer} isScreenFocused={isScreenFocused} {...mapProps} />
         </View>
       )}

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import NativeMapView, { PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { createCamera, MAX_ZOOM, MIN_ZOOM } from '@/domain/map/mapCamera';
 import { useTheme } from '@/theme';
@@ -14,6 +15,7 @@ export function GoogleMapInstance({
   camera,
   layer,
   overlays,
+  isScreenFocused,
   onCameraChange,
   onLoad,
   onPress,
@@ -21,6 +23,7 @@ export function GoogleMapInstance({
   onSpotPress,
 }: MapViewProps): ReactElement {
   const theme = useTheme();
+  const shouldAnimate = !useReducedMotion() && isScreenFocused;
   const mapRef = useRef<NativeMapView>(null);
   const [initialCamera] = useState({ ...camera, heading: 0, pitch: 0 });
   const [isReady, setIsReady] = useState(false);
@@ -31,8 +34,9 @@ export function GoogleMapInstance({
     // Android ignores a camera command until the map is ready.
     if (!isReady || camera === nativeCameraRef.current) return;
     nativeCameraRef.current = camera;
-    mapRef.current?.animateCamera(camera);
-  }, [camera, isReady]);
+    if (shouldAnimate) mapRef.current?.animateCamera(camera);
+    else mapRef.current?.setCamera(camera);
+  }, [camera, isReady, shouldAnimate]);
 
   // The event's region has no zoom, and its `longitudeDelta` is negative across the antimeridian on Android.
   async function reportCamera(): Promise<void> {

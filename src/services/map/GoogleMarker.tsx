@@ -23,6 +23,7 @@ export const GoogleMarker = memo(function GoogleMarker({
   onSpotPress,
 }: GoogleMarkerProps): ReactElement {
   const [isTracking, setIsTracking] = useState(true);
+  const isSpot = marker.kind === 'spot';
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setIsTracking(false), TRACKING_DURATION_MS);
@@ -35,9 +36,10 @@ export const GoogleMarker = memo(function GoogleMarker({
       anchor={CENTER_ANCHOR}
       zIndex={MARKER_BOXES[marker.kind].zIndex}
       tracksViewChanges={isTracking}
-      tappable={marker.kind === 'spot'}
-      accessibilityLabel={marker.label}
-      onPress={marker.kind === 'spot' ? () => onSpotPress?.(marker.id) : undefined}
+      tappable={isSpot}
+      // For screen readers. `accessibilityLabel` is not passed to the marker of the Maps SDK.
+      title={isSpot ? marker.label : undefined}
+      onPress={isSpot ? () => onSpotPress?.(marker.id) : undefined}
     >
       <MarkerSymbol marker={marker} palette={palette} />
     </Marker>

@@ -11,15 +11,18 @@ interface MarkerSymbolProps {
   palette: Palette;
 }
 
-/** The map rasterises each symbol, so its box has a fixed size. Its centre is at the marker's coordinates. */
+/**
+ * The map rasterises each symbol, so its box has a fixed size. Its centre is at the marker's coordinates.
+ * React Native sorts native children by `zIndex`, and `GoogleOverlays` requires the sun to be the last child.
+ */
 export const MARKER_BOXES: Record<MapMarker['kind'], { width: number; height: number; zIndex: number }> = {
   hour: { width: 6, height: 6, zIndex: 1 },
   'hour-label': { width: 44, height: 16, zIndex: 2 },
   viewpoint: { width: 20, height: 20, zIndex: 3 },
-  sun: { width: 32, height: 32, zIndex: 4 },
-  'sun-below-horizon': { width: 14, height: 14, zIndex: 4 },
-  target: { width: 28, height: 28, zIndex: 5 },
-  spot: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, zIndex: 6 },
+  target: { width: 28, height: 28, zIndex: 4 },
+  spot: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, zIndex: 5 },
+  sun: { width: 32, height: 32, zIndex: 6 },
+  'sun-below-horizon': { width: 14, height: 14, zIndex: 6 },
 };
 
 function renderDisc(size: number, backgroundColor: string, icon?: ReactElement): ReactElement {

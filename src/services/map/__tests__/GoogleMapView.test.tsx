@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import sortBy from 'lodash/sortBy';
 import { Platform } from 'react-native';
 
 import { createCamera } from '@/domain/map/mapCamera';
@@ -9,6 +10,7 @@ import { LISBON, LONDON, NEW_YORK, OIA } from '../../../../dev/sample-data/locat
 import { getGoogleMapView } from '../getGoogleMapView';
 import { GoogleMapView } from '../GoogleMapView';
 
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 jest.mock('expo-constants', () => ({ expoConfig: {} }));
 jest.mock('react-native-maps', () => ({
   __esModule: true,
@@ -23,15 +25,16 @@ const LISBON_CAMERA = createCamera(LISBON);
 const LONDON_CAMERA = createCamera(LONDON, 11);
 const SUN_MARKER = { id: 'sun', kind: 'sun', coordinates: LISBON };
 const HOUR_MARKER = { id: 'hour-9', kind: 'hour', coordinates: LONDON };
+const SPOT_MARKER = { id: 'spot-1', kind: 'spot', coordinates: OIA, label: 'Oia' };
 const SUN_LINE = { kind: 'sun-direction', path: [LISBON, LONDON] };
 const OVERLAYS = {
   cones: [{ kind: 'sunset', outline: [LISBON, LONDON, NEW_YORK] }],
   lines: [SUN_LINE],
-  markers: [SUN_MARKER, HOUR_MARKER],
+  markers: [SUN_MARKER, SPOT_MARKER],
 };
 
 function renderMap() {
-  const nativeMap = { animateCamera: jest.fn(), getCamera: async () => LONDON_CAMERA };
+  const nativeMap = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: async () => LONDON_CAMERA };
   const onCameraChange = jest.fn();
   const createMap = ({ colorScheme = 'light', ...props } = {}) => (
     <ThemeProvider colorScheme={colorScheme}>
@@ -54,12 +57,16 @@ async function emitMapEvent(eventName) {
   await act(async () => fireEvent(screen.UNSAFE_getByType('NativeMap'), eventName));
 }
 
+/** Returns the children of the native map in the order of the native views, which is by `zIndex`. */
+function listChildren() {
+  const children = screen.UNSAFE_root.findAll(({ type }) =>
+    ['NativePolygon', 'NativePolyline', 'NativeMarker'].includes(type),
+  );
+  return sortBy(children, ({ props }) => props.zIndex ?? 0);
+}
+
 /** Returns, in order, whether each child of the native map is `kept` or newly `mounted` after `overlayChanges`. */
 function listChildUpdates(overlayChanges) {
-  const listChildren = () =>
-    screen.UNSAFE_root.findAll(({ type }) =>
-      ['NativePolygon', 'NativePolyline', 'NativeMarker'].includes(type),
-    );
   const { updateMap } = renderMap();
   const previousChildren = listChildren();
   updateMap({ overlays: { ...OVERLAYS, ...overlayChanges } });
@@ -106,6 +113,15 @@ describe('GoogleMapView', () => {
     expect(nativeMap.animateCamera).toHaveBeenCalledWith(LONDON_CAMERA);
   });
 
+  it('sets the camera without an animation in an unfocused screen', async () => {
+    const { nativeMap, updateMap } = renderMap();
+    await emitMapEvent('mapReady');
+
+    updateMap({ camera: LONDON_CAMERA, isScreenFocused: false });
+
+    expect(nativeMap.setCamera).toHaveBeenCalledWith(LONDON_CAMERA);
+  });
+
   it('does not animate to the camera that it reported', async () => {
     const { nativeMap, onCameraChange, updateMap } = renderMap();
     await emitMapEvent('mapReady');
@@ -127,6 +143,13 @@ describe('GoogleMapView', () => {
       userInterfaceStyle: 'dark',
       initialCamera: LONDON_CAMERA,
     });
+  });
+
+  it('gives only the marker of a spot a title', () => {
+    renderMap();
+
+    const markers = screen.UNSAFE_getAllByType('NativeMarker');
+    expect(markers.map(({ props }) => props.title)).toEqual(['Oia', undefined]);
   });
 
   it('stops rasterising a marker within a second', () => {
@@ -164,20 +187,20 @@ describe('the children of the native map', () => {
   });
 
   it('are mounted again from the first marker when a marker is inserted', () => {
-    const markers = [SUN_MARKER, { ...HOUR_MARKER, id: 'hour-8' }, HOUR_MARKER];
+    const markers = [SUN_MARKER, HOUR_MARKER, SPOT_MARKER];
 
     expect(listChildUpdates({ markers })).toEqual(['kept', 'kept', 'mounted', 'mounted', 'mounted']);
   });
 
   it('are kept, except the last, when the sun sets', () => {
-    const markers = [{ ...SUN_MARKER, kind: 'sun-below-horizon' }, HOUR_MARKER];
+    const markers = [{ ...SUN_MARKER, kind: 'sun-below-horizon' }, SPOT_MARKER];
 
     expect(listChildUpdates({ markers })).toEqual(['kept', 'kept', 'kept', 'mounted']);
   });
 
   it('are all kept when the sun moves', () => {
     const lines = [{ ...SUN_LINE, path: [LISBON, OIA] }];
-    const markers = [{ ...SUN_MARKER, coordinates: OIA }, HOUR_MARKER];
+    const markers = [{ ...SUN_MARKER, coordinates: OIA }, SPOT_MARKER];
 
     expect(listChildUpdates({ lines, markers })).not.toContain('mounted');
   });
