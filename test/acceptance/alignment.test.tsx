@@ -134,6 +134,14 @@ describe('the alignment finder', () => {
 
     expect(screen.getByRole('button', { name: 'Use this heading' })).toBeDisabled();
   });
+
+  it('names the other ways to choose a target on a phone without a magnetometer', async () => {
+    await openFinder({ scenario: 'no-magnetometer' });
+
+    await pressControl('Take the compass heading');
+
+    expect(screen.getByText(/Choose the target on the map, or type its bearing/)).toBeVisible();
+  });
 });
 
 describe('the point picker', () => {
@@ -147,7 +155,15 @@ describe('the point picker', () => {
     expect(screen.getByText('Next at 270° W')).toBeVisible();
   });
 
-  it('refuses the viewpoint itself as the target', async () => {
+  it('gives the distance of a point 40 m from the viewpoint in metres', async () => {
+    await openFinder();
+
+    await tapPickerMap({ latitude: LISBON.latitude, longitude: -9.1315 });
+
+    expect(screen.getByText('270° W · 40 m away')).toBeVisible();
+  });
+
+  it('rejects the viewpoint itself as the target', async () => {
     await openFinder();
 
     await tapPickerMap(LISBON);
@@ -184,7 +200,7 @@ describe('the point picker', () => {
     await enterText('Coordinates', '38.716, -9.141');
     await pressControl('Show on the map');
 
-    expect(screen.getByText('270° W · 0.9 km from your viewpoint')).toBeVisible();
+    expect(screen.getByText('270° W · 870 m away')).toBeVisible();
   });
 
   it('closes on Android back and leaves its screen open', async () => {

@@ -73,18 +73,18 @@ export function describeAlignments(
       );
       return {
         overline: `No match at ${bearing}`,
-        title: isInRange ? 'The sun steps past it' : 'The sun never gets there',
+        title: isInRange ? 'The sun steps past\u00A0it' : 'The sun never gets\u00A0there',
         detail: isInRange
           ? `No day comes within ${MATCH_TOLERANCE_DEG}°. Try moving a little.`
-          : 'Try another viewpoint or sun height.',
+          : 'Try another viewpoint or sun\u00A0height.',
       };
     }
     case 'altitude-not-reached': {
       const highestDeg = Math.min(90, 90 + AXIAL_TILT_DEG - Math.abs(query.viewpoint.latitude));
       return {
         overline: `No match at ${bearing}`,
-        title: `The sun never climbs to ${query.sunAltitudeDeg}°`,
-        detail: `It peaks at about ${Math.floor(highestDeg)}° here. Try lower.`,
+        title: `The sun never climbs\u00A0to\u00A0${query.sunAltitudeDeg}°`,
+        detail: `It peaks at about ${Math.floor(highestDeg)}° here. Try\u00A0lower.`,
       };
     }
   }

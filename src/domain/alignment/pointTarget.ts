@@ -13,12 +13,12 @@ export function isTooClose(viewpoint: Coordinates | null, point: Coordinates): b
   return viewpoint !== null && getDistance(viewpoint, point) < MIN_TARGET_DISTANCE_METERS;
 }
 
-/** Returns "299.4° WNW · 1.2 km from your viewpoint". */
+/** Returns "299.4° WNW · 1.2 km away". */
 export function describePointTarget(
   viewpoint: Coordinates,
   point: Coordinates,
   unitSystem: UnitSystem,
 ): string {
   const bearing = formatPreciseBearing(getGreatCircleBearing(viewpoint, point));
-  return `${bearing} · ${formatDistance(getDistance(viewpoint, point), unitSystem)} from your viewpoint`;
+  return `${bearing} · ${formatDistance(getDistance(viewpoint, point), unitSystem)} away`;
 }

@@ -1,10 +1,19 @@
+import round from 'lodash/round';
+
 export type UnitSystem = 'metric' | 'imperial';
 
 export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_FOOT = 0.3048;
 
-/** Returns "3.2 km", "1,240 km" or "15 mi": one decimal below 10, none above. */
+/** Returns "40 m", "3.2 km" or "1,240 km". In imperial units, a distance below 0.1 mi is in feet. */
 export function formatDistance(distanceMeters: number, unitSystem: UnitSystem): string {
   const isMetric = unitSystem === 'metric';
+  const roundedMeters = round(distanceMeters, -1);
+  if (isMetric && roundedMeters < 1000) return `${roundedMeters} m`;
+  if (!isMetric && distanceMeters < METERS_PER_MILE / 10) {
+    return `${round(distanceMeters / METERS_PER_FOOT, -1)} ft`;
+  }
+
   const distance = distanceMeters / (isMetric ? 1000 : METERS_PER_MILE);
   const digits = distance < 9.95 ? distance.toFixed(1) : formatInteger(distance);
   return `${digits} ${isMetric ? 'km' : 'mi'}`;

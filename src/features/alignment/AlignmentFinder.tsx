@@ -15,8 +15,8 @@ import { useAlignmentSearch } from './useAlignmentSearch';
 
 const INTRODUCTION: AlignmentHeadline = {
   overline: 'The next 12 months',
-  title: 'When is the sun behind it?',
-  detail: 'Choose a lighthouse, a peak or a street.',
+  title: 'When is the sun behind\u00A0it?',
+  detail: 'Choose a lighthouse, a peak or\u00A0a\u00A0street.',
 };
 
 export function AlignmentFinder({ location }: { location: ZonedCoordinates }): ReactElement {
@@ -43,7 +43,7 @@ export function AlignmentFinder({ location }: { location: ZonedCoordinates }): R
       </ScreenScrollView>
       {isMapOpen && (
         <MapPointPicker
-          title="Choose the target"
+          title="Choose a target"
           viewpoint={location}
           initialCoordinates={search?.query.point ?? null}
           onConfirm={(point) => form.applyTarget(createPointTarget(location, point))}

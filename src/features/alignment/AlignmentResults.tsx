@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { describePassage, formatBearingRange } from '@/domain/alignment/describeAlignments';
 import type { AlignmentResult } from '@/domain/alignment/findAlignments';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useForecast } from '@/state/hooks/useForecast';
 
 import { EstimateNotice } from '../attribution/EstimateNotice';
@@ -40,12 +41,12 @@ export function AlignmentResults({
         ))
       ) : (
         <>
-          <Card title="Bearings the sun does reach">
+          <Card title="Bearings it does reach">
             {result.ranges.map((range) => (
               <ListRow
                 key={range.direction}
                 icon={range.direction === 'rising' ? 'arrow-up' : 'arrow-down'}
-                title={formatBearingRange(range)}
+                title={attachUnits(formatBearingRange(range))}
                 subtitle={describePassage(range.direction, sunAltitudeDeg)}
               />
             ))}

@@ -17,7 +17,7 @@ interface HeadingSheetProps {
 
 export function HeadingSheet({ onConfirm, onClose }: HeadingSheetProps): ReactElement {
   const store = useCompassStore();
-  const isLive = useStore(store, (state) => state.status === 'live');
+  const status = useStore(store, (state) => state.status);
 
   function confirmHeading(): void {
     const headingDeg = selectRoundedHeadingDeg(store.getState());
@@ -26,15 +26,25 @@ export function HeadingSheet({ onConfirm, onClose }: HeadingSheetProps): ReactEl
     onClose();
   }
 
+  if (status === 'no-magnetometer') {
+    return (
+      <Sheet title="No compass" onClose={onClose}>
+        <Text color="textSecondary">
+          This phone has no compass sensor. Choose the target on the map, or type its bearing.
+        </Text>
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet title="Point at the target" onClose={onClose}>
+    <Sheet title="Aim at the target" onClose={onClose}>
       <Text color="textSecondary">
         Stand at the viewpoint, hold your phone flat and aim its top edge. A compass can be a few degrees out;
         the map is more exact.
       </Text>
       <CompassDial store={store} />
       <CompassNotice store={store} />
-      <Button label="Use this heading" isDisabled={!isLive} onPress={confirmHeading} />
+      <Button label="Use this heading" isDisabled={status !== 'live'} onPress={confirmHeading} />
     </Sheet>
   );
 }

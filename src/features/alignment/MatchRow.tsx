@@ -12,6 +12,7 @@ import { formatEventTime } from '@/domain/horizon/formatEventTime';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSkyScoreAt } from '@/domain/scoring/skyScore';
 import { findEventMs } from '@/domain/solar';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import type { Forecast } from '@/domain/weather/forecast';
 import { useAppStore } from '@/state/AppContext';
@@ -69,7 +70,7 @@ export function MatchRow({ location, match, forecast, isClosest = false }: Match
           )}
         </View>
         <Text variant="caption" color="textSecondary">
-          {details.join(' · ')}
+          {attachUnits(details.join(' · '))}
         </Text>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -14,6 +14,8 @@ interface TargetCardProps {
   onOpenMap(): void;
 }
 
+const COLUMN_GAP = SPACING.md;
+
 export function TargetCard({ form, onOpenMap }: TargetCardProps): ReactElement {
   const { control, submitSearch, applyTarget } = form;
   const [isCompassOpen, setIsCompassOpen] = useState(false);
@@ -21,22 +23,26 @@ export function TargetCard({ form, onOpenMap }: TargetCardProps): ReactElement {
   return (
     <Card title="Choose a target">
       <View style={styles.sources}>
-        <Button
-          label="Map"
-          accessibilityLabel="Choose the target on the map"
-          icon="map-outline"
-          variant="tonal"
-          onPress={onOpenMap}
-          style={styles.source}
-        />
-        <Button
-          label="Compass"
-          accessibilityLabel="Take the compass heading"
-          icon="compass-outline"
-          variant="tonal"
-          onPress={() => setIsCompassOpen(true)}
-          style={styles.source}
-        />
+        <View style={styles.source}>
+          <Button
+            label="Map"
+            accessibilityLabel="Choose the target on the map"
+            icon="map-outline"
+            variant="tonal"
+            onPress={onOpenMap}
+            style={styles.sourceButton}
+          />
+        </View>
+        <View style={styles.source}>
+          <Button
+            label="Compass"
+            accessibilityLabel="Take the compass heading"
+            icon="compass-outline"
+            variant="tonal"
+            onPress={() => setIsCompassOpen(true)}
+            style={styles.sourceButton}
+          />
+        </View>
       </View>
       <View style={styles.fields}>
         <View style={styles.field}>
@@ -76,8 +82,10 @@ export function TargetCard({ form, onOpenMap }: TargetCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sources: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, columnGap: SPACING.md },
-  source: { flexGrow: 1, minWidth: '47%', paddingHorizontal: SPACING.sm },
-  fields: { flexDirection: 'row', gap: SPACING.md },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginHorizontal: -COLUMN_GAP / 2 },
+  // Each button has the width of the field below it, and wraps if its label needs more.
+  source: { flexGrow: 1, minWidth: '50%', paddingHorizontal: COLUMN_GAP / 2 },
+  sourceButton: { paddingHorizontal: SPACING.xs },
+  fields: { flexDirection: 'row', gap: COLUMN_GAP },
   field: { flex: 1 },
 });

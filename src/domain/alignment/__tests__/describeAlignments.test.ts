@@ -17,8 +17,8 @@ describe('describeAlignments', () => {
   const result = { status: 'no-match', ranges: [{ direction: 'setting', minimumDeg: 190, maximumDeg: 350 }] };
 
   it.each([
-    [200, 'The sun steps past it'],
-    [185, 'The sun never gets there'],
+    [200, 'The sun steps past\u00A0it'],
+    [185, 'The sun never gets\u00A0there'],
   ])('explains no match at %d°, with sunsets from 190° to 350°, as %j', (bearingDeg, expectedTitle) => {
     const query = { viewpoint: SVALBARD, bearingDeg, point: null, sunAltitudeDeg: null };
 
