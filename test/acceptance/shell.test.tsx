@@ -92,3 +92,22 @@ describe('app shell', () => {
     expect(screen.getByRole('button', { name: 'Back up to a folder' })).toBeVisible();
   });
 });
+
+describe('drag indicator', () => {
+  it('shows on a sheet that can be dragged', async () => {
+    await renderApp();
+
+    await pressControl(/Change location$/);
+
+    expect(screen.getByTestId('drag-indicator')).toBeVisible();
+  });
+
+  it('does not show on the date sheet, which cannot be dragged', async () => {
+    await renderApp();
+
+    await pressControl(/Choose a date/);
+
+    expect(screen.getByRole('heading', { name: 'Choose a date' })).toBeVisible();
+    expect(screen.queryByTestId('drag-indicator')).toBeNull();
+  });
+});

@@ -1,10 +1,10 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, SPACING } from '@/theme';
+import { createThemedStyles, RADII, SCREEN_MARGIN, SPACING } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -37,6 +37,7 @@ export function Sheet({
   isDraggable = true,
   children,
 }: SheetProps): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -112,6 +113,7 @@ export function Sheet({
           onAccessibilityEscape={requestClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
+          {isDraggable && <View testID="drag-indicator" style={styles.dragIndicator} />}
           <View style={styles.header}>
             <Text role="heading" variant="title" style={styles.title}>
               {title}
@@ -125,8 +127,17 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.lg },
+  dragIndicator: {
+    position: 'absolute',
+    top: SPACING.sm,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.controlOutline,
+  },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
-});
+}));

@@ -2,30 +2,19 @@ import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, RADII, SPACING } from '@/theme';
+import { createThemedStyles, RADII } from '@/theme';
 
+/** Replaces the library's background, which a screen reader announces as an adjustable control. */
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={[style, styles.background]}>
-      <View style={styles.dragIndicator} />
-    </View>
-  );
+  return <View style={[style, styles.background]} />;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   background: {
-    alignItems: 'center',
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
     backgroundColor: colors.surface,
     pointerEvents: 'none',
-  },
-  dragIndicator: {
-    width: 36,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.controlOutline,
   },
 }));
