@@ -1,15 +1,26 @@
 import type { z } from 'zod';
 
+import { SECOND_MS } from '@/domain/time/units';
+
 import { rejectAfterTimeout } from '../clock/rejectAfterTimeout';
 
 /** The part of the global `fetch` that the app uses. */
 export type Fetch = (
   url: string,
   options: { headers: Record<string, string>; signal: AbortSignal },
-) => Promise<{ status: number; text(): Promise<string> }>;
+) => Promise<{ status: number; headers?: Pick<Headers, 'get'>; text(): Promise<string> }>;
 
 /** The service answered with a status other than 200. */
-export class HttpStatusError extends Error {}
+export class HttpStatusError extends Error {
+  /** Null unless the response has a `Retry-After` header with a positive number of seconds. */
+  readonly retryAfterMs: number | null;
+
+  constructor(url: string, { status, headers }: Awaited<ReturnType<Fetch>>) {
+    super(`status of ${url} must be 200, received ${status}`);
+    const retryAfterSeconds = Number(headers?.get('Retry-After'));
+    this.retryAfterMs = retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : null;
+  }
+}
 
 export const REQUEST_TIMEOUT_MS = 8000;
 
@@ -35,9 +46,7 @@ export async function fetchJson<Body>(
       headers: REQUEST_HEADERS,
       signal: controller.signal,
     });
-    if (response.status !== 200) {
-      throw new HttpStatusError(`status of ${url} must be 200, received ${response.status}`);
-    }
+    if (response.status !== 200) throw new HttpStatusError(url, response);
     return schema.parse(JSON.parse(await response.text()));
   };
 

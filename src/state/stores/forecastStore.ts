@@ -6,9 +6,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { forecastCache } from '@/data/storage/serviceCaches';
 import { type Coordinates, getLocationKey } from '@/domain/location/coordinates';
-import { containsTimestamp, type TimeInterval } from '@/domain/time/interval';
-import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
+import { SECOND_MS } from '@/domain/time/units';
 import { type Forecast, getForecastFreshness } from '@/domain/weather/forecast';
+import { createBackoff } from '@/services/http/createBackoff';
 import { HttpStatusError } from '@/services/http/fetchJson';
 
 import type { AppDependencies } from '../AppDependencies';
@@ -17,9 +17,6 @@ import type { Unsubscribe } from '../subscriptions/unsubscribe';
 
 /** How often the age of a watched forecast is checked, and so how often a request is repeated while offline. */
 export const FORECAST_CHECK_INTERVAL_MS = 30 * SECOND_MS;
-/** An error status, such as a rate limit, pauses the polling of its location. Each further one doubles the pause. */
-const INITIAL_BACKOFF_MS = MINUTE_MS;
-const MAX_BACKOFF_MS = 30 * MINUTE_MS;
 
 /** Both records are keyed by `getLocationKey`, so a late response cannot appear under another location. */
 export interface ForecastsState {
@@ -42,20 +39,8 @@ export function createForecastStore({
   clock,
 }: AppDependencies): StoreApi<ForecastsState> {
   const watchersByKey = new Map<string, { subscriberCount: number; stopPolling: Unsubscribe }>();
-  const backoffsByKey = new Map<string, TimeInterval>();
+  const backoff = createBackoff(clock);
   const enqueueTask = createTaskQueue();
-
-  function extendBackoff(key: string): void {
-    const previous = backoffsByKey.get(key);
-    const durationMs = previous ? 2 * (previous.endMs - previous.startMs) : INITIAL_BACKOFF_MS;
-    const startMs = clock.getNowMs();
-    backoffsByKey.set(key, { startMs, endMs: startMs + Math.min(durationMs, MAX_BACKOFF_MS) });
-  }
-
-  function isBackingOff(key: string): boolean {
-    const backoff = backoffsByKey.get(key);
-    return backoff !== undefined && containsTimestamp(backoff, clock.getNowMs());
-  }
 
   return createStore<ForecastsState>((set, get) => {
     const loadCache = once(async () =>
@@ -74,11 +59,11 @@ export function createForecastStore({
     async function sendRequest(locations: Coordinates[]): Promise<boolean> {
       const keys = locations.map(getLocationKey);
       const forecasts = await weatherService.getForecast(locations).catch((error: unknown) => {
-        if (error instanceof HttpStatusError) keys.forEach(extendBackoff);
+        if (error instanceof HttpStatusError) backoff.recordError(keys, error);
         return null;
       });
       if (forecasts) {
-        keys.forEach((key) => backoffsByKey.delete(key));
+        backoff.recordSuccess(keys);
         set({
           forecastsByKey: forecastCache.addEntries(
             keyValueStore,
@@ -114,11 +99,11 @@ export function createForecastStore({
       let isPolling = true;
       const refreshIfOutdated = (): void =>
         void enqueueRequest(() =>
-          isPolling && isOutdated(location) && !isBackingOff(key) ? [location] : [],
+          isPolling && isOutdated(location) && !backoff.isPaused(key) ? [location] : [],
         );
 
       // A failure from an earlier visit says nothing about the connection now, but its backoff still applies.
-      setHasFailed([key], isBackingOff(key));
+      setHasFailed([key], backoff.isPaused(key) && isOutdated(location));
       refreshIfOutdated();
       const intervalId = setInterval(refreshIfOutdated, FORECAST_CHECK_INTERVAL_MS);
       return () => {

@@ -42,6 +42,16 @@ describe('fetchJson', () => {
     );
   });
 
+  it.each([
+    [{ 'Retry-After': '120' }, 120_000],
+    [{ 'Retry-After': 'Tue, 12 Oct 2027 18:00:00 GMT' }, null],
+    [{}, null],
+  ])('rejects a rate limit with the headers %j with a retryAfterMs of %s', async (headers, expectedMs) => {
+    const request = sendRequest(async () => new Response(null, { status: 429, headers }));
+
+    await expect(request).rejects.toHaveProperty('retryAfterMs', expectedMs);
+  });
+
   describe.each([
     ['no response', createPendingPromise],
     ['a stalled body', fetchStalledBody],

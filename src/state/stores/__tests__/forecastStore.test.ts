@@ -20,10 +20,11 @@ const LISBON_KEY = '38.72,-9.13';
 function createFixture(keyValueStore = createMemoryKeyValueStore()) {
   const clock = createClockStandIn();
   const network = createNetworkStandIn(clock);
-  const weatherService = createOpenMeteoWeatherService(network.fetch, clock);
+  const fetch = jest.fn(network.fetch);
+  const weatherService = createOpenMeteoWeatherService(fetch, clock);
   const { getState } = createForecastStore({ clock, keyValueStore, weatherService });
   const listRequestedLatitudes = () => network.requests.map(({ url }) => url.searchParams.get('latitude'));
-  return { network, keyValueStore, getState, listRequestedLatitudes };
+  return { network, fetch, keyValueStore, getState, listRequestedLatitudes };
 }
 
 beforeEach(() => jest.useFakeTimers({ now: Date.parse(LISBON_EVENING) }));
@@ -215,5 +216,56 @@ describe('watchForecast after a rate limit', () => {
     await jest.advanceTimersByTimeAsync(FORECAST_CHECK_INTERVAL_MS);
 
     expect(network.requests).toHaveLength(2);
+  });
+});
+
+describe('watchForecast after a Retry-After of one hour', () => {
+  async function exceedQuota({ fetch, getState }) {
+    fetch.mockResolvedValueOnce(new Response(null, { status: 429, headers: { 'Retry-After': '3600' } }));
+    await getState().fetchForecasts([LISBON]);
+  }
+
+  it.each([
+    [59, 0],
+    [60, 1],
+  ])('has, after %d minutes, a retry count of %d', async (elapsedMinutes, expectedCount) => {
+    const fixture = createFixture();
+    await exceedQuota(fixture);
+
+    fixture.getState().watchForecast(LISBON);
+    await jest.advanceTimersByTimeAsync(elapsedMinutes * MINUTE_MS);
+
+    expect(fixture.network.requests).toHaveLength(expectedCount);
+  });
+
+  it('does not request another location', async () => {
+    const fixture = createFixture();
+    await exceedQuota(fixture);
+
+    fixture.getState().watchForecast(LONDON);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.network.requests).toEqual([]);
+  });
+
+  it('reports no failure for another location whose forecast is fresh', async () => {
+    const fixture = createFixture();
+    await fixture.getState().fetchForecasts([LONDON]);
+    await exceedQuota(fixture);
+
+    fixture.getState().watchForecast(LONDON);
+
+    expect(fixture.getState().hasFailedByKey[getLocationKey(LONDON)]).toBe(false);
+  });
+
+  it('resumes once a refresh by the user has succeeded', async () => {
+    const fixture = createFixture();
+    await exceedQuota(fixture);
+    await fixture.getState().fetchForecasts([LISBON]);
+
+    fixture.getState().watchForecast(LONDON);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fixture.listRequestedLatitudes()).toContain('51.50');
   });
 });
