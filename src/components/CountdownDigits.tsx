@@ -15,9 +15,9 @@ export function CountdownDigits({ remainingMs }: { remainingMs: number }): React
     <Text role="timer" aria-label={spokenText} variant="display" color="onSky" isTabular>
       {parts.map(({ digits, unit }, index) => (
         <Fragment key={unit}>
-          {digits}
+          {index === 0 ? digits : ` ${digits}`}
           <Text variant="title" color="onSky">
-            {index === 0 ? `${unit} ` : unit}
+            {unit}
           </Text>
         </Fragment>
       ))}

@@ -29,5 +29,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
   },
 });
