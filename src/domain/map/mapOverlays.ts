@@ -12,6 +12,8 @@ export interface MapLine {
 }
 
 export const SUN_MARKER_ID = 'sun';
+/** In points. */
+export const HOUR_LABEL_WIDTH = 44;
 
 export interface MapMarker {
   /** Unique within one map. For a spot it is the spot's id. */

@@ -1,10 +1,18 @@
-import { computeDestinationPoint, getGreatCircleBearing } from 'geolib';
+import { computeDestinationPoint, getDistance, getGreatCircleBearing } from 'geolib';
+import sortBy from 'lodash/sortBy';
 
 import { CONE_HALF_ANGLE_DEG, listHorizonEvents } from '../horizon/horizonEvents';
 import { isSunUp } from '../horizon/isSunUp';
+import type { Coordinates } from '../location/coordinates';
 import { RADIANS_PER_DEGREE } from '../math/angles';
 import type { SunDay, SunPosition } from '../solar';
-import { type MapCone, type MapMarker, type MapOverlays, SUN_MARKER_ID } from './mapOverlays';
+import {
+  HOUR_LABEL_WIDTH,
+  type MapCone,
+  type MapMarker,
+  type MapOverlays,
+  SUN_MARKER_ID,
+} from './mapOverlays';
 import { type OverlayFrame, projectSunPosition, traceRay } from './overlayFrame';
 import type { HourMark, SunPath } from './sunPath';
 
@@ -21,14 +29,8 @@ function buildCones({ viewpoint, rayLengthMeters }: OverlayFrame, sunDay: SunDay
   }));
 }
 
-function buildHourMarkers(
-  frame: OverlayFrame,
-  { hour, position, nextPosition, label }: HourMark,
-): MapMarker[] {
+function getLabelCoordinates(frame: OverlayFrame, { position, nextPosition }: HourMark): Coordinates {
   const coordinates = projectSunPosition(frame, position);
-  const hourMarker: MapMarker = { id: `hour-${hour}`, kind: 'hour', coordinates };
-  if (label === null) return [hourMarker];
-
   // The path runs clockwise in the northern hemisphere, so its outside is to the left of the direction of travel.
   const travelBearingDeg = getGreatCircleBearing(coordinates, projectSunPosition(frame, nextPosition));
   const outwardBearingDeg = travelBearingDeg + (frame.viewpoint.latitude < 0 ? 90 : -90);
@@ -36,12 +38,27 @@ function buildHourMarkers(
     LABEL_DISTANCE.horizontal * Math.sin(outwardBearingDeg * RADIANS_PER_DEGREE),
     LABEL_DISTANCE.vertical * Math.cos(outwardBearingDeg * RADIANS_PER_DEGREE),
   );
-  const labelCoordinates = computeDestinationPoint(
-    coordinates,
-    labelDistance * frame.metersPerPoint,
-    outwardBearingDeg,
-  );
-  return [hourMarker, { id: `hour-label-${hour}`, kind: 'hour-label', coordinates: labelCoordinates, label }];
+  return computeDestinationPoint(coordinates, labelDistance * frame.metersPerPoint, outwardBearingDeg);
+}
+
+function buildHourMarker(frame: OverlayFrame, { hour, position }: HourMark): MapMarker {
+  return { id: `hour-${hour}`, kind: 'hour', coordinates: projectSunPosition(frame, position) };
+}
+
+/** In the tropics the hours near sunrise and sunset are close together. Of two overlapping labels, the one nearer noon is kept. */
+function buildHourLabels(frame: OverlayFrame, hourMarks: readonly HourMark[]): MapMarker[] {
+  const labelWidthMeters = HOUR_LABEL_WIDTH * frame.metersPerPoint;
+  const markers: MapMarker[] = [];
+  for (const hourMark of sortBy(hourMarks, ({ position }) => -position.altitudeDeg)) {
+    const { hour, label } = hourMark;
+    if (label === null) continue;
+    const coordinates = getLabelCoordinates(frame, hourMark);
+    const isOverlapping = markers.some(
+      (marker) => getDistance(marker.coordinates, coordinates) < labelWidthMeters,
+    );
+    if (!isOverlapping) markers.push({ id: `hour-label-${hour}`, kind: 'hour-label', coordinates, label });
+  }
+  return markers;
 }
 
 /** Returns the overlays that hold for the whole day: the cones, the sun path with its hour marks, and the viewpoint. */
@@ -51,7 +68,8 @@ export function buildDayOverlays(frame: OverlayFrame, sunDay: SunDay, sunPath: S
     cones: buildCones(frame, sunDay),
     lines: path.length > 0 ? [{ kind: 'sun-path', path }] : [],
     markers: [
-      ...sunPath.hourMarks.flatMap((hourMark) => buildHourMarkers(frame, hourMark)),
+      ...sunPath.hourMarks.map((hourMark) => buildHourMarker(frame, hourMark)),
+      ...buildHourLabels(frame, sunPath.hourMarks),
       { id: 'viewpoint', kind: 'viewpoint', coordinates: frame.viewpoint },
     ],
   };

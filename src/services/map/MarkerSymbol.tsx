@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import type { MapMarker } from '@/domain/map/mapOverlays';
+import { HOUR_LABEL_WIDTH, type MapMarker } from '@/domain/map/mapOverlays';
 import { MIN_TOUCH_SIZE, type Palette, RADII, TEXT_VARIANTS } from '@/theme';
 import { MARKER_COLORS } from '@/theme/mapColors';
 
@@ -17,7 +17,7 @@ interface MarkerSymbolProps {
  */
 export const MARKER_BOXES: Record<MapMarker['kind'], { width: number; height: number; zIndex: number }> = {
   hour: { width: 6, height: 6, zIndex: 1 },
-  'hour-label': { width: 44, height: 16, zIndex: 2 },
+  'hour-label': { width: HOUR_LABEL_WIDTH, height: 16, zIndex: 2 },
   viewpoint: { width: 20, height: 20, zIndex: 3 },
   target: { width: 28, height: 28, zIndex: 4 },
   spot: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, zIndex: 5 },
