@@ -1,4 +1,4 @@
-import { LISBON } from '../sample-data/locations';
+import { LISBON, REINE } from '../sample-data/locations';
 import { createSampleSpot, GRACA_SPOT } from '../sample-data/sampleSpots';
 import type { Scenario } from './Scenario';
 import { seedActiveLocation, seedSpots } from './seedStorage';
@@ -7,6 +7,7 @@ const NEARBY_SPOTS = [
   createSampleSpot(5, { ...LISBON, name: 'Jardim do Torel', latitude: 38.7193, longitude: -9.1409 }),
   createSampleSpot(6, { ...LISBON, name: 'Portas do Sol', latitude: 38.7125, longitude: -9.1302 }),
 ];
+const FJORD_SPOT = { ...createSampleSpot(7, REINE), eastRidgeDeg: 45, westRidgeDeg: 1 };
 
 export const HORIZON_SCENARIOS = {
   'nearby-spots': {
@@ -14,6 +15,19 @@ export const HORIZON_SCENARIOS = {
     async prepareStandIns(standIns) {
       await seedSpots(standIns, [GRACA_SPOT, ...NEARBY_SPOTS]);
       await seedActiveLocation(standIns, GRACA_SPOT);
+    },
+  },
+  'arctic-ridge': {
+    description: 'A spot with 12-hour times whose last direct sun is after midnight in early July',
+    async prepareStandIns(standIns) {
+      await seedSpots(standIns, [FJORD_SPOT]);
+      await seedActiveLocation(standIns, FJORD_SPOT);
+      standIns.location.position = REINE;
+      standIns.device.locale = {
+        ...standIns.device.locale,
+        timeZone: REINE.timeZone,
+        uses24HourClock: false,
+      };
     },
   },
   'no-map-key': {

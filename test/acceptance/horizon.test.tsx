@@ -87,6 +87,12 @@ describe('the countdown card', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/^12h 3\dm$/);
   });
 
+  it('gives the weekday of a sunrise that is not today', async () => {
+    await renderApp({ now: '2027-10-12T22:00:00Z' });
+
+    expect(screen.getByText(/^Wed 07:43/)).toBeVisible();
+  });
+
   it('gives the date of the next sunset in a midnight sun south of the Arctic Circle', async () => {
     await renderApp({ position: { latitude: 65.96, longitude: 29.19 }, now: '2015-06-16T12:00:00Z' });
 
@@ -171,6 +177,12 @@ describe('direct sun on Horizon', () => {
 
     expect(screen.getByText('Last direct sun')).toBeVisible();
     expect(screen.getByText('17:36')).toBeVisible();
+  });
+
+  it('marks a last direct sun after midnight with "+1 day"', async () => {
+    await renderApp({ scenario: 'arctic-ridge', now: '2027-07-05T10:00:00Z' });
+
+    expect(screen.getByText('+1 day')).toBeVisible();
   });
 
   it('says when the sun does not clear a ridge', async () => {

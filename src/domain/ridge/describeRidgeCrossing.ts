@@ -1,5 +1,5 @@
 import type { SunDay } from '../solar';
-import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
+import { type ClockFormat, formatClockTime, formatDayOffset } from '../time/formatClockTime';
 import { formatDuration, getRoundedDurationMs } from '../time/formatDuration';
 import type { DirectSun, RidgeCrossing } from './directSun';
 
@@ -10,6 +10,8 @@ export interface RidgeCrossingText {
   title: string;
   /** "17:36", "None" or "All day" */
   value: string;
+  /** "+1 day" when `value` is after midnight. */
+  note: string | null;
   /** "1 h 6 min before sunset · 10° ridge" */
   detail: string;
   /** Stands alone, without a full stop: "Last direct sun at 17:36". */
@@ -41,17 +43,18 @@ export function describeRidgeCrossing(
   switch (crossing.status) {
     case 'crosses': {
       const value = formatClockTime(crossing.timestampMs, clockFormat);
+      const note = formatDayOffset(crossing.timestampMs, sunDay.isoDate, clockFormat.timeZone);
       const offset = describeHorizonOffset(side, crossing.timestampMs, sunDay);
       const detail = offset ? `${offset} · ${angle} ridge` : `${angle} ${direction} ridge`;
-      return { title, value, detail, sentence: `${title} at ${value}` };
+      return { title, value, note, detail, sentence: `${title} at ${value}` };
     }
     case 'never-clears': {
       const sentence = `The sun does not clear the ${angle} ${direction} ridge`;
-      return { title, value: 'None', detail: sentence, sentence };
+      return { title, value: 'None', note: null, detail: sentence, sentence };
     }
     case 'stays-above': {
       const sentence = `The sun stays above the ${angle} ${direction} ridge`;
-      return { title, value: 'All day', detail: sentence, sentence };
+      return { title, value: 'All day', note: null, detail: sentence, sentence };
     }
   }
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { describeRidgeCrossing, type RidgeSide } from '@/domain/ridge/describeRidgeCrossing';
 import { computeDirectSun } from '@/domain/ridge/directSun';
@@ -10,6 +8,8 @@ import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
 import { useSunDay } from '@/state/hooks/useSunDays';
+
+import { DirectSunRow } from './DirectSunRow';
 
 const RIDGE_SIDES: readonly RidgeSide[] = ['first', 'last'];
 
@@ -26,17 +26,10 @@ export function DirectSunCard({ location }: { location: ZonedCoordinates }): Rea
       {RIDGE_SIDES.map((side) => {
         const crossing = directSun[side];
         if (!crossing) return null;
-        const { title, value, detail } = describeRidgeCrossing(side, crossing, sunDay, clockFormat);
         return (
-          <ListRow
+          <DirectSunRow
             key={side}
-            title={title}
-            subtitle={detail}
-            trailing={
-              <Text variant="heading" isTabular>
-                {value}
-              </Text>
-            }
+            crossingText={describeRidgeCrossing(side, crossing, sunDay, clockFormat)}
           />
         );
       })}

@@ -6,6 +6,9 @@ import { HORIZON_EVENT_LABELS, type HorizonEvent } from '@/domain/horizon/horizo
 import { formatBearing } from '@/domain/location/bearing';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { formatClockTime, formatDayOffset } from '@/domain/time/formatClockTime';
+import { formatDate } from '@/domain/time/formatDate';
+import { getDisplayedIsoDate } from '@/domain/time/isoDate';
+import { useTodayIsoDate } from '@/state/hooks/useClock';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
 
@@ -23,18 +26,22 @@ export function EventSummary({ location, event, hasCountdown }: EventSummaryProp
   const clockTime = formatClockTime(timestampMs, useClockFormat(location.timeZone));
   const [digits, meridiem] = clockTime.split(' ');
   const dayOffset = formatDayOffset(timestampMs, isoDate, location.timeZone);
+  const clockIsoDate = getDisplayedIsoDate(timestampMs, location.timeZone);
+  const isToday = useTodayIsoDate(location.timeZone) === clockIsoDate;
+  // The weekday distinguishes tomorrow's sunrise from today's, which the compass card lists.
+  const countdownTime = isToday ? clockTime : `${formatDate(clockIsoDate, 'weekday')} ${clockTime}`;
 
   return (
     <>
       <View style={styles.titleRow}>
-        <Text role="heading" variant="label" color="onSky">
+        <Text role="heading" variant="label" color="onSky" style={styles.title}>
           {HORIZON_EVENT_LABELS[kind]}
           {hasCountdown ? ' in' : dayOffset && ` (${dayOffset})`}
         </Text>
         <EventBadge
           location={location}
           event={event}
-          detail={hasCountdown ? clockTime : formatBearing(bearingDeg)}
+          detail={hasCountdown ? countdownTime : formatBearing(bearingDeg)}
         />
       </View>
       {hasCountdown ? (
@@ -59,8 +66,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     gap: SPACING.xs,
   },
+  title: { flexGrow: 1 },
   source: { position: 'absolute', right: SPACING.xl, bottom: 3 },
 });

@@ -16,6 +16,7 @@ describe('describeRidgeCrossing', () => {
     expect(describeRidge('last', 10)).toEqual({
       title: 'Last direct sun',
       value: '17:36',
+      note: null,
       detail: '1 h 6 min before sunset · 10° ridge',
       sentence: 'Last direct sun at 17:36',
     });
@@ -30,6 +31,10 @@ describe('describeRidgeCrossing', () => {
 
   it('omits the comparison on a day without a sunset', () => {
     expect(describeRidge('last', 10, REINE, '2027-06-21').detail).toBe('10° western ridge');
+  });
+
+  it('marks a crossing after midnight with "+1 day"', () => {
+    expect(describeRidge('last', 1, REINE, '2027-07-05').note).toBe('+1 day');
   });
 
   it('says that the sun does not clear a ridge above its noon altitude', () => {
