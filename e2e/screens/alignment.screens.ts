@@ -38,7 +38,10 @@ defineScreenStates('alignment', [
     route,
     scenario: 'empty',
     position: SVALBARD,
-    reachState: (page) => searchBearing(page, '200', '5'),
+    async reachState(page) {
+      await searchBearing(page, '201', '5');
+      await page.getByText('The sun steps past it').waitFor();
+    },
   },
   { name: 'sun-height', route, reachState: (page) => searchBearing(page, '250', '12.5') },
   { name: 'sun-too-low', route, reachState: (page) => searchBearing(page, '180', '80') },

@@ -13,7 +13,7 @@ jest.mock('expo-haptics', () => ({
 }));
 
 const STATIC_DIAL_LABEL = 'Compass, fixed with north up';
-const CALIBRATION_HINT = 'The compass needs calibrating';
+const CALIBRATION_HINT = 'Calibrate the compass';
 
 async function emitHeadings(standIns, ...headingsDeg) {
   for (const headingDeg of headingsDeg) {
@@ -140,9 +140,9 @@ describe('the heading subscription', () => {
 
 describe('the static dial', () => {
   it.each([
-    ['no-magnetometer', 'This phone has no compass sensor'],
-    ['no-true-heading', 'Can’t find true north yet'],
-    ['offline-location-denied', 'The live compass needs location access'],
+    ['no-magnetometer', 'No compass sensor'],
+    ['no-true-heading', 'Can’t find true north'],
+    ['offline-location-denied', 'The compass needs location access'],
   ])('says why it is north up in scenario %s', async (scenario, expectedReason) => {
     await renderApp({ scenario });
 
@@ -164,7 +164,7 @@ describe('the static dial', () => {
 
     await advanceTime(4 * SECOND_MS);
 
-    expect(screen.getByText('Can’t find true north yet')).toBeVisible();
+    expect(screen.getByText('Can’t find true north')).toBeVisible();
   });
 
   it('becomes live when the user allows location access', async () => {

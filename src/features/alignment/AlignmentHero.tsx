@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import type { AlignmentHeadline } from '@/domain/alignment/describeAlignments';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, RADII } from '@/theme';
 import { SKIES } from '@/theme/skyColors';
 
@@ -41,7 +42,7 @@ export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): Reac
         <Text variant="title" color="onSky">
           {headline.title}
         </Text>
-        <Text color="onSky">{headline.detail}</Text>
+        <Text color="onSky">{attachUnits(headline.detail)}</Text>
       </View>
     </View>
   );

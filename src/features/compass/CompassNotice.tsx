@@ -27,7 +27,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
         <Notice
           icon="infinite-outline"
           tone="primary"
-          title="The compass needs calibrating"
+          title="Calibrate the compass"
           message="Move your phone in a figure of eight, away from metal, then hold it flat."
         />
       ) : null;
@@ -35,7 +35,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
       return (
         <Notice
           icon="compass-outline"
-          title="This phone has no compass sensor"
+          title="No compass sensor"
           message="The dial stays north up. Point the top of your phone north to use it."
         />
       );
@@ -43,7 +43,7 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
       return (
         <Notice
           icon="compass-outline"
-          title="Can’t find true north yet"
+          title="Can’t find true north"
           message="The dial stays north up for now. Check that location services are on."
         />
       );
@@ -51,8 +51,8 @@ export function CompassNotice({ store }: { store: CompassStore }): ReactElement 
       return (
         <Notice
           icon="lock-closed-outline"
-          title="The live compass needs location access"
-          message="Your phone uses its position to find true north. Until then the dial stays north up."
+          title={'The compass needs location\u00A0access'}
+          message="Your phone uses its position to find true north. Without it, the dial stays north up."
           action={
             isPermissionBlocked
               ? { label: 'Open Settings', onPress: systemUi.openAppSettings }

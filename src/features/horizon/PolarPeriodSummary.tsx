@@ -28,7 +28,7 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
   return (
     <View style={styles.summary}>
       <Text role="heading" variant="title" color="onSky" style={styles.title}>
-        {POLAR_MESSAGES[polarState]}
+        {POLAR_MESSAGES[polarState].replace('(polar ', '(polar\u00A0')}
       </Text>
       <Badge tone="sky" label={describeNextEvent(nextEventMs)} />
     </View>

@@ -40,8 +40,8 @@ export function PointForm({ initialPoint, viewpoint, onConfirm, onShowOnMap }: P
           control={control}
           name="coordinates"
           label="Coordinates"
-          placeholder="38.716, -9.131"
-          hint="Latitude, then longitude. You can paste them from a maps app."
+          placeholder="Latitude, longitude"
+          hint="For example 38.716, −9.131. You can paste them from a maps app."
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           returnKeyType="done"

@@ -71,13 +71,17 @@ export function PointMap({
           isDisabled={!point || isTooClose(viewpoint, point)}
           onPress={() => point && onConfirm(point)}
         />
-        <Button label="Type coordinates" variant="plain" onPress={onTypeCoordinates} />
+        <Button
+          label="Type coordinates"
+          variant={isMapVisible(status) ? 'plain' : 'tonal'}
+          onPress={onTypeCoordinates}
+        />
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SCREEN_MARGIN },
-  readout: { gap: 2, paddingVertical: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
+  readout: { gap: 2, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

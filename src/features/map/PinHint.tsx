@@ -7,7 +7,7 @@ import { SPACING } from '@/theme';
 export function PinHint(): ReactElement {
   return (
     <Text variant="caption" color="textSecondary" align="center" style={styles.hint}>
-      Long-press the map to drop a pin
+      {'Long-press the map to drop\u00A0a\u00A0pin'}
     </Text>
   );
 }

@@ -46,5 +46,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: SPACING.lg,
     backgroundColor: colors.blueContainer,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingVertical: SPACING.xs },
 }));
