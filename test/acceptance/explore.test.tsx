@@ -7,6 +7,7 @@ import { createRepositories } from '@/data/repositories/createRepositories';
 import { MINUTE_MS } from '@/domain/time/units';
 
 import { SVALBARD } from '../../dev/sample-data/locations';
+import { seedArticleReads } from '../../dev/scenarios/seedProgress';
 import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { scrollArticle } from '../support/scrollArticle';
 
@@ -81,6 +82,12 @@ describe('famous locations', () => {
 
     expect(screen.getByText('Today there · Wed 13 Oct')).toBeVisible();
     expect(screen.getByText('Sunset 19:06')).toBeVisible();
+  });
+
+  it('gives the date of the next sunrise in polar night', async () => {
+    await renderApp({ route: '/famous-locations/north-cape', now: '2027-12-21T12:00:00Z' });
+
+    expect(screen.getByText(/The next sunrise is on 2\d Jan/)).toBeVisible();
   });
 
   it('saves a spot with the source famous', async () => {
@@ -200,7 +207,22 @@ describe('articles', () => {
     expect(screen.queryByText('Finished')).toBeNull();
   });
 
-  it('opens its example place and date in Golden Hour', async () => {
+  it('offers the first unread article after the last one', async () => {
+    await renderApp({
+      route: '/articles/polar-photography',
+      prepareStandIns: (standIns) => seedArticleReads(standIns, 1),
+    });
+
+    expect(screen.getByRole('button', { name: /^Polar night/ })).toBeVisible();
+  });
+
+  it('offers no article after the last one when the others are read', async () => {
+    await renderApp({ route: '/articles/polar-photography', scenario: 'near-unlock' });
+
+    expect(screen.queryByText('Read next')).toBeNull();
+  });
+
+  it('opens its example location and date in Golden Hour', async () => {
     const { getPathname } = await renderApp({ route: '/explore' });
     await pressControl(new RegExp(ARTICLE_TITLE));
 

@@ -1,3 +1,4 @@
+import { getYear } from '@/domain/light-calendar/calendarDates';
 import type { IsoDate } from '@/domain/time/isoDate';
 
 import type { Article } from './Article';
@@ -29,7 +30,7 @@ export function countArticleWords({ introduction, sections }: Article): number {
 
 /** Returns the next occurrence of the article's example day, which can be `todayIsoDate` itself. */
 export function getExampleIsoDate({ example }: Article, todayIsoDate: IsoDate): IsoDate {
-  const year = Number(todayIsoDate.slice(0, 4));
+  const year = getYear(todayIsoDate);
   const isoDateThisYear = `${year}-${example.monthDay}`;
   return isoDateThisYear >= todayIsoDate ? isoDateThisYear : `${year + 1}-${example.monthDay}`;
 }

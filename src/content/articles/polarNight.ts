@@ -2,7 +2,7 @@ import type { Article } from './Article';
 
 export const POLAR_NIGHT_ARTICLE: Article = {
   id: 'polar-night',
-  title: 'Polar night: a winter without sunrise',
+  title: 'Polar night: a winter with no sunrise',
   introduction:
     'Late in October, in the middle of Svalbard, the sun lifts its upper edge over the horizon for the last time that year. The next sunrise is nearly four months away. This is polar night: any stretch of more than 24 hours in which the sun does not come up.',
   example: {

@@ -25,13 +25,13 @@ export const POLAR_TWILIGHTS_ARTICLE: Article = {
     {
       heading: 'Nautical: a glow in the south',
       paragraphs: [
-        'From there to about 78.6°, the noon sun stays between 6° and 12° below the horizon. Mountains are outlines against deep blue, and the brighter stars shine at lunchtime. Longyearbyen lies just inside this zone. From the middle of November to the end of January it has no civil twilight at all, and a full moon on snow gives more light than the midwinter noon.',
+        'From about 72.6° to 78.6° of latitude, the noon sun stays between 6° and 12° below the horizon. Mountains are outlines against deep blue, and the brighter stars shine at lunchtime. Longyearbyen lies just inside this zone. From the middle of November to the end of January it has no civil twilight at all, and a full moon on snow gives more light than the midwinter noon.',
       ],
     },
     {
       heading: 'Astronomical, and true night',
       paragraphs: [
-        'Between 12° and 18° down, the sun leaves only a faint stain on the horizon, which a camera finds more easily than the eye. For full darkness around the clock you must go beyond about 84.6°. In the north there is only sea ice there. In the south there is the research station at the Pole, where true night lasts about eleven weeks.',
+        'Between 12° and 18° down, the sun leaves only a faint stain on the horizon, which a camera finds more easily than the eye. For full darkness around the clock you must go beyond about 84.6° of latitude. In the north that is all sea ice. In the south there is the research station at the Pole, where true night lasts about eleven weeks.',
         'So choose your latitude by the colour you want, and be ready well before solar noon. In the Arctic, face south for gold, north for pink, and stay on afterwards for the blue.',
       ],
     },

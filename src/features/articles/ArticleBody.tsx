@@ -5,6 +5,7 @@ import { FullWidthArtwork } from '@/components/artwork/FullWidthArtwork';
 import { ARTICLE_SCENES } from '@/components/artwork/scenes/articleScenes';
 import { Text } from '@/components/Text';
 import type { Article } from '@/content/articles';
+import { attachLastWord } from '@/content/attachLastWord';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { RADII, SPACING } from '@/theme';
 
@@ -16,7 +17,7 @@ export function ArticleBody({ article }: { article: Article }): ReactElement {
       <FullWidthArtwork createScene={ARTICLE_SCENES[article.id]} borderRadius={RADII.hero} />
       <View style={styles.section}>
         <Text role="heading" variant="title" style={styles.title}>
-          {article.title}
+          {attachLastWord(article.title)}
         </Text>
         <Text style={styles.paragraph}>{attachUnits(article.introduction)}</Text>
       </View>
@@ -24,7 +25,7 @@ export function ArticleBody({ article }: { article: Article }): ReactElement {
       {article.sections.map(({ heading, paragraphs }) => (
         <View key={heading} style={styles.section}>
           <Text role="heading" variant="title" style={styles.heading}>
-            {heading}
+            {attachLastWord(heading)}
           </Text>
           {paragraphs.map((paragraph) => (
             <Text key={paragraph} style={styles.paragraph}>

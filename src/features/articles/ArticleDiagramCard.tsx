@@ -6,6 +6,8 @@ import { Card } from '@/components/Card';
 import { YearLightChart } from '@/components/charts/YearLightChart';
 import { Text } from '@/components/Text';
 import { type Article, getExampleIsoDate } from '@/content/articles';
+import { attachLastWord } from '@/content/attachLastWord';
+import { getYear } from '@/domain/light-calendar/calendarDates';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { useStores } from '@/state/AppContext';
@@ -22,7 +24,6 @@ export function ArticleDiagramCard({ article }: { article: Article }): ReactElem
   const stores = useStores();
   const { uses24HourClock } = useClockFormat(location.timeZone);
   const isoDate = getExampleIsoDate(article, useTodayIsoDate(location.timeZone));
-  const year = Number(isoDate.slice(0, 4));
   const dayMonth = attachUnits(formatDate(isoDate, 'dayMonth'));
 
   function openExample(): void {
@@ -36,12 +37,16 @@ export function ArticleDiagramCard({ article }: { article: Article }): ReactElem
       title={`${location.name} · ${diagram.kind === 'year' ? 'a year of light' : `sun altitude on ${dayMonth}`}`}
     >
       {diagram.kind === 'year' ? (
-        <YearLightChart location={location} year={year} uses24HourClock={uses24HourClock} />
+        <YearLightChart location={location} year={getYear(isoDate)} uses24HourClock={uses24HourClock} />
       ) : (
         <DayDiagram location={location} isoDate={isoDate} />
       )}
       <Text variant="caption">{diagram.caption}</Text>
-      <Button label={`See ${dayMonth} in Golden Hour`} variant="tonal" onPress={openExample} />
+      <Button
+        label={attachLastWord(`See ${dayMonth} in Golden Hour`)}
+        variant="tonal"
+        onPress={openExample}
+      />
     </Card>
   );
 }

@@ -12,18 +12,18 @@ import { SPACING } from '@/theme';
 import { ArticleBody } from './ArticleBody';
 import { ArticleRow } from './ArticleRow';
 import { ReadStatus } from './ReadStatus';
+import { useNextArticle } from './useNextArticle';
 import { useScrollEnd } from './useScrollEnd';
 
 export function ArticleReader({ article }: { article: Article }): ReactElement {
   const { hasReachedEnd, scrollViewProps, onFooterLayout } = useScrollEnd();
-  const articleIndex = ARTICLES.indexOf(article);
-  const nextArticle = ARTICLES[articleIndex + 1];
+  const nextArticle = useNextArticle(article);
 
   return (
     <Screen>
       <StackHeader
         title="Polar science"
-        subtitle={`${articleIndex + 1} of ${ARTICLES.length} · ${formatReadingTime(article)}`}
+        subtitle={`${ARTICLES.indexOf(article) + 1} of ${ARTICLES.length} · ${formatReadingTime(article)}`}
       />
       <ScreenScrollView {...scrollViewProps}>
         <ArticleBody article={article} />

@@ -7,6 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type Article, formatReadingTime } from '@/content/articles';
+import { attachLastWord } from '@/content/attachLastWord';
 import { RADII, SPACING } from '@/theme';
 
 import { useIsArticleRead } from './useIsArticleRead';
@@ -27,7 +28,7 @@ export function ArticleRow({ article, onPress }: { article: Article; onPress(): 
         <Artwork createScene={ARTICLE_SCENES[article.id]} height={THUMBNAIL_SIZE} />
       </View>
       <View style={styles.texts}>
-        <Text variant="label">{article.title}</Text>
+        <Text variant="label">{attachLastWord(article.title)}</Text>
         <Text variant="caption" color="textSecondary">
           {readingTime}
         </Text>

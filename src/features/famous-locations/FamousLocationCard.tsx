@@ -9,6 +9,7 @@ import { FAMOUS_LOCATION_SCENES } from '@/components/artwork/scenes/famousLocati
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { FamousLocation } from '@/content/famous-locations';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
@@ -30,7 +31,7 @@ export function FamousLocationCard({
   const styles = useStyles();
   const { colors } = useTheme();
   const { spot, saveSpot } = useFamousSpot(location);
-  const { sunsetText } = useTodaySunset(location);
+  const { sunDay, sunsetText } = useTodaySunset(location);
 
   return (
     <View style={[styles.card, { width }]}>
@@ -60,7 +61,7 @@ export function FamousLocationCard({
             {location.country}
           </Text>
           <Text variant="captionBold" color="skyAccent" isTabular>
-            {attachUnits(sunsetText.title)}
+            {sunDay.sunsetMs === null ? attachLastWord(sunsetText.title) : attachUnits(sunsetText.title)}
           </Text>
         </View>
       </Touchable>
@@ -79,7 +80,8 @@ export function FamousLocationCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexGrow: 1, borderRadius: RADII.card, overflow: 'hidden', backgroundColor: colors.ground },
-  link: { flexGrow: 1 },
+  // Keeps the sunset times of adjacent cards on one line when only one of their names wraps.
+  link: { flexGrow: 1, justifyContent: 'space-between' },
   scrim: { position: 'absolute', left: 0, right: 0, bottom: -1, height: 64 },
   texts: { marginTop: -36, paddingLeft: SPACING.md, paddingRight: SPACING.xs, paddingBottom: SPACING.md },
   saveButton: { position: 'absolute', top: 0, right: 0 },

@@ -31,7 +31,7 @@ export function FamousLocationScreen(): ReactElement {
           title={location.viewpoint}
           subtitle={attachUnits(formatCoordinates(location))}
         />
-        <Text>{location.blurb}</Text>
+        <Text>{attachUnits(location.blurb)}</Text>
         <Text variant="caption" color="textSecondary">
           The position is approximate. Check access and opening times before you travel.
         </Text>

@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
+import { attachLastWord } from '@/content/attachLastWord';
 import { findHalfDayBandPeriod } from '@/domain/light-times/bandPeriods';
+import { getHighLatitudeState } from '@/domain/light-times/highLatitudeState';
 import { formatBearing } from '@/domain/location/bearing';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { formatDate } from '@/domain/time/formatDate';
 import { useLightDay } from '@/state/hooks/useLightDay';
@@ -18,12 +21,13 @@ export function TodayCard({ location }: { location: ZonedCoordinates }): ReactEl
   const { sunDay, sunsetText } = useTodaySunset(location);
   const day = useLightDay(location, sunDay.isoDate);
   const { period, occurs } = findHalfDayBandPeriod(day, 'golden', 'evening');
+  const highLatitudeState = useMemo(() => getHighLatitudeState(day), [day]);
 
   return (
     <Card title={`Today there · ${formatDate(sunDay.isoDate, 'weekdayDayMonth')}`}>
       <View accessible>
         <Text variant="title" isTabular>
-          {sunsetText.title}
+          {attachLastWord(sunsetText.title)}
         </Text>
         {sunsetText.detail !== '' && (
           <Text variant="caption" color="textSecondary">
@@ -31,6 +35,7 @@ export function TodayCard({ location }: { location: ZonedCoordinates }): ReactEl
           </Text>
         )}
       </View>
+      {highLatitudeState && <Text color="textSecondary">{attachUnits(highLatitudeState.message)}</Text>}
       {occurs && (
         <WrapRow>
           <StatTile label="Golden hour from" value={formatClockTime(period.startMs, day.clockFormat)} />

@@ -5,7 +5,9 @@ import { FullWidthArtwork } from '@/components/artwork/FullWidthArtwork';
 import { INSPIRATION_SCENES } from '@/components/artwork/scenes/inspirationScenes';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { InspirationCard } from '@/content/inspiration';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { RADII, SPACING } from '@/theme';
 
 interface TipCardProps {
@@ -23,8 +25,8 @@ export function TipCard({ card, isPickOfTheDay }: TipCardProps): ReactElement {
         <Text variant="overline" color="primary">
           {isPickOfTheDay ? `Pick of the day · ${card.tag}` : card.tag}
         </Text>
-        <Text variant="heading">{card.title}</Text>
-        <Text color="textSecondary">{card.tip}</Text>
+        <Text variant="heading">{attachLastWord(card.title)}</Text>
+        <Text color="textSecondary">{attachUnits(card.tip)}</Text>
       </View>
     </Card>
   );

@@ -8,6 +8,7 @@ import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { WrapRow } from '@/components/WrapRow';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { ActiveLocation } from '@/domain/location/location';
 import { attachUnits } from '@/domain/text/attachUnits';
 
@@ -20,7 +21,7 @@ export function RestLightCard({ location }: { location: ActiveLocation }): React
     <Touchable onPress={() => router.navigate('/rest-light')}>
       <Card title="Rest Light" accessory={<Icon name="chevron-forward" size={18} color="textSecondary" />}>
         <View>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading">{attachLastWord(title)}</Text>
           <Text variant="caption" color="textSecondary">
             {attachUnits(detail)}
           </Text>

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSunPosition } from '@/domain/solar';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
-import { createThemedStyles, RADII, SPACING } from '@/theme';
+import { createThemedStyles, RADII } from '@/theme';
 
 import { StagePreview } from './StagePreview';
 import { useRestLight } from './useRestLight';
@@ -28,7 +29,7 @@ export function RestLightOverview({ location }: { location: ZonedCoordinates }):
         </View>
         <View accessible style={styles.advice}>
           <Text variant="title" color="onSky">
-            {title}
+            {attachLastWord(title)}
           </Text>
           <Text color="onSkySecondary">{attachUnits(detail)}</Text>
         </View>
@@ -50,9 +51,16 @@ export function RestLightOverview({ location }: { location: ZonedCoordinates }):
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { borderRadius: RADII.hero, overflow: 'hidden', backgroundColor: colors.ground },
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  hero: {
+    borderRadius: RADII.hero,
+    overflow: 'hidden',
+    backgroundColor: colors.ground,
+    // The night sky is as dark as the dark theme's background.
+    borderWidth: colorScheme === 'dark' ? 1 : 0,
+    borderColor: colors.outline,
+  },
   sky: { height: 148 },
   advice: { gap: 2, paddingHorizontal: 20, paddingBottom: 20 },
-  stages: { flexDirection: 'row', gap: SPACING.xs },
+  stages: { flexDirection: 'row' },
 }));

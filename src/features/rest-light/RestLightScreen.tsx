@@ -22,7 +22,7 @@ export function RestLightScreen(): ReactElement {
       <Notice
         icon="information-circle-outline"
         title="Longlight changes no settings"
-        message="These times are only suggestions. Warm screens shift colours, so switch back before you edit photos."
+        message="It only makes suggestions. Warm screens shift colours, so switch back before you edit photos."
       />
     </StackScreen>
   );
