@@ -34,6 +34,14 @@ describe('achievements', () => {
     expect(screen.getByText('Take a photo on a day that scores 80 or more')).toBeVisible();
   });
 
+  it('states the rule in the past tense once it is unlocked', async () => {
+    await renderApp({ route: '/explore', scenario: 'demo' });
+
+    await pressControl(/^First Light, unlocked/);
+
+    expect(screen.getByText('You added a sunrise photo')).toBeVisible();
+  });
+
   it('keeps an unlock and its date after a spot is deleted and the app restarts', async () => {
     const { standIns } = await renderWithFourSpots();
     await pressControl('Save Oia as a spot');
@@ -82,7 +90,7 @@ describe('unlock banner', () => {
     expect(screen.getByText('Polar Scholar')).toBeOnTheScreen();
   });
 
-  it('leaves by itself', async () => {
+  it('is dismissed after four seconds', async () => {
     await renderWithFourSpots();
     await pressControl('Save Oia as a spot');
     expect(screen.getByText('Achievement unlocked')).toBeOnTheScreen();

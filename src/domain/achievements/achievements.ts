@@ -25,6 +25,8 @@ export interface Achievement {
   id: AchievementId;
   title: string;
   rule: string;
+  /** Replaces `rule` once the achievement is unlocked. */
+  unlockedText: string;
   measureProgress(inputs: AchievementInputs): RuleProgress;
 }
 
@@ -54,36 +56,42 @@ export const ACHIEVEMENTS: readonly Achievement[] = [
     id: 'first-light',
     title: 'First Light',
     rule: 'Add your first sunrise photo',
+    unlockedText: 'You added a sunrise photo',
     measureProgress: (inputs) => measurePhotoKind(inputs, 'sunrise'),
   },
   {
     id: 'first-dusk',
     title: 'First Dusk',
     rule: 'Add your first sunset photo',
+    unlockedText: 'You added a sunset photo',
     measureProgress: (inputs) => measurePhotoKind(inputs, 'sunset'),
   },
   {
     id: 'collector',
     title: 'Collector',
     rule: 'Collect 10 photos',
+    unlockedText: 'You collected 10 photos',
     measureProgress: ({ photos }) => ({ count: photos.length, targetCount: 10 }),
   },
   {
     id: 'scout',
     title: 'Scout',
     rule: 'Save 5 spots',
+    unlockedText: 'You saved 5 spots',
     measureProgress: ({ spotCount }) => ({ count: spotCount, targetCount: 5 }),
   },
   {
     id: 'vivid-chaser',
     title: 'Vivid Chaser',
     rule: 'Take a photo on a day that scores 80 or more',
+    unlockedText: 'You took a photo on a day that scored 80 or more',
     measureProgress: ({ photos, sunsetScores }) => measureCondition(hasVividPhoto(photos, sunsetScores)),
   },
   {
     id: 'polar-scholar',
     title: 'Polar Scholar',
     rule: 'Read every polar article',
+    unlockedText: 'You read every polar article',
     measureProgress: ({ articleIds, articleReads }) => ({
       count: countReadArticles(articleIds, articleReads),
       targetCount: articleIds.length,

@@ -6,8 +6,10 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { AchievementId, AchievementState } from '@/domain/achievements/achievements';
 import { describeAchievementProgress } from '@/domain/achievements/describeAchievement';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useAppStore } from '@/state/AppContext';
 import { SPACING } from '@/theme';
 
@@ -43,7 +45,7 @@ export function AchievementSheet({
   onClose(): void;
 }): ReactElement {
   const phoneTimeZone = useAppStore('device', (device) => device.timeZone);
-  const { id, title, rule } = state.achievement;
+  const { id, title, rule, unlockedText } = state.achievement;
   const { hint, link } = NEXT_STEPS[id];
   const isUnlocked = state.status === 'unlocked';
   const progressText = describeAchievementProgress(state, phoneTimeZone);
@@ -62,10 +64,10 @@ export function AchievementSheet({
           tone={isUnlocked ? 'success' : 'neutral'}
         />
         <Text variant="heading" align="center">
-          {rule}
+          {attachUnits(attachLastWord(isUnlocked ? unlockedText : rule))}
         </Text>
         <Text color="textSecondary" align="center">
-          {isUnlocked ? 'It stays yours, whatever you delete later.' : hint}
+          {isUnlocked ? 'It’s yours to keep.' : attachLastWord(hint)}
         </Text>
       </View>
       {!isUnlocked && link && (
@@ -76,10 +78,5 @@ export function AchievementSheet({
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingBottom: SPACING.sm,
-  },
+  summary: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

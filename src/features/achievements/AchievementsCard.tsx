@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: 0,
     rowGap: SPACING.lg,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -7,6 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { traceStarburst } from '@/components/artwork/paths';
 import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import { ACHIEVEMENTS } from '@/domain/achievements/achievements';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useAppStore } from '@/state/AppContext';
@@ -16,10 +17,13 @@ import { ACHIEVEMENT_ICONS } from './achievementIcons';
 
 const DISPLAY_DURATION_MS = 4000;
 const MEDAL_DELAY_MS = 150;
-const RAY_RADIUS = 64;
-const RAYS_PATH = traceStarburst(RAY_RADIUS, RAY_RADIUS, RAY_RADIUS, 16);
+const MEDAL_SIZE = 48;
+const MEDAL_TEXT_GAP = SPACING.xl;
+/** The longest rays end where the text starts. */
+const RAY_RADIUS = MEDAL_SIZE / 2 + MEDAL_TEXT_GAP;
+const RAYS_PATH = traceStarburst(RAY_RADIUS, RAY_RADIUS, RAY_RADIUS, 24);
 
-/** Celebrates new unlocks together in one banner. Touches pass through it, and it leaves by itself. */
+/** Shows new unlocks together in one banner. Touches pass through it, and a timeout dismisses it. */
 export function UnlockBanner(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -29,7 +33,7 @@ export function UnlockBanner(): ReactElement | null {
   const achievements = ACHIEVEMENTS.filter(({ id }) => celebratedIds.includes(id));
   const soleAchievement = achievements.length === 1 ? achievements[0] : undefined;
   const headline = soleAchievement ? 'Achievement unlocked' : `${achievements.length} achievements unlocked`;
-  const titles = achievements.map(({ title }) => title).join(', ');
+  const titles = achievements.map(({ title }) => attachLastWord(title)).join(', ');
   const isVisible = achievements.length > 0;
 
   useEffect(() => {
@@ -51,12 +55,12 @@ export function UnlockBanner(): ReactElement | null {
       <Animated.View aria-hidden entering={ZoomIn.delay(MEDAL_DELAY_MS)} style={styles.medal}>
         <View style={styles.rays}>
           <Svg width={2 * RAY_RADIUS} height={2 * RAY_RADIUS}>
-            <Path d={RAYS_PATH} fill={SUN_COLORS.glow} opacity={0.55} />
+            <Path d={RAYS_PATH} fill={SUN_COLORS.glow} />
           </Svg>
         </View>
         <IconDisc
           name={soleAchievement ? ACHIEVEMENT_ICONS[soleAchievement.id].unlocked : 'trophy'}
-          size={48}
+          size={MEDAL_SIZE}
           color="ground"
           backgroundColor="skyAccent"
         />
@@ -70,7 +74,7 @@ export function UnlockBanner(): ReactElement | null {
         </Text>
         {soleAchievement && (
           <Text variant="caption" color="onSkySecondary">
-            {soleAchievement.rule}
+            {soleAchievement.unlockedText}
           </Text>
         )}
       </View>
@@ -85,7 +89,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     right: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.xl,
+    gap: MEDAL_TEXT_GAP,
     padding: SPACING.lg,
     borderWidth: 1,
     borderRadius: RADII.card,
