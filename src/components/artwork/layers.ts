@@ -7,6 +7,8 @@ import { CANVAS_HEIGHT, CANVAS_WIDTH, type Layer, type Paint } from './scene';
 type Placement = readonly [x: number, y: number, scale: number];
 type Cloud = readonly [x: number, y: number, width: number];
 
+const GUIDE_STROKE = { strokeWidth: 0.6, opacity: 0.9 };
+
 export function fillPath(paint: Paint, pathData: string, opacity?: number): Layer {
   return [{ pathData, paint, opacity }];
 }
@@ -21,8 +23,13 @@ export function strokePath(
 }
 
 /** Draws a dashed line that annotates the picture. */
-export function drawGuide(pathData: string): Layer {
-  return [{ pathData, paint: 'white', strokeWidth: 0.6, opacity: 0.9, isDashed: true }];
+export function drawGuide(pathData: string, color: ArtworkColor = 'white'): Layer {
+  return [{ pathData, paint: color, ...GUIDE_STROKE, isDashed: true }];
+}
+
+/** Draws a guide with a solid arrowhead. */
+export function drawArrow(shaftPathData: string, headPathData: string, color: ArtworkColor = 'white'): Layer {
+  return [...drawGuide(shaftPathData, color), { pathData: headPathData, paint: color, ...GUIDE_STROKE }];
 }
 
 /** Fills one copy of `pathData` with its origin at each of `placements`. */

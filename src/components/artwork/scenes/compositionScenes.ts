@@ -1,4 +1,13 @@
-import { drawClouds, drawGlitter, drawGuide, drawSea, drawShape, fillPath, strokePath } from '../layers';
+import {
+  drawArrow,
+  drawClouds,
+  drawGlitter,
+  drawGuide,
+  drawSea,
+  drawShape,
+  fillPath,
+  strokePath,
+} from '../layers';
 import {
   traceBand,
   traceEllipse,
@@ -54,7 +63,8 @@ export const COMPOSITION_SCENES = {
         [90, 92, 0.64],
         [90, 112, 1],
       ),
-      drawGuide('M6 116l68-58m-5.5.5L74 58l-1.5 5.3M174 116l-68-58m5.5.5L106 58l1.5 5.3'),
+      drawArrow('M6 116l68-58', 'M68.5 58.5L74 58l-1.5 5.3'),
+      drawArrow('M174 116l-68-58', 'M111.5 58.5L106 58l1.5 5.3'),
     ],
   }),
 
@@ -112,7 +122,7 @@ export const COMPOSITION_SCENES = {
       fillPath(['lowerSky', 'upperSky'], traceBand(102)),
       fillPath('horizon', traceStreak(20, 107.5, 30, 0.8), 0.7),
       drawShape('near', SAILBOAT, [34, 107, -0.95]),
-      drawGuide('M48 96h44m-3.5-3l3.5 3-3.5 3'),
+      drawArrow('M48 96h44', 'M88.5 93l3.5 3-3.5 3', 'near'),
     ],
   }),
 
@@ -132,7 +142,7 @@ export const COMPOSITION_SCENES = {
       drawClouds('litWhite', [44, 72, 70], [144, 64, 50]),
       fillPath('ground', traceRock('0,116 50,113 96,106 116,96 132,96 150,102 180,100 180,120 0,120')),
       drawShape('ground', PERSON, [123, 96.3, 0.45]),
-      drawGuide(traceEllipse(123, 91, 9)),
+      drawGuide(traceEllipse(123, 91, 9), 'near'),
     ],
   }),
 } satisfies Record<string, SceneFactory>;

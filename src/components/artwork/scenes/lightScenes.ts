@@ -1,4 +1,4 @@
-import { drawClouds, drawGuide, drawSea, drawShape, fillPath, strokePath } from '../layers';
+import { drawArrow, drawClouds, drawSea, drawShape, fillPath, strokePath } from '../layers';
 import {
   traceBand,
   traceEllipse,
@@ -49,7 +49,7 @@ export const LIGHT_SCENES = {
       fillPath('ground', traceHills([108, 104, 114, 120])),
       drawShape('ground', PERSON, [52, 105, 1.8]),
       drawShape('ground', TRIPOD, [67, 106, 1.8]),
-      drawGuide('M44 83c-44 10 36 19 44 3m-5.5 1.5L88 86l.5 5.5'),
+      drawArrow('M44 83c-44 10 36 19 44 3', 'M82.5 87.5L88 86l.5 5.5'),
     ],
   }),
 
@@ -131,7 +131,7 @@ export const LIGHT_SCENES = {
         0.6,
         0.45,
       ),
-      drawGuide('M22 26h40m-3.5-3l3.5 3-3.5 3'),
+      drawArrow('M22 26h40', 'M58.5 23l3.5 3-3.5 3'),
     ],
   }),
 } satisfies Record<string, SceneFactory>;

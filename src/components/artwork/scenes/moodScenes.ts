@@ -78,12 +78,12 @@ export const MOOD_SCENES = {
     sun: NO_SUN,
     layers: [
       fillPath(['clear', 'upperSky'], traceBand(30, 94)),
+      drawShape(['zenith', 'middle'], CUMULUS, [30, 34, 1.5], [156, 22, -1.2]),
       ...RAINBOW_COLORS.map((color, index) => {
         const radius = 70 - index * 1.6;
         return strokePath(color, `M${100 - radius} 94a${radius} ${radius} 0 0 1 ${2 * radius} 0`, 1.8, 0.6);
       }),
       strokePath('shadedWhite', 'M14 34l-7 30M24 36l-9 40M34 34l-6 26M44 36l-5 20M54 34l-3 12', 0.4, 0.5),
-      drawShape(['zenith', 'middle'], CUMULUS, [30, 34, 1.5], [156, 22, -1.2]),
       fillPath(['glow', 'ochre'], traceHills([90, 86, 92, 88], 106)),
       drawShape(['lamp', 'rust'], OAK, [104, 96, 1.05]),
       fillPath(['ochre', 'rust'], traceHills([102, 97, 95, 101])),
