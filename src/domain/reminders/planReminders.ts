@@ -6,7 +6,7 @@ import { describeReminder } from './describeReminder';
 import type { Reminder, ReminderKind } from './reminder';
 import { listReminderEvents, type ReminderEvent } from './reminderEvents';
 
-export const REMINDER_LOOKAHEAD_DAYS = 8;
+const REMINDER_LOOKAHEAD_DAYS = 8;
 /** Four kinds then use 28 of the 64 pending notifications that iOS keeps. */
 const MAX_REMINDERS_PER_KIND = 7;
 /** A trigger that has passed when the system receives it is rejected on iOS and dropped on Android. */

@@ -41,7 +41,7 @@ export function BackgroundLocationCard({ title, settingKey }: BackgroundLocation
       <Card title={title}>
         <Notice
           icon="alert-circle-outline"
-          title="Couldn’t open your saved spots"
+          title="Couldn’t open your spots"
           message="The spot that you chose stays in use. Changes apply once your spots open again."
           action={{ label: 'Try again', onPress: () => loadJournal(stores) }}
         />

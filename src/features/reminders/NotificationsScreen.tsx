@@ -17,8 +17,13 @@ import { useNextReminders } from './useNextReminders';
 export function NotificationsScreen(): ReactElement {
   const planning = usePlanningState('reminderSpotId');
   const nextReminders = useNextReminders();
+  // No reminder can be planned without a location, so its card then comes first.
+  const needsLocation = planning.status !== 'ready';
+  const locationCard = <BackgroundLocationCard title="Reminder location" settingKey="reminderSpotId" />;
+
   return (
     <StackScreen title="Notifications">
+      {needsLocation && locationCard}
       {nextReminders && <ReminderPreview nextReminders={nextReminders} />}
       <ReminderProblemNotice />
       {planning.status === 'ready' && <PolarReminderNotice location={planning.input.location} />}
@@ -28,7 +33,7 @@ export function NotificationsScreen(): ReactElement {
         ))}
       </Card>
       <LeadTimeCard />
-      <BackgroundLocationCard title="Reminder location" settingKey="reminderSpotId" />
+      {!needsLocation && locationCard}
       <Text variant="caption" color="textSecondary" align="center">
         Times follow the clock at the reminder location. Each time you open Longlight, it sets the next seven
         days.

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { Notice } from '@/components/Notice';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { POLAR_MESSAGES } from '@/domain/solar';
 import { describePolarSun } from '@/domain/widgets/describeWidgetSun';
@@ -20,7 +21,7 @@ export function PolarReminderNotice({ location }: { location: ZonedCoordinates }
     <Notice
       icon={polarState === 'polar-day' ? 'sunny-outline' : 'moon-outline'}
       tone="blue"
-      title={POLAR_MESSAGES[polarState]}
+      title={attachLastWord(POLAR_MESSAGES[polarState])}
       message={`${nextEventText}. Until then, there are fewer reminders, or none at all.`}
     />
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
-import { REMINDER_LOOKAHEAD_DAYS } from '@/domain/reminders/planReminders';
 import { REMINDER_SETTING_KEYS, type ReminderKind } from '@/domain/reminders/reminder';
 import { useAppStore } from '@/state/AppContext';
 import { useSetting } from '@/state/hooks/usePreferences';
@@ -13,7 +12,11 @@ const ROW_TEXTS: Record<ReminderKind, { icon: IconName; title: string; descripti
   golden: { icon: 'sunny-outline', title: 'Golden-hour start', description: 'For the evening light' },
   sunset: { icon: 'compass-outline', title: 'Sunset', description: 'With its direction' },
   rest: { icon: 'moon-outline', title: 'Rest Light', description: 'To warm your screen' },
-  morningGolden: { icon: 'cafe-outline', title: 'Morning golden hour', description: 'For the early start' },
+  morningGolden: {
+    icon: 'cafe-outline',
+    title: 'Morning golden\u00A0hour',
+    description: 'For the early start',
+  },
 };
 
 interface ReminderSwitchRowProps {
@@ -44,7 +47,7 @@ export function ReminderSwitchRow({
     if (!nextReminders) return 'Waiting for a place';
     if (hasSchedulingFailed) return 'May not arrive';
     const next = nextReminders.find((reminder) => reminder.kind === kind);
-    return next ? `Next at ${next.triggerText}` : `None in the next ${REMINDER_LOOKAHEAD_DAYS} days`;
+    return next ? `Next at ${next.triggerText}` : 'None within a week';
   }
 
   return (

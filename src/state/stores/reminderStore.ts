@@ -15,8 +15,8 @@ export interface RemindersState {
   refreshCount: number;
   /** Reads the permissions without a dialog, and has the reminders rescheduled. */
   refreshReminders(): Promise<void>;
-  /** Can show the system dialog, so it is called only from a tap. Resolves to whether access is granted. */
-  requestAccess(): Promise<boolean>;
+  /** Can show the system dialog, so it is called only from a tap. */
+  requestAccess(): Promise<void>;
   setSchedulingFailed(hasSchedulingFailed: boolean): void;
 }
 
@@ -47,10 +47,9 @@ export function createReminderStore({ notificationService }: AppDependencies): S
     },
 
     async requestAccess() {
-      if (get().access === 'granted') return true;
+      if (get().access === 'granted') return;
       const permission = await notificationService.requestPermission().catch(() => null);
       set({ access: permission === 'granted' ? 'granted' : 'refused' });
-      return permission === 'granted';
     },
 
     setSchedulingFailed: (hasSchedulingFailed) => set({ hasSchedulingFailed }),
