@@ -64,12 +64,12 @@ describe('starting live tracking', () => {
     expect(screen.getByText(/^Live tracking from \d\d:\d\d on \d+ Aug$/)).toBeVisible();
   });
 
-  it('replaces the session when another place is tracked', async () => {
+  it('replaces the session when another location is tracked', async () => {
     const { liveActivity } = await startTracking();
     await pressControl(/Change location/);
     await pressControl(/Cabo da Roca/, 'radio');
 
-    await pressControl('Track this place instead');
+    await pressControl('Track here instead');
 
     expect(liveActivity.content.locationName).toBe('Cabo da Roca');
     expect(screen.queryByText('Miradouro da Graça')).toBeNull();
@@ -90,7 +90,7 @@ describe('starting live tracking', () => {
   it('explains a refusal by the system', async () => {
     await startTracking({ scenario: 'notifications-denied' });
 
-    expect(screen.getByText('Your phone didn’t allow live tracking')).toBeVisible();
+    expect(screen.getByText('Live tracking is blocked')).toBeVisible();
     expect(queryStopButton()).toBeNull();
   });
 

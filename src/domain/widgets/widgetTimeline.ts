@@ -58,7 +58,7 @@ export const NO_LOCATION_CONTENT: WidgetMessageContent = {
   status: 'no-location',
   sunAltitudeDeg: 2,
   title: 'Choose a place',
-  message: 'Open Longlight to choose one.',
+  message: 'Tap to open Longlight.',
 };
 
 export const EXPIRED_CONTENT: WidgetMessageContent = {

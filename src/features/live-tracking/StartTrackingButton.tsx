@@ -44,7 +44,7 @@ export function StartTrackingButton({ location, replacesSession }: StartTracking
     <View style={styles.container}>
       {isAvailable ? (
         <Button
-          label={replacesSession ? 'Track this place instead' : 'Start live tracking'}
+          label={replacesSession ? 'Track here instead' : 'Start live tracking'}
           icon="radio-outline"
           variant={replacesSession ? 'tonal' : 'filled'}
           isBusy={status === 'starting'}

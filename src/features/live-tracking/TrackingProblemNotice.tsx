@@ -29,7 +29,7 @@ export function TrackingProblemNotice({ problem }: { problem: TrackingProblem })
     <Notice
       icon="lock-closed-outline"
       tone="error"
-      title="Your phone didn’t allow live tracking"
+      title="Live tracking is blocked"
       message={REFUSAL_MESSAGES[liveActivityService.platform]}
       action={{ label: 'Open Settings', onPress: systemUi.openAppSettings }}
     />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
@@ -10,8 +9,7 @@ export function UnavailableTrackingButton({ availableText }: { availableText: st
   const styles = useStyles();
   return (
     <View accessible role="button" aria-disabled style={styles.button}>
-      <Icon name="time-outline" color="textSecondary" />
-      <Text variant="label" color="textSecondary" align="center" style={styles.label}>
+      <Text variant="label" color="textSecondary" align="center">
         Live tracking from {availableText}
       </Text>
     </View>
@@ -20,13 +18,9 @@ export function UnavailableTrackingButton({ availableText }: { availableText: st
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.lg,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.lg,
     borderRadius: RADII.hero,
     backgroundColor: colors.surfaceVariant,
   },
-  label: { flexShrink: 1 },
 }));

@@ -32,12 +32,6 @@ export function IosWidgetPreviews({ content }: { content: WidgetContent }): Reac
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.md, marginTop: SPACING.sm },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.lg,
-    rowGap: SPACING.sm,
-  },
-  caption: { flexGrow: 1, flexBasis: 140 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  caption: { flex: 1 },
 });

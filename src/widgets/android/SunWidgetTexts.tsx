@@ -5,7 +5,7 @@ import type { WidgetContent } from '@/domain/widgets/widgetTimeline';
 
 import { WIDGET_STYLES as styles } from './widgetStyles';
 
-/** A widget has a fixed size, so its text neither wraps nor scales. */
+/** A widget has a fixed size, so its text does not scale, and only a message wraps. */
 const LINE_PROPS = { maxLines: 1, truncate: 'END', allowFontScaling: false } as const;
 
 /** The library calls this function directly: it supports no hook, no fragment and no null result. */
@@ -14,7 +14,7 @@ export function SunWidgetTexts({ content }: { content: WidgetContent }): ReactEl
     return (
       <FlexWidget style={styles.texts}>
         <TextWidget {...LINE_PROPS} text={content.title} style={styles.headline} />
-        <TextWidget {...LINE_PROPS} text={content.message} style={styles.columnValue} />
+        <TextWidget {...LINE_PROPS} maxLines={2} text={content.message} style={styles.columnValue} />
       </FlexWidget>
     );
   }
