@@ -3,6 +3,7 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 export interface Topic {
   icon: keyof typeof Ionicons.glyphMap;
   title: string;
+  subtitle?: string;
   text: string;
 }
 
@@ -15,22 +16,22 @@ export const ESTIMATE_TOPICS: readonly Topic[] = [
   {
     icon: 'compass-outline',
     title: 'Sun position and times',
-    text: 'Your phone calculates the sun’s position with the NOAA solar equations, and bearings are from true north. Times marked “computed” come from that calculation; the others are from sunrise-sunset.org. Unusual air can move a real sunset by a minute or two, and by far more near the poles.',
+    text: 'Your phone calculates the sun’s position with the NOAA solar equations, and bearings are from true north. Sunrise and sunset for the place and day you have open come from sunrise-sunset.org, unless they are marked “computed”. Other places and days are calculated. Unusual air can move a real sunset by a minute or two, and by far more near the poles.',
   },
   {
     icon: 'sunny-outline',
-    title: 'Golden hour, blue hour and twilight',
+    title: 'Golden and blue hour',
     text: 'Golden hour is when the sun is between 6° above the horizon and 4° below it. Blue hour follows, down to 6° below. Civil, nautical and astronomical twilight end at 6°, 12° and 18° below.',
   },
   {
     icon: 'aperture-outline',
-    title: 'Light intensity and exposure',
+    title: 'Light and exposure',
     text: 'Lux is the light on open, level ground. It follows the sun’s height by day and published twilight figures after sunset, and full cloud takes three quarters of it. Moonlight, street lights and shade are not counted, so treat the exposure as a first frame and check your histogram.',
   },
   {
     icon: 'partly-sunny-outline',
     title: 'Sky score',
-    text: 'Every sky starts at 50. Mid and high cloud add up to 30 points, most at about 40% cover, unless low cloud hides them. Low cloud takes up to 40, humidity over 85% takes 15, and visibility under 5 km (3 mi) takes 10. It is a rule of thumb on top of a forecast, and less certain with each day ahead.',
+    text: 'Every sky starts at 50. Mid and high cloud add as much as 30 points, most at about 40% cover, unless low cloud hides them. Low cloud takes away up to 40, humidity over 85% takes 15, and visibility under 5 km (3 mi) takes 10. It is a rule of thumb on top of a forecast, and less certain with each day ahead.',
   },
   {
     icon: 'timer-outline',
@@ -55,22 +56,26 @@ export const ON_DEVICE_TOPICS: readonly Topic[] = [
 export const SERVICE_TOPICS: readonly Topic[] = [
   {
     icon: 'cloud-outline',
-    title: 'Open-Meteo, for weather',
+    title: 'Open-Meteo',
+    subtitle: 'For weather',
     text: 'The coordinates of the place you are looking at, rounded to about 1 km, and those of up to ten spots when you compare them. Its logs can keep them for 90 days.',
   },
   {
     icon: 'sunny-outline',
-    title: 'sunrise-sunset.org, for sun times',
+    title: 'sunrise-sunset.org',
+    subtitle: 'For sun times',
     text: 'The rounded coordinates of the place you are looking at, and the date you have chosen.',
   },
   {
     icon: 'search-outline',
-    title: 'Nominatim, for search',
+    title: 'Nominatim',
+    subtitle: 'For search',
     text: 'The words you search for, when you press Search. OpenStreetMap runs it, unless you choose another server. Coordinates that you type are not sent to it.',
   },
   {
     icon: 'map-outline',
-    title: 'Google Maps, for the map',
+    title: 'Google Maps',
+    subtitle: 'For the map',
     text: 'The area shown on the map. Google’s map software also collects device details, crash data, how you move the map, and an identifier that does not carry your name.',
   },
 ];

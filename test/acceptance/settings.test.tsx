@@ -4,6 +4,8 @@ import { storedSettings } from '@/data/storage/preferences';
 import { TABS } from '@/features/shell/tabs';
 import { DARK_PALETTE } from '@/theme/palettes';
 
+import { GRACA_SPOT } from '../../dev/sample-data/sampleSpots';
+import { seedSettings } from '../../dev/scenarios/seedStorage';
 import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 describe('appearance', () => {
@@ -48,6 +50,22 @@ describe('units', () => {
     await restartApp(standIns, '/settings');
 
     expect(screen.getByRole('radio', { name: 'Metric' })).toBeChecked();
+  });
+});
+
+describe('widget location', () => {
+  it.each([
+    ['exists', 'demo', GRACA_SPOT.name],
+    ['has been deleted', 'empty', 'Last-used location'],
+    ['cannot be read', 'database-error', 'A saved spot'],
+  ])('is named correctly when the chosen spot %s', async (_, scenario, expectedText) => {
+    await renderApp({
+      route: '/settings',
+      scenario,
+      prepareStandIns: (standIns) => seedSettings(standIns, { widgetSpotId: GRACA_SPOT.id }),
+    });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 });
 
@@ -96,9 +114,7 @@ describe('information screens', () => {
 
     await pressControl(/Privacy/);
 
-    expect(screen.getAllByText(/^(Open-Meteo|sunrise-sunset\.org|Nominatim|Google Maps), for/)).toHaveLength(
-      4,
-    );
+    expect(screen.getAllByText(/^(Open-Meteo|sunrise-sunset\.org|Nominatim|Google Maps)$/)).toHaveLength(4);
   });
 
   it('link to a data source', async () => {

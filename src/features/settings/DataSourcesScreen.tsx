@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { DATA_SOURCES, NOMINATIM_POLICY_URL } from '@/content/dataSources';
+import { DEFAULT_SEARCH_SERVER_URL } from '@/domain/settings/settings';
 import { useSetting } from '@/state/hooks/usePreferences';
 
 import { useOpenUrl } from '../attribution/useOpenUrl';
@@ -26,7 +27,7 @@ export function DataSourcesScreen(): ReactElement {
 
   return (
     <StackScreen title="Data sources">
-      <Card title="With thanks to">
+      <Card title="Credits">
         {SOURCE_ROWS.map(({ credit, url, icon, title }) => (
           <ListRow
             key={url}
@@ -39,7 +40,7 @@ export function DataSourcesScreen(): ReactElement {
         ))}
         <Text variant="caption" color="textSecondary">
           Scores are derived from Open-Meteo’s data, licensed under CC BY 4.0. OpenStreetMap’s data is under
-          the Open Database Licence.
+          the Open Database License.
         </Text>
       </Card>
       <Card title="Place search">
@@ -50,7 +51,7 @@ export function DataSourcesScreen(): ReactElement {
         <ListRow
           icon="server-outline"
           title="Search server"
-          subtitle={new URL(serverUrl).host}
+          subtitle={serverUrl === DEFAULT_SEARCH_SERVER_URL ? 'OpenStreetMap' : new URL(serverUrl).host}
           onPress={() => setIsServerSheetOpen(true)}
         />
         <ListRow

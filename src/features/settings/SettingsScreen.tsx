@@ -11,12 +11,11 @@ import { useAppStore } from '@/state/AppContext';
 import { useLastBackupText } from '../backup/useLastBackupText';
 import { AboutBanner } from './AboutBanner';
 import { DisplayCard } from './DisplayCard';
+import { useWidgetLocationText } from './useWidgetLocationText';
 
 export function SettingsScreen(): ReactElement {
   const settings = useAppStore('settings', (state) => state.settings);
-  const widgetSpot = useAppStore('spots', (state) =>
-    state.spots.find((spot) => spot.id === settings.widgetSpotId),
-  );
+  const widgetLocationText = useWidgetLocationText();
   const lastBackupText = useLastBackupText();
   const reminderCount = listEnabledReminderKinds(settings).length;
 
@@ -33,7 +32,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="grid-outline"
           title="Widget location"
-          subtitle={widgetSpot?.name ?? 'Last-used location'}
+          subtitle={widgetLocationText}
           onPress={() => router.navigate('/settings/widget')}
         />
       </Card>
@@ -47,7 +46,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="shield-checkmark-outline"
           title="Privacy"
-          subtitle="What stays here and what is sent"
+          subtitle="What leaves your phone"
           onPress={() => router.navigate('/settings/privacy')}
         />
       </Card>
@@ -61,7 +60,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="library-outline"
           title="Data sources"
-          subtitle="Credits and the search server"
+          subtitle="Credits and search server"
           onPress={() => router.navigate('/settings/data-sources')}
         />
       </Card>

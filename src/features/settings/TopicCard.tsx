@@ -4,13 +4,14 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Topic } from '@/content/settingsTopics';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { SPACING } from '@/theme';
 
-export function TopicCard({ icon, title, text }: Topic): ReactElement {
+export function TopicCard({ icon, title, subtitle, text }: Topic): ReactElement {
   return (
     <Card style={{ gap: SPACING.sm }}>
-      <ListRow icon={icon} title={title} />
-      <Text color="textSecondary">{text}</Text>
+      <ListRow icon={icon} title={title} subtitle={subtitle} />
+      <Text color="textSecondary">{attachUnits(text)}</Text>
     </Card>
   );
 }
