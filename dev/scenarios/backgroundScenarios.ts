@@ -23,6 +23,21 @@ export const BACKGROUND_SCENARIOS = {
       standIns.liveActivity.isAllowed = false;
     },
   },
+  'notifications-undetermined': {
+    description: 'Reminders are on, and the permission has not been requested',
+    async prepareStandIns(standIns) {
+      await prepareReminders(standIns);
+      standIns.notifications.permission.state = 'undetermined';
+    },
+  },
+  'reminder-spot-unreadable': {
+    description: 'Reminders follow a spot, and the database does not open',
+    async prepareStandIns(standIns) {
+      await prepareReminders(standIns);
+      await seedSettings(standIns, { reminderSpotId: GRACA_SPOT.id });
+      standIns.storage.canOpenDatabase = false;
+    },
+  },
   'reminders-error': {
     description: 'The system rejects every reminder',
     async prepareStandIns(standIns) {

@@ -1,11 +1,17 @@
 import type { Page } from '@playwright/test';
 
+import { INSPIRATION_TAGS } from '@/content/inspiration';
+
 import { REYKJAVIK, SVALBARD } from '../../dev/sample-data/locations';
 import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 function clickButton(name: string | RegExp) {
   return (page: Page) => page.getByRole('button', { name }).click();
+}
+
+function selectFilter(name: string) {
+  return (page: Page) => page.getByRole('radio', { name }).click();
 }
 
 defineScreenStates('explore', [
@@ -20,6 +26,7 @@ defineScreenStates('explore', [
     now: '2027-06-21T12:00:00Z',
   },
   { name: 'achievement-locked', route: '/explore', reachState: clickButton(/^Scout/) },
+  { name: 'achievement-long-hint', route: '/explore', reachState: clickButton(/^Vivid Chaser/) },
   { name: 'achievement-unlocked', route: '/explore', reachState: clickButton(/^First Light/) },
   {
     name: 'unlock-banner',
@@ -30,13 +37,47 @@ defineScreenStates('explore', [
       await clickButton('Save spot')(page);
     },
   },
+  {
+    name: 'unlock-banner-two-achievements',
+    route: '/explore',
+    scenario: 'near-unlock',
+    async reachState(page) {
+      await disableDismissTimeouts(page);
+      await clickButton(/^Photographing in polar light/)(page);
+      await page.getByText(/sleep after breakfast/).scrollIntoViewIfNeeded();
+      await page.getByText('Finished').waitFor();
+      await clickButton('Back')(page);
+      await clickButton(/^Oia, Greece/)(page);
+      await clickButton('Save spot')(page);
+    },
+  },
   { name: 'rest-light', route: '/rest-light', now: '2027-10-12T18:15:00Z' },
   { name: 'rest-light-late-sunset', route: '/rest-light', position: REYKJAVIK, now: '2027-06-21T22:30:00Z' },
   { name: 'rest-light-polar-night', route: '/rest-light', position: SVALBARD, now: '2027-12-21T18:00:00Z' },
+  { name: 'rest-light-no-location', route: '/rest-light', scenario: 'location-denied' },
+  {
+    name: 'rest-light-warmer-notifications-denied',
+    route: '/rest-light',
+    scenario: 'notifications-denied',
+    now: '2027-10-12T21:00:00Z',
+  },
   { name: 'famous-locations', route: '/famous-locations' },
+  {
+    name: 'famous-locations-filtered',
+    route: '/famous-locations',
+    scenario: 'long-text',
+    now: '2027-06-21T12:00:00Z',
+    reachState: selectFilter('Europe'),
+  },
   { name: 'famous-location', route: '/famous-locations/oia' },
   { name: 'famous-location-polar-day', route: '/famous-locations/north-cape', now: '2027-06-21T12:00:00Z' },
+  { name: 'famous-location-polar-night', route: '/famous-locations/north-cape', now: '2027-12-21T12:00:00Z' },
   { name: 'inspiration', route: '/inspiration' },
+  ...INSPIRATION_TAGS.map((tag) => ({
+    name: `inspiration-${tag.toLowerCase()}`,
+    route: '/inspiration',
+    reachState: selectFilter(tag),
+  })),
   { name: 'article-altitude-diagram', route: '/articles/midnight-sun' },
   { name: 'article-year-diagram', route: '/articles/polar-night' },
   { name: 'article-white-nights', route: '/articles/white-nights' },
