@@ -4,6 +4,7 @@ import { LONDON, NORTH_POLE, QUITO, TROMSO } from '../../dev/sample-data/locatio
 import { defineScreenStates, type ScreenState } from '../support/defineScreenStates';
 
 const JUNE_SOLSTICE = '2027-06-21T11:00:00Z';
+const LISBON_NOON = '2027-10-12T12:23:00Z';
 const LISBON_BLUE_HOUR = '2027-10-12T18:25:00Z';
 
 function selectRanges(altitudeRange: string, intensityRange: string) {
@@ -37,10 +38,19 @@ const STATES: ScreenState[] = [
     now: '2027-12-21T07:00:00Z',
     reachState: selectRanges('24 h', '6 h'),
   },
+  { name: 'noon-2-hours', now: LISBON_NOON, reachState: selectRanges('24 h', '2 h') },
   { name: 'pole-night', position: NORTH_POLE, now: '2027-12-21T07:00:00Z' },
   { name: 'ridges', scenario: 'ridge', now: '2027-10-15T07:00:00Z' },
   { name: 'exposure-sheet', now: LISBON_BLUE_HOUR, reachState: openExposureSheet },
   { name: 'exposure-sheet-night', now: '2027-10-12T22:00:00Z', reachState: openExposureSheet },
+  {
+    name: 'exposure-sheet-too-bright',
+    now: LISBON_NOON,
+    async reachState(page) {
+      await openExposureSheet(page);
+      await page.getByRole('radio', { name: '6400' }).click();
+    },
+  },
 ];
 
 defineScreenStates(

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { NORTH_POLE } from '../../dev/sample-data/locations';
 import { intensityCard } from '../support/chartCards';
 import { pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const route = '/golden-hour';
 /** 19:25 in Lisbon: the sun is at about −5°, which gives about 10 lux, or EV 2. */
 const BLUE_HOUR = '2027-10-12T18:25:00Z';
+const NIGHT = '2027-10-12T23:00:00+01:00';
 
 describe('the light intensity card', () => {
   it('shows the sunlight now, in lux and in everyday words', async () => {
@@ -64,11 +66,38 @@ describe('the light intensity card', () => {
   });
 
   it('shows "Night" and no exposure below −18°', async () => {
-    await renderApp({ route, now: '2027-10-12T22:00:00Z' });
+    await renderApp({ route, now: NIGHT });
 
     expect(intensityCard.queryText('Night')).toBeVisible();
     expect(intensityCard.queryText(/^EV|lux/)).toBeNull();
     expect(screen.getByRole('button', { name: /Starting exposure: None at night/ })).toBeVisible();
+  });
+
+  it('gives the time of first light at night', async () => {
+    await renderApp({ route, now: NIGHT });
+
+    expect(intensityCard.queryText('First light')).toBeVisible();
+    expect(intensityCard.queryText('Wed 06:15')).toBeVisible();
+  });
+
+  it('gives no time of first light when that is weeks away', async () => {
+    await renderApp({ route, position: NORTH_POLE, now: '2027-12-21T12:00:00Z' });
+
+    expect(intensityCard.queryText('First light')).toBeNull();
+  });
+
+  it('opens on 24 hours while the light is steady', async () => {
+    await renderApp({ route, now: NIGHT });
+
+    expect(intensityCard.getChart()).toHaveAccessibleName(/from 23:00 to Wed 23:00/);
+  });
+
+  it('charts a selected range although the light is steady', async () => {
+    await renderApp({ route, now: NIGHT });
+
+    await intensityCard.pressControl('2 h', 'radio');
+
+    expect(intensityCard.getChart()).toHaveAccessibleName(/from 23:00 to Wed 01:00/);
   });
 
   it.each([

@@ -21,8 +21,9 @@ interface ChartFrameProps extends PropsWithChildren {
   overlay?: ReactNode;
 }
 
-const VALUE_AXIS_WIDTH = 38;
-const VALUE_LABEL_GAP = 8;
+const VALUE_AXIS_WIDTH = 40;
+/** Clears the cursor's marker at the left edge of the plot. */
+const VALUE_LABEL_GAP = 10;
 const TIME_AXIS_HEIGHT = 22;
 const TICK_MARK_LENGTH = 5;
 const TIME_LABEL_OFFSET = 14;

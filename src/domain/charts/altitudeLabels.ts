@@ -21,7 +21,7 @@ export interface PhaseBand extends VerticalSpan {
   phase: LightPhase;
 }
 
-/** The box of a `civil` label holds its text and, at the right, the bracket. */
+/** The box of a `civil` label holds its text and the bracket. */
 export type AltitudeLabelKind = LightPhase | 'horizon' | 'civil' | 'ridge';
 
 type Request = LabelRequest<AltitudeLabelKind>;

@@ -36,6 +36,13 @@ export function getTimelinePhase(timeline: ChartTimeline, instantMs: number): Li
   return period?.phase ?? getLightPhase(computeSunPosition(timeline.location, instantMs).altitudeDeg);
 }
 
+/** Returns the end of the night that contains `instantMs`, or null if there is none or it outlasts `timeline`. */
+export function findFirstLightMs(timeline: ChartTimeline, instantMs: number): number | null {
+  const endingPeriods = listRoundedPeriods(timeline).slice(0, -1);
+  const period = endingPeriods.find((candidate) => containsTimestamp(candidate, instantMs));
+  return period?.phase === 'night' ? period.endMs : null;
+}
+
 /** Returns whether a cursor that moves from `fromMs` to `toMs` passes the horizon or the edge of a band. */
 export function crossesBandEdge(timeline: ChartTimeline, fromMs: number, toMs: number): boolean {
   return timeline.crossings

@@ -31,10 +31,12 @@ interface IntensityPlot extends Plot {
 const TOP_PADDING = 12;
 const BOTTOM_PADDING = 10;
 /** With a smaller span, steady light would look like a large change. */
-const MIN_DECADE_COUNT = 2.5;
+const MIN_DECADE_COUNT = 1;
 /** The axis reaches at least 0.1 lux, so that night is drawn near its bottom. */
 const MIN_TOP_EXPONENT = -1;
 const MIN_TICK_SPACING = 24;
+/** An axis of fewer decades also has ticks at 2 and 5 times each power of 10. */
+const MINOR_TICK_DECADE_LIMIT = 2;
 /** 0.001 lux to 100,000 lux. */
 const TICK_EXPONENTS = range(-3, 6);
 
@@ -43,12 +45,12 @@ const LABEL_MARGIN = 2;
 const LABEL_HEIGHT_FRACTION = 0.4;
 const CORNER_BUTTON_SIZE = { width: 150, height: 38 };
 
-function formatLuxTick(exponent: number): string {
-  if (exponent >= 3) return `${10 ** (exponent - 3)}k`;
-  return (10 ** exponent).toFixed(Math.max(0, -exponent));
+function formatLuxTick(mantissa: number, exponent: number): string {
+  if (exponent >= 3) return `${mantissa * 10 ** (exponent - 3)}k`;
+  return (mantissa * 10 ** exponent).toFixed(Math.max(0, -exponent));
 }
 
-/** Returns a logarithmic axis that spans `luxValues`, with a tick at every power of 10 or of 100. */
+/** Returns a logarithmic axis that spans `luxValues`, with as many round ticks as its height allows. */
 function createLuxAxis(luxValues: readonly number[], height: number): ValueAxis {
   const topExponent = Math.max(MIN_TOP_EXPONENT, Math.log10(Math.max(...luxValues)));
   const bottomExponent = Math.min(topExponent - MIN_DECADE_COUNT, Math.log10(Math.min(...luxValues)));
@@ -58,8 +60,14 @@ function createLuxAxis(luxValues: readonly number[], height: number): ValueAxis 
   };
 
   const decadeHeight = getY(1) - getY(10);
+  const mantissas = topExponent - bottomExponent < MINOR_TICK_DECADE_LIMIT ? [1, 2, 5] : [1];
   const ticks = TICK_EXPONENTS.filter((exponent) => decadeHeight >= MIN_TICK_SPACING || exponent % 2 === 0)
-    .map((exponent) => ({ text: formatLuxTick(exponent), y: getY(10 ** exponent) }))
+    .flatMap((exponent) =>
+      mantissas.map((mantissa) => ({
+        text: formatLuxTick(mantissa, exponent),
+        y: getY(mantissa * 10 ** exponent),
+      })),
+    )
     .filter(({ y }) => y >= LABEL_HEIGHT / 2 && y <= height - LABEL_HEIGHT / 2);
   return { getY, ticks };
 }

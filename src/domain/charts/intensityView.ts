@@ -1,7 +1,7 @@
 import { formatLightEstimate } from '../light-intensity/describeLight';
 import { estimateLight, getCloudPercent, type LightEstimate } from '../light-intensity/lightEstimate';
 import { type Coordinates, sampleSunAltitudes, type TimeInterval } from '../solar';
-import { HOUR_MS, MINUTE_MS } from '../time/units';
+import { HOUR_MS } from '../time/units';
 import type { Forecast } from '../weather/forecast';
 import { type ChartTimeline, describeTimelineInterval, getFullDayInterval, isOnChart } from './chartTimeline';
 import { getCurveStepMs } from './geometry';
@@ -13,7 +13,9 @@ export interface LightSample extends LightEstimate {
 }
 
 /** On a date other than today, how long before the start of golden hour each range begins. */
-const PLANNING_LEAD_MS = { 2: 15 * MINUTE_MS, 6: 3 * HOUR_MS };
+const PLANNING_LEAD_MS = { 2: 0, 6: 3 * HOUR_MS };
+/** Three stops. Over a range with a smaller ratio of highest to lowest lux, the curve is nearly flat. */
+const MIN_DEFAULT_RANGE_LUX_RATIO = 8;
 
 /**
  * Returns the interval of the intensity chart: from now if the selected date is today, else around that date's
@@ -44,6 +46,20 @@ export function sampleLight(
       ...estimateLight(altitudeDeg, getCloudPercent(forecast, timestampMs)),
     }),
   );
+}
+
+/** Returns the shortest range over which the light changes. It ignores cloud, so a new forecast cannot switch it. */
+export function selectDefaultRangeHours(
+  timeline: ChartTimeline,
+  anchorMs: number | null,
+): IntensityRangeHours {
+  const hasLightChange = (rangeHours: IntensityRangeHours): boolean => {
+    const interval = getIntensityInterval(timeline, rangeHours, anchorMs);
+    const luxValues = sampleLight(timeline.location, null, interval).map((sample) => sample.lux);
+    return Math.max(...luxValues) / Math.min(...luxValues) >= MIN_DEFAULT_RANGE_LUX_RATIO;
+  };
+  if (hasLightChange(2)) return 2;
+  return hasLightChange(6) ? 6 : 24;
 }
 
 /** Returns the spoken summary of the intensity chart. `samples` must not be empty. */

@@ -54,6 +54,6 @@ export function describeLight(light: LightEstimate, isBehindRidge: boolean): str
     case 'twilight':
       return describeTwilight(light.lux);
     case 'night':
-      return 'Only the moon and stars give light';
+      return 'Lit by the moon and stars';
   }
 }

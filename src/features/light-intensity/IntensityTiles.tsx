@@ -13,14 +13,13 @@ import {
   formatExposure,
   formatExposureValue,
 } from '@/domain/exposure/exposure';
-import { findOneStopChange, ONE_STOP_SEARCH_DURATION_MS } from '@/domain/light-intensity/lightEstimate';
-import { formatDuration } from '@/domain/time/formatDuration';
 import { ReadoutRow } from '@/features/chart-cursor/ReadoutRow';
 import { useSetting } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
 
 import { ExposureSheet } from './ExposureSheet';
 import { ExposureTile } from './ExposureTile';
+import { LightChangeTile } from './LightChangeTile';
 import { type LightReadoutProps, useCursorLight } from './useCursorLight';
 
 interface IntensityTilesProps extends LightReadoutProps {
@@ -31,7 +30,7 @@ const TILE_WIDTHS = [114, 172];
 /** Where the exposure needs a row of its own, the first two tiles still share one. */
 const NARROW_TILE_WIDTHS = [114, 132];
 
-/** The cloud loss, the time to a one-stop change and the exposure at the cursor. */
+/** The cloud loss, the next change of light and the exposure at the cursor. */
 export function IntensityTiles({ timeline, forecast, isForecastLoading }: IntensityTilesProps): ReactElement {
   const { instantMs, light } = useCursorLight(timeline, forecast);
   const [aperture] = useSetting('exposureAperture');
@@ -39,7 +38,6 @@ export function IntensityTiles({ timeline, forecast, isForecastLoading }: Intens
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { width, onLayout } = useMeasuredWidth();
   const isNarrow = width < sum(TILE_WIDTHS) + SPACING.sm;
-  const change = findOneStopChange(timeline.location, forecast, instantMs);
   const exposure = light.source === 'night' ? null : computeExposure(light.lux, { aperture, iso });
 
   return (
@@ -50,14 +48,7 @@ export function IntensityTiles({ timeline, forecast, isForecastLoading }: Intens
         ) : (
           <StatTile label="Cloud takes" value={`${Math.round(light.cloudLoss * 100)}%`} />
         )}
-        {change ? (
-          <StatTile label={`One stop ${change.direction}`} value={`in ${formatDuration(change.delayMs)}`} />
-        ) : (
-          <StatTile
-            label="Within one stop"
-            value={`for over ${formatDuration(ONE_STOP_SEARCH_DURATION_MS)}`}
-          />
-        )}
+        <LightChangeTile timeline={timeline} forecast={forecast} instantMs={instantMs} />
       </ReadoutRow>
       <ReadoutRow tileWidths={TILE_WIDTHS}>
         <StatTile

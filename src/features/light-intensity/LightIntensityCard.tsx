@@ -11,6 +11,7 @@ import {
   getIntensityInterval,
   type IntensityRangeHours,
   sampleLight,
+  selectDefaultRangeHours,
 } from '@/domain/charts/intensityView';
 import { formatLightEstimate } from '@/domain/light-intensity/describeLight';
 import { estimateLightAt } from '@/domain/light-intensity/lightEstimate';
@@ -37,7 +38,11 @@ export function LightIntensityCard({ location }: { location: ActiveLocation }): 
   const forecast = forecastState.status === 'ready' ? forecastState.forecast : null;
   const { width, onLayout } = useMeasuredWidth();
   const { anchorMs, moveAnchorToCursor } = useChartAnchor();
-  const [rangeHours, setRangeHours] = useState<IntensityRangeHours>(2);
+  const [selectedRangeHours, setSelectedRangeHours] = useState<IntensityRangeHours | null>(null);
+  const rangeHours = useMemo(
+    () => selectedRangeHours ?? selectDefaultRangeHours(timeline, anchorMs),
+    [selectedRangeHours, timeline, anchorMs],
+  );
   const interval = useMemo(
     () => getIntensityInterval(timeline, rangeHours, anchorMs),
     [timeline, rangeHours, anchorMs],
@@ -46,7 +51,7 @@ export function LightIntensityCard({ location }: { location: ActiveLocation }): 
 
   function selectRange(nextRangeHours: IntensityRangeHours): void {
     moveAnchorToCursor();
-    setRangeHours(nextRangeHours);
+    setSelectedRangeHours(nextRangeHours);
   }
 
   return (

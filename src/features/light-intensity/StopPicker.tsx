@@ -13,20 +13,21 @@ interface StopPickerProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A titled group of chips, one for each full stop. */
+/** A titled grid of chips in three columns, one for each full stop. */
 export function StopPicker<Value>({ title, options, value, onChange }: StopPickerProps<Value>): ReactElement {
   return (
     <View style={styles.picker}>
       <SectionHeader title={title} />
       <View role="radiogroup" aria-label={title} style={styles.chips}>
         {options.map((option) => (
-          <Chip
-            key={option.label}
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-            backgroundColor="surfaceVariant"
-          />
+          <View key={option.label} style={styles.cell}>
+            <Chip
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+              backgroundColor="surfaceVariant"
+            />
+          </View>
         ))}
       </View>
     </View>
@@ -36,4 +37,5 @@ export function StopPicker<Value>({ title, options, value, onChange }: StopPicke
 const styles = StyleSheet.create({
   picker: { gap: SPACING.xs },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: 2 },
+  cell: { flexBasis: '30%', flexGrow: 1 },
 });

@@ -18,7 +18,8 @@ interface AltitudeTilesProps {
   ridgeAngles: RidgeAngles | null;
 }
 
-const TILE_WIDTHS = [74, 100, 105, 114, 172];
+/** The first two pairs differ by the same width, so that their columns align where each pair is a row. */
+const TILE_WIDTHS = [74, 100, 105, 131, 156];
 
 /** The readings at the cursor, and the control that steps it. */
 export function AltitudeTiles({ timeline, interval, ridgeAngles }: AltitudeTilesProps): ReactElement {

@@ -22,8 +22,8 @@ import { estimateLabelSize } from '../labelSize';
 import { layOutTimeAxis } from '../timeAxis';
 
 /** The widths of the plot on 320 pt and 430 pt screens. */
-const MIN_PLOT_WIDTH = 218;
-const MAX_PLOT_WIDTH = 328;
+const MIN_PLOT_WIDTH = 216;
+const MAX_PLOT_WIDTH = 326;
 const PLOT_HEIGHT = 262;
 const NARROW_PLOT_SIZE = { width: MIN_PLOT_WIDTH, height: PLOT_HEIGHT };
 const CURVE_STROKE_SIZE = { width: 4.5, height: 4.5 };
@@ -205,10 +205,8 @@ describe('layOutAltitudePlot', () => {
 
 describe('layOutIntensityPlot', () => {
   const interval = getDayInterval(Date.parse('2027-10-12'));
-  const { axis } = layOutIntensityPlot(sampleLight(LISBON, null, interval), interval, {
-    width: 288,
-    height: 142,
-  });
+  const size = { width: 286, height: 142 };
+  const { axis } = layOutIntensityPlot(sampleLight(LISBON, null, interval), interval, size);
 
   it('gives equal ratios of illuminance equal heights', () => {
     expect(axis.getY(0.01) - axis.getY(1)).toBeCloseTo(axis.getY(100) - axis.getY(10_000));
@@ -216,5 +214,14 @@ describe('layOutIntensityPlot', () => {
 
   it('has a tick at every power of 100 over a full day', () => {
     expect(axis.ticks.map((tick) => tick.text)).toEqual(['0.01', '1', '100', '10k']);
+  });
+
+  it('has ticks between the powers of 10 in steady light', () => {
+    const startMs = Date.parse('2027-10-12T12:00+01:00');
+    const midday = { startMs, endMs: startMs + 2 * HOUR_MS };
+
+    const plot = layOutIntensityPlot(sampleLight(LISBON, null, midday), midday, size);
+
+    expect(plot.axis.ticks.map((tick) => tick.text)).toEqual(['10k', '20k', '50k']);
   });
 });
