@@ -168,6 +168,16 @@ describe('seven-day outlook', () => {
     expect(sheet.getByLabelText('Visibility, 4.2 km, veils the horizon, Hurts −10')).toBeVisible();
   });
 
+  it('shows the factors of a planned date whose score is tapped on Horizon', async () => {
+    await renderApp({ route: '/horizon' });
+    await pressControl('Next day');
+
+    await pressControl(/sky score 80, Vivid/);
+
+    const sheet = within(screen.getByLabelText('Wed 13 Oct'));
+    expect(sheet.getByLabelText('High cloud, 30%, catches the last colour, Helps +21')).toBeVisible();
+  });
+
   it('scores the mornings after the switch to Sunrise', async () => {
     await renderAtmosphere({
       prepareStandIns({ network }) {

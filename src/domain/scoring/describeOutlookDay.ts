@@ -5,7 +5,7 @@ import { findNextEventMs, POLAR_MESSAGES, type PolarState, SUN_EVENTS } from '..
 import { type ClockFormat, formatClockTime, formatDayOffset } from '../time/formatClockTime';
 import { formatDate } from '../time/formatDate';
 import { formatNearbyDate } from '../time/formatNearbyDate';
-import { getDisplayedIsoDate, getLocalIsoDate, type IsoDate } from '../time/isoDate';
+import { getDisplayedIsoDate, getLocalIsoDate } from '../time/isoDate';
 import { summarizeSky } from './describeSky';
 import { hasEventPassed, type OutlookDay } from './outlook';
 import type { ScoreLabel } from './skyScore';
@@ -39,10 +39,13 @@ export function formatOutlookTime(day: OutlookDay, clockFormat: ClockFormat): st
   return dayOffset ? `${clockTime} ${dayOffset}` : clockTime;
 }
 
-/** Returns "Tonight", "Today", "Tomorrow" or "Thursday". Yesterday's sunset after midnight is still tonight's. */
-export function formatOutlookDayName({ isoDate, event, status }: OutlookDay, todayIsoDate: IsoDate): string {
-  const isTonight = event === 'sunset' && status !== 'no-event' && isoDate <= todayIsoDate;
-  return isTonight ? 'Tonight' : upperFirst(formatNearbyDate(isoDate, todayIsoDate));
+/** Returns "Tonight", "Today", "Tomorrow" or "Thursday". Yesterday's sunset is tonight's until it has passed. */
+export function formatOutlookDayName(day: OutlookDay, timeZone: string, nowMs: number): string {
+  const todayIsoDate = getLocalIsoDate(nowMs, timeZone);
+  const isCurrentDay =
+    day.isoDate === todayIsoDate || (day.isoDate < todayIsoDate && !hasEventPassed(day, nowMs));
+  const isTonight = isCurrentDay && day.event === 'sunset' && day.status !== 'no-event';
+  return isTonight ? 'Tonight' : upperFirst(formatNearbyDate(day.isoDate, todayIsoDate));
 }
 
 /** Returns "Good 76", "No data" or "No sunset". */
@@ -75,7 +78,7 @@ export function describeOutlookDay(
   nowMs: number,
 ): OutlookDayText {
   const todayIsoDate = getLocalIsoDate(nowMs, clockFormat.timeZone);
-  const dayName = formatOutlookDayName(day, todayIsoDate);
+  const dayName = formatOutlookDayName(day, clockFormat.timeZone, nowMs);
 
   if (day.status === 'no-event') {
     const { isoDate, event, polarState } = day;

@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import type { HorizonEventKind } from '@/domain/horizon/horizonEvents';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { findNextOutlookDay, getOutlookDay, hasEventPassed, listOutlookDays } from '@/domain/scoring/outlook';
+import { findNextOutlookDay, hasEventPassed, listOutlookDays } from '@/domain/scoring/outlook';
 import { getLocalIsoDate, type IsoDate } from '@/domain/time/isoDate';
 import { MINUTE_MS } from '@/domain/time/units';
 import type { Forecast } from '@/domain/weather/forecast';
@@ -65,9 +65,10 @@ export function Outlook({ location, forecast, event, onEventChange }: OutlookPro
       />
       {openIsoDate !== null && (
         <OutlookDaySheet
-          day={getOutlookDay(source, openIsoDate)}
           location={location}
-          nowMs={nowMs}
+          forecast={forecast}
+          event={event}
+          isoDate={openIsoDate}
           onClose={() => setOpenIsoDate(null)}
         />
       )}

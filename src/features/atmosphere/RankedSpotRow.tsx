@@ -10,7 +10,6 @@ import {
 } from '@/domain/scoring/describeOutlookDay';
 import type { RankedSpot } from '@/domain/scoring/spotRanking';
 import { attachUnits } from '@/domain/text/attachUnits';
-import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { formatDistance } from '@/domain/units/formatMeasurement';
 import { useClockFormat, useUnitSystem } from '@/state/hooks/usePreferences';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
@@ -36,7 +35,7 @@ export function RankedSpotRow({ rankedSpot, rank, nowMs, onPress }: RankedSpotRo
   const eventText =
     nextDay.status === 'no-event'
       ? timeText
-      : `${formatOutlookDayName(nextDay, getLocalIsoDate(nowMs, spot.timeZone))} ${timeText}`;
+      : `${formatOutlookDayName(nextDay, spot.timeZone, nowMs)} ${timeText}`;
   const distanceText =
     distanceMeters < MIN_SHOWN_DISTANCE_METERS ? 'here' : formatDistance(distanceMeters, unitSystem);
   const isScored = nextDay.status === 'scored';

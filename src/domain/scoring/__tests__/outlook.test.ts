@@ -1,7 +1,7 @@
 import { LISBON, REYKJAVIK, SVALBARD, TROMSO } from '../../../../dev/sample-data/locations';
 import { createForecast } from '../../../../test/support/weatherFixtures';
-import { describeOutlookDay, formatOutlookTime } from '../describeOutlookDay';
-import { findNextOutlookDay, isUncertainDay, listOutlookDays } from '../outlook';
+import { describeOutlookDay, formatOutlookDayName, formatOutlookTime } from '../describeOutlookDay';
+import { findNextOutlookDay, getOutlookDay, isUncertainDay, listOutlookDays } from '../outlook';
 
 function createSource(location, forecast = null, event = 'sunset') {
   return { location, event, forecast, remoteByKey: {} };
@@ -59,6 +59,19 @@ describe('formatOutlookTime', () => {
     );
 
     expect(texts.join(', ')).toMatch(/00:\d\d \+1 day, Midnight sun, Polar day/);
+  });
+});
+
+describe('formatOutlookDayName', () => {
+  it.each([
+    ['00:01', 'Tonight'],
+    ['00:06', 'Yesterday'],
+  ])('names, at %s, the day of the 00:04 sunset "%s"', (isoTime, expectedName) => {
+    const day = getOutlookDay(createSource(REYKJAVIK), '2014-06-21');
+
+    expect(formatOutlookDayName(day, REYKJAVIK.timeZone, Date.parse(`2014-06-22T${isoTime}Z`))).toBe(
+      expectedName,
+    );
   });
 });
 
