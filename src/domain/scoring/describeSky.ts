@@ -53,6 +53,7 @@ export function explainFactor(
   event: HorizonEventKind,
 ): string {
   if (value === null) return 'not counted';
+  if (effect === 'helps' && isOvercast(weather)) return 'may glow in the gaps';
   switch (id) {
     case 'highCloud':
       if (effect !== 'helps') return explainNeutralUpperCloud(value, weather);

@@ -39,7 +39,7 @@ const EFFECT_TONES: Record<SkyFactor['effect'], Tone> = {
 };
 
 /** At the default text size. In a narrower list the explanations need the space of the icons. */
-const MIN_WIDTH_WITH_ICONS = 280;
+const MIN_WIDTH_WITH_ICONS = 310;
 
 /** A header and the five factors, for a card or a sheet. */
 export function FactorList({ skyScore, event }: FactorListProps): ReactElement {

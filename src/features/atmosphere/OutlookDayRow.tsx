@@ -69,8 +69,8 @@ const useStyles = createThemedStyles(({ colors }) => {
   const trackShape = { flex: 1, height: 8, marginRight: SPACING.xs, borderRadius: RADII.pill };
   return {
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 5 },
-    date: { width: '25%', minWidth: 76 },
-    track: { ...trackShape, backgroundColor: colors.surfaceVariant },
+    date: { width: '25%', minWidth: 80 },
+    track: { ...trackShape, overflow: 'hidden', backgroundColor: colors.surfaceVariant },
     emptyTrack: { ...trackShape, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.controlOutline },
     bar: { height: '100%', borderRadius: RADII.pill },
     passedBar: { opacity: 0.4 },

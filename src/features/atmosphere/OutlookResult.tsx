@@ -5,8 +5,8 @@ import { MAX_FONT_SCALE, Text } from '@/components/Text';
 import { formatOutlookResult } from '@/domain/scoring/describeOutlookDay';
 import type { OutlookDay } from '@/domain/scoring/outlook';
 
-/** Fits "76 Good" at the default text size, so that the bars of all rows have one scale. */
-const MIN_WIDTH = 60;
+/** Fits "No sunrise" at the default text size, so that the bars of all rows have one scale. */
+const MIN_WIDTH = 66;
 
 /** The end of a row: the score and its label, or why there is none. */
 export function OutlookResult({ day }: { day: OutlookDay }): ReactElement {

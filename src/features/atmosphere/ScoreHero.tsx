@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { RingGauge } from '@/components/RingGauge';
@@ -23,9 +23,14 @@ interface ScoreHeroProps {
   nowMs: number;
 }
 
+/** At the default text size. On a narrower screen the caption does not fit beside the ring, and is above it. */
+const MIN_SCREEN_WIDTH_FOR_SIDE_CAPTION = 375;
+
 export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_SCREEN_WIDTH_FOR_SIDE_CAPTION * fontScale;
   const { caption, headline, summary, verdict } = describeOutlookDay(
     day,
     location,
@@ -33,6 +38,11 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
     nowMs,
   );
   const skyScore = day.status === 'scored' ? day.skyScore : null;
+  const captionText = (
+    <Text variant="label" color="onSky" style={isNarrow && styles.topCaption}>
+      {attachUnits(caption)}
+    </Text>
+  );
 
   return (
     <View style={styles.hero}>
@@ -43,11 +53,10 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
             <Badge label={describePassedEvent(passedDay)} tone="sky" />
           </View>
         )}
+        {isNarrow && captionText}
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text variant="label" color="onSky">
-              {attachUnits(caption)}
-            </Text>
+            {!isNarrow && captionText}
             <Text role="heading" variant="display" color="onSky">
               {headline}
             </Text>
@@ -80,11 +89,18 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  hero: { borderRadius: RADII.hero, overflow: 'hidden', backgroundColor: colors.ground },
+const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
+  hero: {
+    borderRadius: RADII.hero,
+    overflow: 'hidden',
+    backgroundColor: colors.ground,
+    borderWidth: colorScheme === 'dark' ? 1 : 0,
+    borderColor: colors.outline,
+  },
   sky: { minHeight: 260, padding: 20, paddingBottom: SCENERY_HEIGHT },
   passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginBottom: 6 },
+  topCaption: { marginBottom: 6 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: 6 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },
   score: { fontSize: 28, lineHeight: 36 },
 }));

@@ -54,7 +54,7 @@ export function SpotComparisonSheet({ origin, event, onClose }: SpotComparisonSh
   }
 
   return (
-    <Sheet title="Compare my spots" onClose={onClose}>
+    <Sheet title="Compare spots" onClose={onClose}>
       {renderContent()}
     </Sheet>
   );

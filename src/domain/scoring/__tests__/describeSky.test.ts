@@ -23,6 +23,7 @@ describe('explainFactor', () => {
     ['nothing to light up', { cloudHighPercent: 0 }],
     ['too little to add much', { cloudMidPercent: 35, cloudHighPercent: 5 }],
     ['sky too covered to glow', { cloudHighPercent: 95 }],
+    ['may glow in the gaps', { cloudLowPercent: 90 }],
     ['hidden by low cloud', { cloudLowPercent: 100 }],
   ])('explains high cloud at sunrise as "%s"', (expectedText, overrides) => {
     const { factors, weather } = computeSkyScore(createWeatherSample(overrides));
