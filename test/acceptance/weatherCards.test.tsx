@@ -28,6 +28,12 @@ describe('shoot window', () => {
     expect(screen.getAllByLabelText(/, score 38, Daylight$/)).toHaveLength(3);
   });
 
+  it('says why the scores are low at midday', async () => {
+    await renderApp({ route, now: '2027-10-12T12:00:00+01:00' });
+
+    expect(screen.getByText('Scores rise in golden and blue hour.')).toBeVisible();
+  });
+
   it('moves with the clock', async () => {
     await renderApp({ route, now: '2027-10-12T18:15:59+01:00' });
 
@@ -84,7 +90,7 @@ describe('UV index', () => {
   it('looks ahead to tomorrow at night', async () => {
     await renderApp({ route, now: '2027-10-12T22:00:00+01:00', prepareStandIns: prepareUvForecast });
 
-    expect(screen.getByText(/Peaks at 8 \(very high\) tomorrow, 13:00–14:00/)).toBeVisible();
+    expect(screen.getByLabelText(/Peaks at 8 \(very high\) tomorrow, 13:00–14:00/)).toBeVisible();
     expect(screen.getByLabelText(/^UV index by hour: 0 from 08:00/)).toBeVisible();
   });
 
@@ -139,6 +145,6 @@ describe('both weather cards', () => {
 
     for (let dayCount = 0; dayCount < 10; dayCount++) await pressControl('Next day');
 
-    expect(screen.getAllByText(/will appear here from 13 Oct 2027/)).toHaveLength(2);
+    expect(screen.getAllByText(/will appear from 13 Oct 2027/)).toHaveLength(2);
   });
 });

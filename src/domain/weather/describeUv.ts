@@ -8,7 +8,7 @@ import { getUvCategory, type UvCategory, type UvHour } from './uvIndex';
 export const UV_ADVICE: Record<UvCategory, string> = {
   Low: 'No sun protection needed.',
   Moderate: 'Wear a hat and sunscreen.',
-  High: 'Use sunscreen and find some shade.',
+  High: 'Use sunscreen and find shade.',
   'Very high': 'Cover up and avoid the midday sun.',
   Extreme: 'Skin burns in minutes. Stay in the shade.',
 };
@@ -32,7 +32,7 @@ export function describeComingUvPeak(
   const midnightMs = getLocalDayInterval(todayIsoDate, clockFormat.timeZone).endMs;
   const peak = findUvPeak(hours.filter((hour) => hour.startMs < midnightMs)) ?? findUvPeak(hours);
   if (!peak) return 'It stays at 0 for the next 24 hours.';
-  if (peak.startMs === hours[0]?.startMs) return 'It eases from here.';
+  if (peak.startMs === hours[0]?.startMs) return 'It won’t get stronger today.';
 
   const level = `${Math.round(peak.uvIndex)} (${getUvCategory(peak.uvIndex).toLowerCase()})`;
   const dayName = formatNearbyDate(getLocalIsoDate(peak.startMs, clockFormat.timeZone), todayIsoDate);

@@ -21,6 +21,6 @@ export function AttributionLink({ source }: { source: DataSource }): ReactElemen
 
 const styles = StyleSheet.create({
   // The negative margin keeps the touch target from adding visible space.
-  link: { alignSelf: 'center', justifyContent: 'center', marginVertical: -10 },
+  link: { alignSelf: 'center', justifyContent: 'center', marginVertical: -10, paddingVertical: 10 },
   text: { textDecorationLine: 'underline' },
 });

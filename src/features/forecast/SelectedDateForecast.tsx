@@ -48,7 +48,7 @@ export function SelectedDateForecast({
       <Notice
         icon="calendar-outline"
         title="No forecast this far ahead"
-        message={`${subject} will appear here from ${formatDate(availableFromIsoDate, 'dayMonthYear')}.`}
+        message={`${subject} will appear from ${formatDate(availableFromIsoDate, 'dayMonthYear')}.`}
       />
     );
   }
@@ -65,7 +65,7 @@ export function SelectedDateForecast({
         <Notice
           icon="cloud-offline-outline"
           title="Forecast unavailable offline"
-          message={`${subject} will appear here once you’re connected.`}
+          message={`${subject} will appear once you’re online.`}
         />
       );
     case 'ready':

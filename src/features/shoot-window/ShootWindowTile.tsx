@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: 2,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.md,
     borderRadius: RADII.tile,

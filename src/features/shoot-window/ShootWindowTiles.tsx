@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
-import { findBestShootWindow, type ShootWindow } from '@/domain/scoring/shootWindows';
+import { Text } from '@/components/Text';
+import { findBestShootWindow, hasSoftLight, type ShootWindow } from '@/domain/scoring/shootWindows';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
@@ -29,19 +30,29 @@ export function ShootWindowTiles({ shootWindows, timeZone, nowMs }: ShootWindowT
 
   const bestWindow = findBestShootWindow(shootWindows);
   return (
-    <View style={styles.tiles}>
-      {shootWindows.map((shootWindow, index) => (
-        <ShootWindowTile
-          key={index}
-          shootWindow={shootWindow}
-          startText={
-            shootWindow.startMs === nowMs ? 'Now' : formatClockTime(shootWindow.startMs, clockFormat)
-          }
-          isBest={shootWindow === bestWindow}
-        />
-      ))}
-    </View>
+    <>
+      <View style={[styles.tiles, bestWindow && styles.tilesWithBestMark]}>
+        {shootWindows.map((shootWindow, index) => (
+          <ShootWindowTile
+            key={index}
+            shootWindow={shootWindow}
+            startText={
+              shootWindow.startMs === nowMs ? 'Now' : formatClockTime(shootWindow.startMs, clockFormat)
+            }
+            isBest={shootWindow === bestWindow}
+          />
+        ))}
+      </View>
+      {!shootWindows.some(hasSoftLight) && (
+        <Text variant="caption" color="textSecondary">
+          Scores rise in golden and blue hour.
+        </Text>
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ tiles: { flexDirection: 'row', gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tilesWithBestMark: { marginTop: SPACING.xs },
+});

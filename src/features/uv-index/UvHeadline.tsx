@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { UV_ADVICE } from '@/domain/weather/describeUv';
 import { getUvCategory } from '@/domain/weather/uvIndex';
 import { SPACING } from '@/theme';
@@ -11,6 +12,9 @@ interface UvHeadlineProps {
   /** A sentence on when the index is highest. */
   peakText: string;
 }
+
+/** A dash and a word joiner, which prevents a line break inside a range of clock times. */
+const NO_BREAK_DASH = '–\u2060';
 
 export function UvHeadline({ uvIndex, peakText }: UvHeadlineProps): ReactElement {
   const category = getUvCategory(uvIndex);
@@ -30,7 +34,7 @@ export function UvHeadline({ uvIndex, peakText }: UvHeadlineProps): ReactElement
           </Text>
         </View>
       </View>
-      <Text variant="caption">{peakText}</Text>
+      <Text variant="caption">{attachUnits(peakText).replace('–', NO_BREAK_DASH)}</Text>
     </View>
   );
 }

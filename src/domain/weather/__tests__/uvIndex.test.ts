@@ -71,7 +71,7 @@ describe('describeComingUvPeak', () => {
   it.each([
     ['03:00', 'Peaks at 5 (moderate) today, 13:00–14:00.'],
     ['12:30', 'Peaks at 5 (moderate) today, 13:00–14:00.'],
-    ['14:30', 'It eases from here.'],
+    ['14:30', 'It won’t get stronger today.'],
     ['18:15', 'Peaks at 7 (high) tomorrow, 13:00–14:00.'],
     ['22:30', 'Peaks at 7 (high) tomorrow, 13:00–14:00.'],
   ])('says at %s: "%s"', (isoTime, expectedText) => {
