@@ -34,3 +34,15 @@ test('keeps the focused field visible when a full-height sheet shrinks, as above
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await expect(page.getByLabel('Note (optional)')).toBeInViewport({ ratio: 1 });
 });
+
+test('keeps the caret and every keystroke in the filter field of the spot picker', async ({ page }) => {
+  await openApp(page, { route: '/settings/widget', scenario: 'medium-journal' });
+  await page.getByRole('button', { name: /Last-used location/ }).click();
+  await page.getByLabel('Filter spots').click();
+
+  await page.keyboard.type('Roca');
+  await page.keyboard.press('Home');
+  await page.keyboard.type('Cabo da ');
+
+  await expect(page.getByLabel('Filter spots')).toHaveValue('Cabo da Roca');
+});

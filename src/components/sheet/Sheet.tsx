@@ -28,7 +28,8 @@ interface SheetProps extends PropsWithChildren {
 
 /**
  * A bottom sheet that is open while it is mounted. Its content renders at the root of the app: it has the
- * theme and the stores, but no context from the screen that opens it.
+ * theme and the stores, but no context from the screen that opens it. New `children` arrive there one render
+ * late, so a text field loses keystrokes unless a component inside the sheet holds its value.
  */
 export function Sheet({
   title,
