@@ -37,7 +37,7 @@ export function RidgeCalculatorSheet({ title, onApply, onClose }: RidgeCalculato
         control={control}
         name="height"
         label={`Height above you (${units.height})`}
-        hint="The ridge’s elevation minus your own"
+        hint="The ridge’s elevation minus yours"
         inputMode="decimal"
       />
       <FormTextField

@@ -15,7 +15,7 @@ const SKY_HEIGHT = 108;
 const SIGHT_LINE_LENGTH = 116;
 const SUN_RADIUS = 11;
 const GLOW_RADII = [15, 20, 26];
-const VIEWER_RADIUS = 4.5;
+const VIEWER_RADIUS = 5;
 
 /** Draws the ridge to the right of a viewer at the origin, with the sun half hidden by its crest. */
 function RidgeProfile({ angleDeg }: { angleDeg: number }): ReactElement {
@@ -44,12 +44,16 @@ function RidgeProfile({ angleDeg }: { angleDeg: number }): ReactElement {
   );
 }
 
-function formatSideLabel(side: string, angleDeg: number | null): string {
+function formatSideLabel(side: string, angleDeg: number | null | undefined): string {
+  if (angleDeg === undefined) return side;
   return `${side} · ${angleDeg ? `${angleDeg}°` : 'flat'}`;
 }
 
-/** A cross-section of the viewpoint, with both angles to scale. The fields below it carry the same values. */
-export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg }: RidgeAngles): ReactElement {
+/**
+ * A cross-section of the viewpoint, with both angles to scale. The fields below it carry the same values.
+ * An angle is undefined while its field is invalid.
+ */
+export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg }: Partial<RidgeAngles>): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
 

@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { describeRidgeCrossing, type RidgeSide } from '@/domain/ridge/describeRidgeCrossing';
-import { computeDirectSun, type RidgeAngles } from '@/domain/ridge/directSun';
+import { computeDirectSun } from '@/domain/ridge/directSun';
 import { ridgeAngleSchema } from '@/domain/ridge/ridgeAngle';
 import type { SpotDetails, SpotFormValues } from '@/domain/spots/spotForm';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { useDependencies } from '@/state/AppContext';
 import { useClockFormat } from '@/state/hooks/usePreferences';
@@ -26,24 +27,26 @@ interface RidgeEditorProps {
 export function RidgeEditor({ control, location }: RidgeEditorProps): ReactElement {
   const { clock } = useDependencies();
   const clockFormat = useClockFormat(location.timeZone);
+  // `useTodayIsoDate` needs the context of a screen, which the content of a sheet does not have.
   const sunDay = useSunDay(location, getLocalIsoDate(clock.getNowMs(), location.timeZone));
   const [eastText, westText] = useWatch({ control, name: ['eastRidgeDeg', 'westRidgeDeg'] });
-  const angles: RidgeAngles = {
-    eastRidgeDeg: ridgeAngleSchema.safeParse(eastText).data ?? null,
-    westRidgeDeg: ridgeAngleSchema.safeParse(westText).data ?? null,
-  };
-  const directSun = computeDirectSun({ ...location, ...angles }, sunDay);
+  const eastDeg = ridgeAngleSchema.safeParse(eastText).data;
+  const westDeg = ridgeAngleSchema.safeParse(westText).data;
+  const directSun = computeDirectSun(
+    { ...location, eastRidgeDeg: eastDeg ?? null, westRidgeDeg: westDeg ?? null },
+    sunDay,
+  );
 
   function describeSide(side: RidgeSide): string {
     const crossing = directSun[side];
-    return crossing
-      ? describeRidgeCrossing(side, crossing, sunDay, clockFormat).sentence
-      : 'Type it or work it out';
+    if (!crossing) return 'Leave blank if flat';
+    const { sentence, note } = describeRidgeCrossing(side, crossing, sunDay, clockFormat);
+    return attachUnits(note ? `${sentence} (${note})` : sentence);
   }
 
   return (
     <View style={styles.editor}>
-      <RidgeDiagram {...angles} />
+      <RidgeDiagram eastRidgeDeg={eastDeg} westRidgeDeg={westDeg} />
       <Text variant="caption" color="textSecondary">
         How high hills or buildings look from here: a fist at arm’s length is about 10°. Times are for today.
       </Text>
