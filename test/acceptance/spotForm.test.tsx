@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createRepositories } from '@/data/repositories/createRepositories';
+import { POSITION_TIMEOUT_MS } from '@/state/stores/locationStore';
 
 import { LISBON, OIA } from '../../dev/sample-data/locations';
 import { seedActiveLocation, seedSettings } from '../../dev/scenarios/seedStorage';
@@ -109,6 +110,40 @@ describe('saving a spot', () => {
   });
 });
 
+describe('saving a spot while the position is being refreshed', () => {
+  let standIns: StandIns;
+  let resolvePosition;
+
+  beforeEach(async () => {
+    ({ standIns } = await renderApp({ route: '/horizon' }));
+    standIns.location.getCurrentPosition = () => new Promise((resolve) => (resolvePosition = resolve));
+    await suspendAndResume(standIns);
+    await pressControl('Save spot');
+    await enterText('Name', 'West wall');
+  });
+
+  it('does not store the previous position', async () => {
+    await pressControl('Save');
+
+    expect(await listStoredSpots(standIns)).toEqual([]);
+  });
+
+  it('stores the new position once it has arrived', async () => {
+    resolvePosition(OIA);
+    await advanceTime();
+
+    await pressControl('Save');
+
+    expect(await listStoredSpots(standIns)).toMatchObject([{ ...OIA, name: 'West wall' }]);
+  });
+
+  it('labels the coordinates as the last position after the timeout', async () => {
+    await advanceTime(POSITION_TIMEOUT_MS);
+
+    expect(screen.getByText('Last position · 38.7160° N, 9.1310° W')).toBeVisible();
+  });
+});
+
 describe('editing a spot', () => {
   it('shows the new name and note in the list', async () => {
     await renderApp({ route: '/spots', scenario: 'varied-spots' });
@@ -154,6 +189,15 @@ describe('ridge editor', () => {
     expect(screen.getByText('Last direct sun at 17:36')).toBeVisible();
   });
 
+  it('marks a last direct sun after midnight', async () => {
+    await renderApp({ route: '/horizon', scenario: 'arctic-ridge', now: '2027-07-04T10:00:00Z' });
+    await pressControl('Edit spot');
+
+    await pressControl('Ridges', 'radio');
+
+    expect(screen.getByText(/^Last direct sun at 12:\d\d AM \(\+1 day\)$/)).toBeVisible();
+  });
+
   it('says while the user types that the sun does not clear a ridge', async () => {
     await openRidgeEditor();
 
@@ -180,6 +224,14 @@ describe('ridge editor', () => {
     await pressControl('Save');
 
     expect(screen.getByText('Enter an angle from 0 to 45°')).toBeVisible();
+  });
+
+  it('does not label an out-of-range angle as flat in the diagram', async () => {
+    await openRidgeEditor();
+
+    await enterText(WEST_LABEL, '46');
+
+    expect(screen.getByText('West', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('computes an angle from a height and a distance in the user’s units', async () => {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/sheet/Sheet';
 import type { ActiveLocation } from '@/domain/location/location';
@@ -7,6 +7,7 @@ import { useAppStore, useStores } from '@/state/AppContext';
 
 import { JournalUnavailable } from '../shell/JournalUnavailable';
 import { SpotFormSheet } from './SpotFormSheet';
+import { useSettledLocation } from './useSettledLocation';
 
 interface SaveSpotSheetProps {
   location: ActiveLocation;
@@ -17,8 +18,7 @@ const TITLE = 'Save this spot';
 
 /** Saves `location` as a spot, which becomes the active location. */
 export function SaveSpotSheet({ location: activeLocation, onClose }: SaveSpotSheetProps): ReactElement {
-  // A position refresh while the form is open must not move the spot.
-  const [location] = useState(activeLocation);
+  const { location, positionStatus } = useSettledLocation(activeLocation);
   const stores = useStores();
   const loadStatus = useAppStore('spots', (state) => state.loadStatus);
 
@@ -39,6 +39,7 @@ export function SaveSpotSheet({ location: activeLocation, onClose }: SaveSpotShe
     <SpotFormSheet
       title={TITLE}
       location={location}
+      positionStatus={positionStatus}
       // A position or a pin has only a generated name.
       initialDetails={location.source === 'place' ? { name: location.name } : {}}
       onSave={saveSpot}

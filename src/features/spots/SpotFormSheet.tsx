@@ -9,6 +9,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/SegmentedCont
 import { Sheet } from '@/components/sheet/Sheet';
 import { WrapRow } from '@/components/WrapRow';
 import { formatCoordinates, type ZonedCoordinates } from '@/domain/location/coordinates';
+import type { PositionStatus } from '@/domain/location/location';
 import {
   type SpotDetails,
   spotFormSchema,
@@ -24,6 +25,8 @@ import { RidgeEditor } from './ridge/RidgeEditor';
 interface SpotFormSheetProps {
   title: string;
   location: ZonedCoordinates;
+  /** Of `location`, if that is the phone's position. Save is unavailable while it is `locating`. */
+  positionStatus?: PositionStatus;
   initialDetails: Partial<SpotDetails>;
   /** If it rejects, the sheet shows an error and stays open. */
   onSave(details: SpotDetails): Promise<void>;
@@ -40,9 +43,16 @@ const SECTION_OPTIONS: readonly SegmentOption<FormSection>[] = [
   { value: 'ridges', label: 'Ridges' },
 ];
 
+function describeCoordinates(location: ZonedCoordinates, positionStatus: PositionStatus): string {
+  if (positionStatus === 'locating') return 'Finding your position…';
+  const coordinateText = formatCoordinates(location);
+  return positionStatus === 'idle' ? coordinateText : `Last position · ${coordinateText}`;
+}
+
 export function SpotFormSheet({
   title,
   location,
+  positionStatus = 'idle',
   initialDetails,
   onSave,
   onDelete,
@@ -84,7 +94,7 @@ export function SpotFormSheet({
             name="name"
             label="Name"
             placeholder="Name this viewpoint"
-            hint={formatCoordinates(location)}
+            hint={describeCoordinates(location, positionStatus)}
             autoCapitalize="words"
             enterKeyHint="done"
           />
@@ -117,7 +127,12 @@ export function SpotFormSheet({
             onPress={onDelete}
           />
         )}
-        <Button label="Save" icon="checkmark" isBusy={isSaving} onPress={submitForm} />
+        <Button
+          label="Save"
+          icon="checkmark"
+          isBusy={isSaving || positionStatus === 'locating'}
+          onPress={submitForm}
+        />
       </WrapRow>
     </Sheet>
   );
