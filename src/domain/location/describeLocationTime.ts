@@ -8,7 +8,7 @@ const SOURCE_LABELS = { spot: 'Saved spot', place: 'Chosen place', pin: 'Dropped
 
 const POSITION_LABELS: Record<PositionStatus, string> = {
   idle: 'Your position',
-  locating: 'Locating…',
+  locating: 'Locating you',
   failed: 'Can’t locate you',
   'no-permission': 'Location is off',
 };

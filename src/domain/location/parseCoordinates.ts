@@ -14,10 +14,10 @@ export type ParsedCoordinates =
 
 type AnglePair = [first: WrittenAngle, second: WrittenAngle];
 
-const EXAMPLE = '38.716, −9.131';
+export const EXAMPLE_COORDINATES = '38.716,\u00A0−9.131';
 const ERROR_MESSAGES = {
-  unreadable: `Couldn’t read these coordinates. Enter only latitude and longitude, like ${EXAMPLE}`,
-  incomplete: `That is only one value. Enter latitude and longitude, like ${EXAMPLE}`,
+  unreadable: `Couldn’t read these coordinates. Enter only latitude and longitude, like ${EXAMPLE_COORDINATES}`,
+  incomplete: `That is only one value. Enter latitude and longitude, like ${EXAMPLE_COORDINATES}`,
   ambiguous: 'It isn’t clear where the latitude ends. Put a comma and a space before the longitude',
   sexagesimalRange: 'Minutes and seconds must be below 60',
   signAndHemisphere: 'Use either a minus sign or a letter (N, S, E, W), not both',

@@ -18,11 +18,11 @@ export function ChoosePlacePrompt(): ReactElement {
     <ScreenScrollView>
       <EmptyState
         illustration={<ViewpointIllustration icon="location" />}
-        title={isLocating ? 'Finding your position' : 'Choose a place'}
+        title={isLocating ? 'Finding your\u00A0position' : 'Choose a place'}
         message={
           isLocating
-            ? 'This usually takes a few seconds.'
-            : 'See where the sun rises and sets there, and when the light is at its best.'
+            ? 'This usually takes a\u00A0few\u00A0seconds.'
+            : 'See where the sun rises and sets, and when the light is at its best.'
         }
       >
         <View style={styles.actions}>

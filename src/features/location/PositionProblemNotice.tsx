@@ -12,16 +12,16 @@ export function PositionProblemNotice({ problem }: { problem: PositionProblem })
     return (
       <Notice
         icon="locate-outline"
-        title="Couldn’t find your position"
-        message="Check that location services are on, then try again under open sky."
+        title={'Couldn’t find your\u00A0position'}
+        message="Check that location services are on, then try again outdoors."
       />
     );
   }
   return (
     <Notice
       icon="lock-closed-outline"
-      title="Location access is off"
-      message="Allow it while using the app, or carry on with search and saved spots."
+      title="Location is off"
+      message="Allow it while using the app, or choose a place."
       action={{ label: 'Open Settings', onPress: systemUi.openAppSettings }}
     />
   );

@@ -17,13 +17,13 @@ import { SKIES } from '@/theme/skyColors';
 const PRIVACY_POINTS = [
   {
     icon: 'navigate-outline',
-    title: 'Location only while the app is open',
-    detail: 'For the sun’s position and your local forecast.',
+    title: 'Location only while the\u00A0app\u00A0is\u00A0open',
+    detail: 'For the sun’s position and your\u00A0local\u00A0forecast.',
   },
   {
     icon: 'images-outline',
-    title: 'Your photos stay on your phone',
-    detail: 'No account, no ads, no tracking.',
+    title: 'Your photos stay on your\u00A0phone',
+    detail: 'No account, no ads, no\u00A0tracking.',
   },
 ] as const;
 
@@ -56,13 +56,13 @@ export function OnboardingScreen(): ReactElement {
       <StatusBar style="light" />
       <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
         <View style={[styles.hero, { paddingTop: insets.top }]}>
-          <SkyScene skyColors={SKIES.golden} sunAltitudeDeg={0.5} sunX={0.5} sunRadius={38} hasClouds />
+          <SkyScene skyColors={SKIES.golden} sunAltitudeDeg={-0.2} sunX={0.5} sunRadius={38} hasClouds />
           <View style={styles.titles}>
             <Text role="heading" variant="display" color="onSky">
               Longlight
             </Text>
             <Text color="onSky" align="center" style={styles.tagline}>
-              Be there when the light is right.
+              {'Be there when the\u00A0light\u00A0is\u00A0right.'}
             </Text>
           </View>
         </View>
@@ -89,6 +89,7 @@ export function OnboardingScreen(): ReactElement {
               variant="plain"
               isDisabled={isRequesting}
               onPress={handleChoosePlace}
+              style={styles.plainButton}
             />
           </View>
         </View>
@@ -109,4 +110,5 @@ const styles = StyleSheet.create({
   point: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   pointTexts: { flex: 1 },
   actions: { gap: SPACING.sm },
+  plainButton: { paddingHorizontal: 0 },
 });

@@ -67,7 +67,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.surface,
   },
-  row: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, backgroundColor: colors.surface },
+  // Rows overlap by 1 pt, so that a fractional height leaves no gap in the card.
+  row: {
+    marginTop: -1,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md + 1,
+    backgroundColor: colors.surface,
+  },
   lastRow: {
     paddingBottom: SPACING.lg,
     borderBottomLeftRadius: RADII.card,

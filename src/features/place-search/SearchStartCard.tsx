@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { EXAMPLE_COORDINATES } from '@/domain/location/parseCoordinates';
 
 import { CurrentPositionRow } from '../location/CurrentPositionRow';
 
@@ -13,8 +14,8 @@ export function SearchStartCard({ onPositionSelected }: { onPositionSelected(): 
       <Notice
         icon="bulb-outline"
         tone="blue"
-        title="Know the exact spot?"
-        message={'Paste a map link, or coordinates like 38.716,\u00A0−9.131. Both work offline.'}
+        title={'Know the exact\u00A0spot?'}
+        message={`Paste a map link, or coordinates like ${EXAMPLE_COORDINATES}. Both\u00A0work\u00A0offline.`}
       />
     </Card>
   );

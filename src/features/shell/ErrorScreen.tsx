@@ -12,7 +12,7 @@ export function ErrorScreen({ retry }: { retry(): void }): ReactElement {
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <EmptyState
         icon="cloudy-night-outline"
-        title="Something went wrong"
+        title={'Something went\u00A0wrong'}
         message="Longlight couldn’t show this screen. Your spots and photos are still on your phone."
       >
         <Button label="Try again" icon="refresh" onPress={retry} />

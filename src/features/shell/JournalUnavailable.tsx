@@ -22,7 +22,7 @@ export function JournalUnavailable({ failure }: { failure: LoadFailure }): React
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="Couldn’t open your journal"
+      title={'Couldn’t open your\u00A0journal'}
       message="Nothing has been deleted. Check that your phone has free storage, then try again."
     >
       <Button label="Try again" icon="refresh" onPress={() => loadJournal(stores)} />

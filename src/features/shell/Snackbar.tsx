@@ -10,6 +10,7 @@ import { createThemedStyles, RADII, SCREEN_MARGIN, SPACING } from '@/theme';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 8000;
+/** Also applies without a tab bar, where it clears the buttons at the bottom of a sheet. */
 const TAB_BAR_CLEARANCE = 80;
 
 export function Snackbar(): ReactElement | null {

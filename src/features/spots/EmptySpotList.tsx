@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Skeleton } from '@/components/Skeleton';
 import { NO_SPOTS_MESSAGE } from '@/domain/spots/spot';
@@ -21,7 +22,16 @@ export function EmptySpotList({ loadStatus }: { loadStatus: LoadStatus }): React
     return (
       <View accessible role="progressbar" aria-label="Loading your spots" style={styles.skeletons}>
         {times(SKELETON_COUNT, (index) => (
-          <Skeleton key={index} height={152} borderRadius={RADII.card} />
+          <Card key={index} style={styles.card}>
+            <View style={styles.summary}>
+              <Skeleton width={68} height={68} borderRadius={RADII.tile} />
+              <View style={styles.lines}>
+                <Skeleton width="70%" height={16} />
+                <Skeleton width="40%" height={10} />
+              </View>
+            </View>
+            <Skeleton width="45%" height={14} />
+          </Card>
         ))}
       </View>
     );
@@ -39,4 +49,9 @@ export function EmptySpotList({ loadStatus }: { loadStatus: LoadStatus }): React
   );
 }
 
-const styles = StyleSheet.create({ skeletons: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  skeletons: { gap: SPACING.md },
+  card: { gap: SPACING.xl, paddingBottom: SPACING.xl },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  lines: { flex: 1, gap: SPACING.sm },
+});

@@ -17,7 +17,7 @@ export function SpotSunset({ spot }: { spot: Spot }): ReactElement {
       <View style={styles.dot} />
       <View style={styles.texts}>
         <Text variant={sunDay.sunsetMs === null ? 'captionBold' : 'label'} isTabular>
-          {attachUnits(title)}
+          {attachUnits(title).replace('(polar ', '(polar\u00A0')}
         </Text>
         {detail !== '' && (
           <Text variant="caption" color="textSecondary">
