@@ -44,4 +44,21 @@ export const SPOT_SCENARIOS = {
       });
     },
   },
+  'unknown-zone': {
+    description: 'No connection, and the phone does not know the zone of the active spot',
+    async prepareStandIns(standIns) {
+      const spot = { ...GRACA_SPOT, timeZone: 'Europe/Unknown' };
+      await seedSpots(standIns, [spot]);
+      await seedActiveLocation(standIns, spot);
+      standIns.network.isOnline = false;
+    },
+  },
+  'spots-without-position': {
+    description: 'Saved spots, and location access is off',
+    async prepareStandIns(standIns) {
+      await seedSpots(standIns, DEMO_SPOTS);
+      await seedActiveLocation(standIns, GRACA_SPOT);
+      standIns.location.permission.state = 'blocked';
+    },
+  },
 } satisfies Record<string, Scenario>;

@@ -20,13 +20,45 @@ defineScreenStates('location', [
     reachState: (page) => page.getByRole('button', { name: 'Use my location' }).click(),
   },
   { name: 'locating', scenario: 'no-position-fix' },
+  {
+    name: 'no-fix',
+    scenario: 'location-denied',
+    async reachState(page) {
+      await page.evaluate(() => {
+        window.standIns.location.permission.state = 'granted';
+        window.standIns.location.position = 'error';
+      });
+      await page.getByRole('button', { name: 'Use my location' }).click();
+    },
+  },
+  { name: 'unknown-zone', scenario: 'unknown-zone' },
+  {
+    name: 'dropped-pin',
+    route: '/place-search',
+    reachState: (page) => submitSearch(page, '-31.5553, 159.0821', 'ahead'),
+  },
   { name: 'long-name', scenario: 'long-text', reachState: openSwitcher },
   { name: 'switcher', reachState: openSwitcher },
+  {
+    name: 'switcher-locating',
+    scenario: 'varied-spots',
+    async reachState(page) {
+      await page.evaluate(() => (window.standIns.location.position = 'no-response'));
+      await openSwitcher(page);
+      await page.getByRole('radio', { name: /Use my location/ }).click();
+    },
+  },
   { name: 'last-position', scenario: 'location-withdrawn', reachState: openSwitcher },
 ]);
 
 defineScreenStates('place-search', [
   { name: 'start', route: '/place-search' },
+  {
+    name: 'access-off',
+    route: '/place-search',
+    scenario: 'location-denied',
+    reachState: (page) => page.getByRole('radio', { name: /Use my location/ }).click(),
+  },
   {
     name: 'typing',
     route: '/place-search',
@@ -59,6 +91,12 @@ defineScreenStates('place-search', [
     route: '/place-search',
     scenario: 'long-text',
     reachState: (page) => page.getByLabel('Place name or coordinates').fill(`38°42'58"N 9°07'52"W`),
+  },
+  {
+    name: 'incomplete-coordinates',
+    route: '/place-search',
+    scenario: 'empty',
+    reachState: (page) => page.getByLabel('Place name or coordinates').fill('38.716'),
   },
   {
     name: 'invalid-coordinates',
