@@ -21,7 +21,7 @@ describe('a move to a new phone', () => {
     const newPhone = await moveDriveToNewPhone(oldPhone.standIns);
     await restoreFromDrive();
 
-    expect(screen.getByText('Added 500 spots and 5,000 photos.')).toBeVisible();
+    expect(screen.getByText('Added 5,000 photos and 500 spots.')).toBeVisible();
     expect(await readJournal(newPhone.standIns)).toEqual(expectedJournal);
   });
 
@@ -33,7 +33,7 @@ describe('a move to a new phone', () => {
     await moveDriveToNewPhone(oldPhone.standIns);
     await restoreFromDrive();
 
-    expect(screen.getByText('Added 3 spots and 4 photos.')).toBeVisible();
+    expect(screen.getByText('Added 4 photos and 3 spots.')).toBeVisible();
   });
 
   it('carries the settings over', async () => {
@@ -64,6 +64,12 @@ describe('a move to a new phone', () => {
 });
 
 describe('backup', () => {
+  it('omits a count of zero from the size of the journal', async () => {
+    await renderApp({ route: BACKUP_ROUTE, scenario: 'unusual-photos' });
+
+    expect(screen.getByText('4 photos on this phone')).toBeVisible();
+  });
+
   it('shows the date of the last backup after a restart', async () => {
     const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'demo' });
     await pressControl('Back up to a folder');

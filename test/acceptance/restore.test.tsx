@@ -18,6 +18,14 @@ import { listStoredPhotos } from '../support/gallery';
 import { advanceTime, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 describe('restore', () => {
+  it('is offered before a backup on a phone with an empty journal', async () => {
+    await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
+
+    const [firstButton] = screen.getAllByRole('button', { name: /Choose a backup|Back up to a folder/ });
+
+    expect(firstButton).toHaveAccessibleName('Choose a backup');
+  });
+
   it('shows what the backup holds before it changes anything', async () => {
     const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
     standIns.directoryPicker.pickedPath = BACKUP_PATH;
@@ -61,7 +69,7 @@ describe('restore', () => {
     fireEvent.press(restoreButton);
     await advanceTime();
 
-    expect(screen.getByText('Added 3 spots and 4 photos.')).toBeVisible();
+    expect(screen.getByText('Added 4 photos and 3 spots.')).toBeVisible();
   });
 
   it('adds only the rest when it is repeated after a failure', async () => {
@@ -82,8 +90,20 @@ describe('restore', () => {
 
     await restoreFromDrive();
 
-    expect(screen.getByText('Added 3 spots and 3 photos.')).toBeVisible();
+    expect(screen.getByText('Added 3 photos and 3 spots.')).toBeVisible();
     expect(screen.getByText('Its file couldn’t be copied')).toBeVisible();
+  });
+
+  it('keeps the photos restored before the user stops it', async () => {
+    const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
+    standIns.files.onStoredFileChange = () => new Promise((resolve) => setTimeout(resolve, 500));
+    await restoreFromDrive();
+
+    await pressControl('Stop');
+    await advanceTime(4000);
+
+    expect(screen.getByText('Restore stopped')).toBeVisible();
+    expect(await listStoredPhotos(standIns)).toHaveLength(1);
   });
 
   it('stops when the disk becomes full', async () => {
@@ -142,7 +162,7 @@ describe('restore', () => {
 
     await restoreFromDrive();
 
-    expect(screen.getByText('Added 3 spots and 3 photos.')).toBeVisible();
+    expect(screen.getByText('Added 3 photos and 3 spots.')).toBeVisible();
     expect(screen.getByText('Its file is missing')).toBeVisible();
   });
 

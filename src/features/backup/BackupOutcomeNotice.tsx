@@ -1,14 +1,13 @@
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { listEnabledReminderKinds } from '@/domain/reminders/reminder';
-import { formatCount } from '@/domain/units/formatMeasurement';
 import { useAppStore } from '@/state/AppContext';
 import type { RestoreSummary } from '@/state/backup/mergeBackup';
 
 import { ReminderProblemNotice } from '../reminders/ReminderProblemNotice';
 import { describeBackupProblem } from './describeBackupProblem';
+import { describeJournalCounts } from './describeJournalCounts';
 import { SkippedPhotosCard } from './SkippedPhotosCard';
 import type { BackupOutcome } from './useBackupTask';
 
@@ -21,11 +20,8 @@ const STOPPED_TEXTS = {
 };
 
 function describeRestore({ addedSpotCount, addedPhotoCount, skippedPhotos }: RestoreSummary): string {
-  const additions = compact([
-    addedSpotCount > 0 && formatCount(addedSpotCount, 'spot'),
-    addedPhotoCount > 0 && formatCount(addedPhotoCount, 'photo'),
-  ]);
-  if (additions.length > 0) return `Added ${additions.join(' and ')}.`;
+  const countsText = describeJournalCounts(addedPhotoCount, addedSpotCount);
+  if (countsText !== null) return `Added ${countsText}.`;
   return skippedPhotos.length > 0
     ? 'No spots or photos were added.'
     : 'Every spot and photo in this backup was already on this phone.';
@@ -53,7 +49,7 @@ export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): Re
           />
           <SkippedPhotosCard
             photos={outcome.summary.skippedPhotos}
-            advice="Their titles and details are in the backup."
+            advice="The backup still has every title and detail."
           />
         </>
       );

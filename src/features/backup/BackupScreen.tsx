@@ -16,6 +16,8 @@ import { useBackupTask } from './useBackupTask';
 
 export function BackupScreen(): ReactElement {
   const loadStatus = useAppStore('spots', (state) => state.loadStatus);
+  const hasSpots = useAppStore('spots', (state) => state.spots.length > 0);
+  const hasPhotos = useAppStore('photos', (state) => state.photos.length > 0);
   const { task, isExporting, isOpeningBackup, ...actions } = useBackupTask();
   const scrollViewRef = useRef<ScrollView>(null);
   const outcome =
@@ -31,15 +33,21 @@ export function BackupScreen(): ReactElement {
       return <TransferProgressView transfer={task} onStop={actions.stopTransfer} />;
     if (loadStatus === 'failed' || loadStatus === 'newer-version')
       return <JournalUnavailable failure={loadStatus} />;
+
+    // On a new phone a backup of the empty journal would become the newest one, so the restore comes first.
+    const isJournalEmpty = !hasSpots && !hasPhotos;
+    const exportCard = <ExportCard isDisabled={isOpeningBackup} onExport={actions.startExport} />;
     return (
       <>
         {outcome && <BackupOutcomeNotice outcome={outcome} />}
-        <ExportCard isDisabled={isOpeningBackup} onExport={actions.startExport} />
+        {!isJournalEmpty && exportCard}
         <RestoreCard
+          isPrimary={isJournalEmpty}
           isBusy={isOpeningBackup}
           isDisabled={isExporting}
           onChooseBackup={actions.chooseBackup}
         />
+        {isJournalEmpty && exportCard}
         {task.status === 'opened' && (
           <RestorePreviewSheet
             manifest={task.backup.manifest}

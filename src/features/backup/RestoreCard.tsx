@@ -5,12 +5,19 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
 interface RestoreCardProps {
+  /** Restoring is the main action of the screen. */
+  isPrimary: boolean;
   isBusy: boolean;
   isDisabled: boolean;
   onChooseBackup(): void;
 }
 
-export function RestoreCard({ isBusy, isDisabled, onChooseBackup }: RestoreCardProps): ReactElement {
+export function RestoreCard({
+  isPrimary,
+  isBusy,
+  isDisabled,
+  onChooseBackup,
+}: RestoreCardProps): ReactElement {
   return (
     <Card title="Restore">
       <Text color="textSecondary">
@@ -20,7 +27,7 @@ export function RestoreCard({ isBusy, isDisabled, onChooseBackup }: RestoreCardP
       <Button
         label="Choose a backup"
         icon="folder-open-outline"
-        variant="tonal"
+        variant={isPrimary ? 'filled' : 'tonal'}
         isBusy={isBusy}
         isDisabled={isDisabled}
         onPress={onChooseBackup}

@@ -7,7 +7,7 @@ import { useUnsavedChangesGuard } from '@/state/hooks/useDiscardConfirmation';
 import { CopyProgressView } from '../gallery/CopyProgressView';
 import type { RunningTransfer } from './useBackupTask';
 
-const TITLES = { export: 'Backing up your journal', restore: 'Restoring your journal' };
+const TITLES = { export: 'Backing up your\u00A0journal', restore: 'Restoring your\u00A0journal' };
 const STOP_REQUEST: ConfirmationRequest = {
   title: 'Stop copying?',
   message: 'Leaving this screen stops it before it has finished.',

@@ -7,5 +7,6 @@ export function useLastBackupText(): string {
   const [lastBackupAtMs] = useSetting('lastBackupAtMs');
   const timeZone = useAppStore('device', (state) => state.timeZone);
   if (lastBackupAtMs === null) return 'No backup yet';
-  return `Last backup ${formatDate(getLocalIsoDate(lastBackupAtMs, timeZone), 'dayMonthYear')}`;
+  const dateText = formatDate(getLocalIsoDate(lastBackupAtMs, timeZone), 'dayMonthYear');
+  return `Last backup ${dateText.replaceAll(' ', '\u00A0')}`;
 }
