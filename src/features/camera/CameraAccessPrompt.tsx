@@ -16,7 +16,7 @@ export function CameraAccessPrompt({ canRequestAgain, onRequest }: CameraAccessP
     <ScreenScrollView>
       <EmptyState
         icon="camera-outline"
-        title="Camera access is off"
+        title={'Camera access is\u00A0off'}
         message="Turn it on to take photos in Longlight. They stay on this phone."
       >
         {canRequestAgain && <Button label="Allow camera" onPress={onRequest} />}

@@ -5,17 +5,17 @@ import type { SourceFile } from '@/domain/photos/sourceFile';
 import { useIsScreenActive } from '@/state/hooks/useIsScreenActive';
 
 import { DarkScreen } from '../gallery/DarkScreen';
+import { usePhonePosition } from '../location/usePhonePosition';
 import { CameraAccessPrompt } from './CameraAccessPrompt';
 import { CameraLayout } from './CameraLayout';
 import { CaptureReview } from './CaptureReview';
 import { useCameraPermission } from './useCameraPermission';
-import { useCameraPosition } from './useCameraPosition';
 import { Viewfinder, type ViewfinderOptions } from './Viewfinder';
 
 export function CameraScreen(): ReactElement {
   const isScreenActive = useIsScreenActive();
   const { permission, requestPermission } = useCameraPermission();
-  const position = useCameraPosition();
+  const position = usePhonePosition();
   const [options, setOptions] = useState<ViewfinderOptions>({ facing: 'back', hasGrid: true });
   const [capturedFile, setCapturedFile] = useState<SourceFile | null>(null);
 

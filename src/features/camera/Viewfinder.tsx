@@ -47,8 +47,8 @@ export function Viewfinder({ position, options, onOptionsChange, onCapture }: Vi
       <ScreenScrollView>
         <EmptyState
           icon="camera-outline"
-          title="Couldn’t start the camera"
-          message="Close any other app that is using it, then try again."
+          title={'Couldn’t start the\u00A0camera'}
+          message="Close any other app that is using it."
         >
           <Button label="Try again" icon="refresh" onPress={() => setStatus('starting')} />
         </EmptyState>
