@@ -195,6 +195,14 @@ describe('photo location', () => {
     ]);
   });
 
+  it('offers no saved spot to a user who has none', async () => {
+    await pickFromLibrary();
+
+    await pressControl(/^Location:/);
+
+    expect(screen.queryByText('Saved spot')).toBeNull();
+  });
+
   it('comes from the map', async () => {
     await openLocationChoices();
 

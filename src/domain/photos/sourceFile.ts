@@ -25,23 +25,23 @@ export type ImportFailure = 'too-large' | 'not-an-image' | 'undecodable' | 'unre
 
 export const IMPORT_FAILURE_TEXTS: Record<ImportFailure, { title: string; message: string }> = {
   'too-large': {
-    title: 'This file is over 100 MB',
+    title: 'This file is over\u00A0100\u00A0MB',
     message: 'Export a smaller copy from your photo app, then add that.',
   },
   'not-an-image': {
-    title: 'This file isn’t a photo',
+    title: 'This file isn’t a\u00A0photo',
     message: 'Choose a JPEG, HEIC, PNG or WebP image.',
   },
   undecodable: {
-    title: 'Couldn’t open this photo',
+    title: 'Couldn’t open this\u00A0photo',
     message: 'It may be damaged. If it’s a RAW or TIFF file, export it as a JPEG first.',
   },
   unreadable: {
-    title: 'Couldn’t read this file',
+    title: 'Couldn’t read this\u00A0file',
     message: 'If it’s kept in the cloud, download it in your photo app first.',
   },
   'write-failed': {
-    title: 'Couldn’t save this photo',
+    title: 'Couldn’t save this\u00A0photo',
     message: 'Check that your phone has free storage, then try again.',
   },
 };

@@ -25,7 +25,7 @@ function describePhotoCount(shownCount: number, totalCount: number): string {
   if (totalCount === 0) return 'Your journal';
   const total = formatCount(totalCount, 'sky', 'skies');
   if (shownCount < totalCount) return `${formatInteger(shownCount)} of ${total}`;
-  return `${total}, ${totalCount === 1 ? 'kept' : 'all'} on this phone`;
+  return `${total}, ${totalCount === 1 ? 'kept' : 'all'} on this\u00A0phone`;
 }
 
 export function GalleryScreen(): ReactElement {

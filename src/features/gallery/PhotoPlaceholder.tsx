@@ -15,13 +15,13 @@ export function PhotoPlaceholder({ filePath }: { filePath: string }): ReactEleme
         <EmptyState
           icon="image-outline"
           title="No preview"
-          message="This phone can’t display the picture. You can still share its file."
+          message="This phone can’t display the file, but you can still share it."
         />
       ) : (
         <EmptyState
           icon="image-outline"
           title="File missing"
-          message="The picture is no longer on this phone. A backup can bring it back."
+          message="The picture isn’t on this phone, but a backup can bring it back."
         >
           <Button label="Restore it" variant="tonal" onPress={() => router.navigate('/settings/backup')} />
         </EmptyState>

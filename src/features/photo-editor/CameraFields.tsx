@@ -23,8 +23,8 @@ export function CameraFields({ control, hints }: CameraFieldsProps): ReactElemen
   } as const;
   return (
     <Card title="Camera details">
-      <FormTextField {...nameProps} name="camera" label="Camera" />
-      <FormTextField {...nameProps} name="lens" label="Lens" />
+      <FormTextField {...nameProps} name="camera" label="Camera" placeholder="Make and model" />
+      <FormTextField {...nameProps} name="lens" label="Lens" placeholder="e.g. 24-70mm f/2.8" />
       <FieldPair>
         <FormTextField
           {...numberProps}

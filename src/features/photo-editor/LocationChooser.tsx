@@ -21,6 +21,7 @@ interface LocationChooserProps {
 /** Must be the last child of its `Screen`, which the map covers. */
 export function LocationChooser({ location, onChange, onClose }: LocationChooserProps): ReactElement {
   const activeLocation = useAppStore('location', (state) => state.activeLocation);
+  const hasSpots = useAppStore('spots', (state) => state.spots.length > 0);
   const [step, setStep] = useState<'options' | 'spots' | 'map'>('options');
 
   function selectLocation(nextLocation: PhotoLocation | null): void {
@@ -51,12 +52,14 @@ export function LocationChooser({ location, onChange, onClose }: LocationChooser
   return (
     <Sheet title={TITLE} onClose={onClose}>
       <PositionOptionRow onSelect={(position) => selectLocation(createPointLocation(position))} />
-      <ListRow
-        icon="bookmark-outline"
-        title="Saved spot"
-        subtitle="One of your viewpoints"
-        onPress={() => setStep('spots')}
-      />
+      {hasSpots && (
+        <ListRow
+          icon="bookmark-outline"
+          title="Saved spot"
+          subtitle="One of your viewpoints"
+          onPress={() => setStep('spots')}
+        />
+      )}
       <ListRow
         icon="map-outline"
         title="Pick on the map"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { PhotoLocation } from '@/domain/photos/photoLocation';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { useAppStore } from '@/state/AppContext';
 
 import { PickerField } from './PickerField';
@@ -20,7 +21,7 @@ export function LocationField({ location, hint, onPress }: LocationFieldProps): 
   return (
     <PickerField
       label="Location"
-      text={location ? (spotName ?? formatCoordinates(location)) : 'Add a location'}
+      text={location ? (spotName ?? attachUnits(formatCoordinates(location))) : 'Add a location'}
       icon="location-outline"
       isPlaceholder={!location}
       hint={hint}

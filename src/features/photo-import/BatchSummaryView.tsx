@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -8,7 +9,6 @@ import { ListRow } from '@/components/ListRow';
 import { navigateBack } from '@/components/navigateBack';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
-import { WrapRow } from '@/components/WrapRow';
 import type { BatchSummary } from '@/domain/photos/batchImport';
 import { IMPORT_FAILURE_TEXTS, type ImportFailure } from '@/domain/photos/sourceFile';
 import { formatCount } from '@/domain/units/formatMeasurement';
@@ -29,7 +29,7 @@ interface BatchSummaryViewProps {
 }
 
 function describeRemainder(skippedCount: number, failureCount: number): string {
-  if (skippedCount > 0) return `You stopped with ${formatCount(skippedCount, 'photo')} to go.`;
+  if (skippedCount > 0) return `You stopped with ${formatCount(skippedCount, 'photo')} to\u00A0go.`;
   return failureCount > 0
     ? `${formatCount(failureCount, 'file')} couldn’t be added.`
     : 'They’re all in your gallery.';
@@ -47,17 +47,17 @@ export function BatchSummaryView({ summary, fileCount, onRetry }: BatchSummaryVi
           icon="images-outline"
           title={`${importedCount} of ${fileCount} imported`}
           message={describeRemainder(skippedCount, failures.length)}
-        />
-        <WrapRow>
+        >
           {retryableFiles.length > 0 && (
             <Button
               label={skippedCount > 0 ? 'Import the rest' : 'Try again'}
               variant="tonal"
               onPress={onRetry}
+              style={styles.button}
             />
           )}
-          <Button label="Done" onPress={navigateBack} />
-        </WrapRow>
+          <Button label="Done" onPress={navigateBack} style={styles.button} />
+        </EmptyState>
       </Card>
       {causes.map((cause) => (
         <Card key={cause}>
@@ -77,3 +77,5 @@ export function BatchSummaryView({ summary, fileCount, onRetry }: BatchSummaryVi
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({ button: { width: 224 } });
