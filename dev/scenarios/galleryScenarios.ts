@@ -41,6 +41,22 @@ export const GALLERY_SCENARIOS = {
       await seedEarnedProgress(standIns);
     },
   },
+  'undecodable-photo': {
+    description: 'The latest photo is in a format that this phone cannot display',
+    async prepareStandIns(standIns) {
+      await seedDemoPhotos(standIns);
+      const { filePath, thumbnailPath } = getPhotoPaths(getSamplePhotoId(0), 'jpg');
+      standIns.files.writeFile(standIns.files.getFileUri(filePath), new Uint8Array(16));
+      await standIns.files.deleteFile(thumbnailPath);
+      await seedEarnedProgress(standIns);
+    },
+  },
+  'gallery-loading': {
+    description: 'The database never finishes opening',
+    prepareStandIns({ storage }) {
+      storage.openDatabase = () => new Promise(() => {});
+    },
+  },
   'photo-access-denied': {
     description: 'Camera access is off, and the photo library does not open',
     prepareStandIns({ camera, photoPicker }) {

@@ -1,6 +1,5 @@
-import { getSamplePhotoId } from '../../dev/sample-data/photos/demoPhotos';
 import { expect, openApp, test } from '../support/app';
-import { chooseFromLibrary, importBatch } from '../support/gallery';
+import { chooseFromLibrary, getPhotoRoute, importBatch } from '../support/gallery';
 
 test('a captured photo is saved with the light it was taken in', async ({ page }) => {
   await openApp(page, { route: '/gallery', now: '2027-10-12T17:45:00Z' });
@@ -46,7 +45,7 @@ test('a file from disk is still displayed after a restart', async ({ page }) => 
 });
 
 test('a pinch enlarges the photo', async ({ page }) => {
-  await openApp(page, { route: `/photos/${getSamplePhotoId(0)}` });
+  await openApp(page, { route: getPhotoRoute(0) });
   const image = page.getByTestId('zoomed-photo');
   const { width: initialWidth } = await image.boundingBox();
   const session = await page.context().newCDPSession(page);

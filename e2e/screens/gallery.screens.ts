@@ -1,9 +1,6 @@
-import { getSamplePhotoId } from '../../dev/sample-data/photos/demoPhotos';
+import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
-import { chooseFromLibrary, importBatch } from '../support/gallery';
-
-const EMPTY_GALLERY = { route: '/gallery', scenario: 'empty' } as const;
-const getPhotoRoute = (index: number) => `/photos/${getSamplePhotoId(index)}`;
+import { EMPTY_GALLERY, getPhotoRoute } from '../support/gallery';
 
 defineScreenStates('gallery', [
   { name: 'grid', route: '/gallery' },
@@ -36,70 +33,23 @@ defineScreenStates('gallery', [
   { name: 'detail-missing-file', route: getPhotoRoute(3), scenario: 'unusual-photos' },
   { name: 'viewer', route: `${getPhotoRoute(3)}/view` },
   {
-    name: 'editor-errors',
-    ...EMPTY_GALLERY,
-    async reachState(page) {
-      await chooseFromLibrary(page, 'One sample photo');
-      await page.getByLabel('ISO').fill('20');
-      await page.getByLabel('Shutter').fill('250');
-      await page.getByRole('button', { name: 'Save' }).click();
-      await page.getByText('Title required').waitFor();
-    },
+    name: 'viewer-zoomed',
+    route: `${getPhotoRoute(1)}/view`,
+    scenario: 'unusual-photos',
+    reachState: (page) => page.getByRole('button', { name: 'Zoom in' }).click(),
   },
+  { name: 'detail-no-preview', route: getPhotoRoute(0), scenario: 'undecodable-photo' },
+  { name: 'detail-not-found', route: '/photos/unknown' },
+  { name: 'detail-loading', route: getPhotoRoute(0), scenario: 'gallery-loading' },
+  { name: 'grid-loading', route: '/gallery', scenario: 'gallery-loading' },
   {
-    name: 'refused-file',
-    ...EMPTY_GALLERY,
+    name: 'grid-after-delete',
+    route: getPhotoRoute(0),
     async reachState(page) {
-      await page.evaluate(() => {
-        window.standIns.files.shouldFail = (operation) => operation === 'createThumbnail';
-      });
-      await chooseFromLibrary(page, 'One sample photo');
-      await page.getByRole('button', { name: 'Choose another' }).waitFor();
-    },
-  },
-  { name: 'editor', route: `${getPhotoRoute(0)}/edit`, scenario: 'long-text' },
-  {
-    name: 'editor-location',
-    route: `${getPhotoRoute(3)}/edit`,
-    reachState: (page) => page.getByRole('button', { name: /^Location/ }).click(),
-  },
-  { name: 'camera', route: '/photos/camera', now: '2027-10-12T17:45:00Z' },
-  {
-    name: 'camera-review',
-    route: '/photos/camera',
-    async reachState(page) {
-      await page.getByRole('button', { name: 'Take photo' }).click();
-      await page.getByRole('button', { name: 'Retake' }).waitFor();
-    },
-  },
-  { name: 'camera-denied', route: '/photos/camera', scenario: 'photo-access-denied' },
-  {
-    name: 'import',
-    ...EMPTY_GALLERY,
-    async reachState(page) {
-      await chooseFromLibrary(page, '40 sample photos');
-      await page.getByLabel('Title').waitFor();
-    },
-  },
-  {
-    name: 'import-progress',
-    ...EMPTY_GALLERY,
-    async reachState(page) {
-      // Suspends the import during its fifteenth photo.
-      await page.evaluate(() => {
-        const { files } = window.standIns;
-        files.onStoredFileChange = async () => files.listStoredPaths().length > 28 && new Promise(() => {});
-      });
-      await importBatch(page, '40 sample photos');
-      await page.getByText('Importing 15 of 40').waitFor();
-    },
-  },
-  {
-    name: 'import-failures',
-    ...EMPTY_GALLERY,
-    async reachState(page) {
-      await importBatch(page, 'Samples and a text file');
-      await page.getByText('3 of 4 imported').waitFor();
+      await disableDismissTimeouts(page);
+      await page.getByRole('button', { name: 'Delete photo' }).click();
+      await page.getByRole('button', { name: 'Delete', exact: true }).click();
+      await page.getByText('Photo deleted').waitFor();
     },
   },
 ]);

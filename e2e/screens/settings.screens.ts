@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreenStates } from '../support/defineScreenStates';
+import { suspendAfterPhotos } from '../support/gallery';
 
 const BACKUP_ROUTE = '/settings/backup';
 
@@ -22,6 +23,8 @@ defineScreenStates('settings', [
       await pressButton(page, 'Save');
     },
   },
+  { name: 'backup-empty', route: BACKUP_ROUTE, scenario: 'empty' },
+  { name: 'backup-unavailable', route: BACKUP_ROUTE, scenario: 'database-error' },
   {
     name: 'backup-saved',
     route: BACKUP_ROUTE,
@@ -34,6 +37,54 @@ defineScreenStates('settings', [
     async reachState(page) {
       await page.evaluate(() => Object.assign(window.standIns.directoryPicker, { copyLatencyMs: 30 }));
       await pressButton(page, 'Back up to a folder');
+    },
+  },
+  {
+    name: 'backup-stopped',
+    route: BACKUP_ROUTE,
+    async reachState(page) {
+      await page.evaluate(() => (window.standIns.directoryPicker.copyLatencyMs = 2000));
+      await pressButton(page, 'Back up to a folder');
+      await pressButton(page, 'Stop');
+      await page.getByText('Backup stopped').waitFor();
+    },
+  },
+  {
+    name: 'backup-failed',
+    route: BACKUP_ROUTE,
+    async reachState(page) {
+      await page.evaluate(() => (window.standIns.directoryPicker.maxFileCount = 2));
+      await pressButton(page, 'Back up to a folder');
+    },
+  },
+  {
+    name: 'backup-missing-file',
+    route: BACKUP_ROUTE,
+    scenario: 'unusual-photos',
+    reachState: (page) => pressButton(page, 'Back up to a folder'),
+  },
+  {
+    name: 'restore-no-backup',
+    route: BACKUP_ROUTE,
+    reachState: (page) => pressButton(page, 'Choose a backup'),
+  },
+  {
+    name: 'restore-overlap',
+    route: BACKUP_ROUTE,
+    async reachState(page) {
+      await pressButton(page, 'Back up to a folder');
+      await pressButton(page, 'Choose a backup');
+    },
+  },
+  {
+    name: 'restore-running',
+    route: BACKUP_ROUTE,
+    scenario: 'new-phone',
+    async reachState(page) {
+      await suspendAfterPhotos(page, 2);
+      await pressButton(page, 'Choose a backup');
+      await pressButton(page, 'Restore');
+      await page.getByText('2 of 4 photos').waitFor();
     },
   },
   {
