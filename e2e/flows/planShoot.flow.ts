@@ -62,7 +62,7 @@ test('an offline phone in New York plans both solstices at Reine', async ({ page
 
   await openEveningFromCalendar(page, 5, 'Monday 21 June 2027');
   await expect(page.getByText('No sunset today (polar day)')).toBeVisible();
-  await expectLightTime(page, 'Golden hour, 22:29–03:50 (ends +1 day)');
+  await expectLightTime(page, 'Golden hour, 22:29–03:50 (ends 22 Jun)');
   await expectLightTime(page, 'Blue hour, None (next 2 Aug)');
 
   await openEveningFromCalendar(page, 6, 'Tuesday 21 December 2027');

@@ -4,6 +4,10 @@ import { defineScreenStates, type ScreenState } from '../support/defineScreenSta
 const STATES: ScreenState[] = [
   { name: 'evening' },
   {
+    name: 'another-month',
+    reachState: (page) => page.getByRole('button', { name: 'Previous month' }).click(),
+  },
+  {
     name: 'white-nights-morning',
     position: REYKJAVIK,
     now: '2027-05-20T12:00:00Z',

@@ -41,6 +41,16 @@ describe('light calendar', () => {
     expect(regions).not.toContain('year-plot');
   });
 
+  it('does not re-render the hidden Golden Hour tab when the half of the day changes', async () => {
+    await renderApp({ route: '/golden-hour' });
+    await pressControl('Light calendar');
+
+    const regions = await listRerenderedRegions(['listitem'], () => pressControl('Morning', 'radio'));
+
+    expect(screen.getAllByRole('listitem', { includeHiddenElements: true })).not.toEqual([]);
+    expect(regions).not.toContain('listitem');
+  });
+
   it('moves one day for a screen reader action', async () => {
     await renderApp({ route });
 
@@ -53,7 +63,7 @@ describe('light calendar', () => {
     await renderApp({ route, position: TROMSO });
 
     expect(screen.getByTestId('year-chart')).toHaveAccessibleName(
-      /Polar day 19 May – 25 Jul. Polar night 28 Nov – 14 Jan/,
+      /Polar day 18 May – 25 Jul. Polar night 28 Nov – 14 Jan/,
     );
   });
 

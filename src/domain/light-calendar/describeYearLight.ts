@@ -10,7 +10,7 @@ import { HOURS_PER_DAY, type HourSpan, type YearLightDay } from './yearLight';
 
 export interface PolarSeason {
   polarState: Exclude<PolarState, 'none'>;
-  /** "Polar day 19 May – 25 Jul" */
+  /** "Polar day 18 May – 25 Jul" */
   label: string;
   /** The parts of the year that it covers, 0–1. A season across New Year has two. */
   segments: { startFraction: number; endFraction: number }[];
@@ -23,10 +23,7 @@ export interface YearLightDescription {
   spokenSummary: string;
 }
 
-const POLAR_SEASONS = {
-  'polar-day': { name: 'Polar day', extent: 'always' },
-  'polar-night': { name: 'Polar night', extent: 'never' },
-} as const;
+const POLAR_SEASON_NAMES = { 'polar-day': 'Polar day', 'polar-night': 'Polar night' };
 
 function formatDayIndex(year: number, dayIndex: number): string {
   return formatDate(getDateAtDayIndex(year, dayIndex), 'dayMonth');
@@ -35,12 +32,11 @@ function formatDayIndex(year: number, dayIndex: number): string {
 /** The year is treated as a cycle, so that a season across New Year has one start and one end. */
 function findPolarSeason(
   polarState: PolarSeason['polarState'],
-  daylightSpans: readonly HourSpan[],
+  days: readonly YearLightDay[],
   year: number,
 ): PolarSeason | null {
-  const { name, extent } = POLAR_SEASONS[polarState];
-  const dayCount = daylightSpans.length;
-  const isInSeason = (dayIndex: number): boolean => daylightSpans.at(dayIndex % dayCount)?.extent === extent;
+  const dayCount = days.length;
+  const isInSeason = (dayIndex: number): boolean => days.at(dayIndex % dayCount)?.polarSeason === polarState;
   const seasonIndexes = range(dayCount).filter(isInSeason);
   const firstIndex = seasonIndexes.find((dayIndex) => !isInSeason(dayIndex - 1));
   const lastIndex = seasonIndexes.find((dayIndex) => !isInSeason(dayIndex + 1));
@@ -50,7 +46,7 @@ function findPolarSeason(
   const endFraction = (lastIndex + 1) / dayCount;
   return {
     polarState,
-    label: `${name} ${formatDayIndex(year, firstIndex)} – ${formatDayIndex(year, lastIndex)}`,
+    label: `${POLAR_SEASON_NAMES[polarState]} ${formatDayIndex(year, firstIndex)} – ${formatDayIndex(year, lastIndex)}`,
     segments:
       firstIndex <= lastIndex
         ? [{ startFraction, endFraction }]
@@ -73,14 +69,13 @@ function getSpanDurationMs({ extent, startHour, endHour }: HourSpan): number {
 }
 
 export function describeYearLight(days: readonly YearLightDay[], year: number): YearLightDescription {
-  const daylightSpans = days.map((day) => day.getSpanAbove(THRESHOLDS_DEG.horizon));
   const polarSeasons = compact([
-    findPolarSeason('polar-day', daylightSpans, year),
-    findPolarSeason('polar-night', daylightSpans, year),
+    findPolarSeason('polar-day', days, year),
+    findPolarSeason('polar-night', days, year),
   ]);
   const clockChanges = describeClockChanges(days, year);
 
-  const dayLengthsMs = daylightSpans.map(getSpanDurationMs);
+  const dayLengthsMs = days.map((day) => getSpanDurationMs(day.getSpanAbove(THRESHOLDS_DEG.horizon)));
   const sentences = [
     `Light through ${year}`,
     `Days last from ${formatDuration(Math.min(...dayLengthsMs))} to ${formatDuration(Math.max(...dayLengthsMs))}`,

@@ -1,11 +1,18 @@
 import { type BandPeriod, listBandPeriods } from '../light-times/bandPeriods';
 import { DAY_HALF_LABELS, HORIZON_EVENTS } from '../light-times/dayHalves';
-import type { LightDay, LightTimeline } from '../light-times/lightTimeline';
+import type { LightDay } from '../light-times/lightTimeline';
+import { getPolarSeason } from '../light-times/polarSeason';
 import { composeShareText } from '../light-times/shareText';
 import { describeInstant, describePeriod, joinTimeText, type TimeText } from '../light-times/timeText';
 import type { NamedLocation } from '../location/location';
-import { type DayHalf, findEventMs, getDayHalfInterval, LIGHT_PHASE_LABELS, type SunDay } from '../solar';
-import type { ClockFormat } from '../time/formatClockTime';
+import {
+  type DayHalf,
+  findEventMs,
+  getDayHalfInterval,
+  LIGHT_PHASE_LABELS,
+  type PolarState,
+  type SunDay,
+} from '../solar';
 import { formatDate } from '../time/formatDate';
 import { formatDuration } from '../time/formatDuration';
 import { getOverlapMs } from '../time/interval';
@@ -13,13 +20,7 @@ import type { IsoDate } from '../time/isoDate';
 import { getUtcOffsetMinutes } from '../time/timeZone';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 import { getMonthStart } from './calendarDates';
-
-export interface LightMonth {
-  firstIsoDate: IsoDate;
-  /** Includes every day of the month and both adjacent days. */
-  timeline: LightTimeline;
-  clockFormat: ClockFormat;
-}
+import type { LightMonth } from './lightMonth';
 
 export type MonthColumn = 'golden' | 'horizon' | 'blue';
 
@@ -45,7 +46,7 @@ export const MONTH_COLUMNS: Record<DayHalf, readonly MonthColumn[]> = {
   evening: ['golden', 'horizon', 'blue'],
 };
 
-const POLAR_NOTES: Record<SunDay['polarState'], string | null> = {
+const POLAR_NOTES: Record<PolarState, string | null> = {
   none: null,
   'polar-day': 'polar day',
   'polar-night': 'polar night',
@@ -73,7 +74,7 @@ function describeClockChange({
 function buildHorizonCell(day: LightDay, half: DayHalf): MonthCell {
   const eventMs = findEventMs(day.sunDay.crossings, HORIZON_EVENTS[half]);
   return eventMs === null
-    ? { column: 'horizon', occurs: false, value: 'None', note: POLAR_NOTES[day.sunDay.polarState] }
+    ? { column: 'horizon', occurs: false, value: 'None', note: POLAR_NOTES[getPolarSeason(day.sunDay)] }
     : { column: 'horizon', occurs: true, ...describeInstant(eventMs, day) };
 }
 
@@ -92,6 +93,7 @@ function buildPeriodCell(
 
 export function listMonthRows(month: LightMonth, half: DayHalf): MonthRow[] {
   const { timeline, clockFormat } = month;
+  // Listed once: in a polar season, `findHalfDayBandPeriod` would search months ahead for each row.
   const periodsByBand = {
     golden: listBandPeriods(timeline, 'golden'),
     blue: listBandPeriods(timeline, 'blue'),

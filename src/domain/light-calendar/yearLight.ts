@@ -1,12 +1,16 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
 import times from 'lodash/times';
 
+import { getPolarSeason } from '../light-times/polarSeason';
 import type { ZonedCoordinates } from '../location/coordinates';
 import {
   ALL_THRESHOLDS_DEG,
   type AltitudeCrossing,
   computeSunPosition,
   findAltitudeCrossings,
+  findEventMs,
+  type PolarState,
+  SUN_EVENTS,
   type TimeInterval,
 } from '../solar';
 import { computeTransitMs } from '../solar/position';
@@ -27,6 +31,7 @@ export interface HourSpan {
 export interface YearLightDay {
   /** At solar noon. */
   utcOffsetMinutes: number;
+  polarSeason: PolarState;
   /** Returns the span above `thresholdDeg`, which is one of `ALL_THRESHOLDS_DEG`. */
   getSpanAbove(thresholdDeg: number): HourSpan;
 }
@@ -38,6 +43,7 @@ function createYearLightDay(
   crossings: readonly AltitudeCrossing[],
 ): YearLightDay {
   const noonMs = (solarDay.startMs + solarDay.endMs) / 2;
+  const noonAltitudeDeg = computeSunPosition(location, noonMs).altitudeDeg;
   const utcOffsetMinutes = getUtcOffsetMinutes(noonMs, location.timeZone);
   const utcOffsetMs = utcOffsetMinutes * MINUTE_MS;
   const clockMidnightMs = Math.floor((noonMs + utcOffsetMs) / DAY_MS) * DAY_MS - utcOffsetMs;
@@ -57,12 +63,17 @@ function createYearLightDay(
       const endMs = last.direction === 'setting' ? last.timestampMs : solarDay.endMs;
       return createSpan('partial', startMs, endMs);
     }
-    return computeSunPosition(location, noonMs).altitudeDeg >= thresholdDeg
+    return noonAltitudeDeg >= thresholdDeg
       ? createSpan('always', solarDay.startMs, solarDay.endMs)
       : createSpan('never', noonMs, noonMs);
   }
 
-  return { utcOffsetMinutes, getSpanAbove };
+  const polarSeason = getPolarSeason({
+    sunriseMs: findEventMs(crossings, SUN_EVENTS.sunrise),
+    sunsetMs: findEventMs(crossings, SUN_EVENTS.sunset),
+    noonAltitudeDeg,
+  });
+  return { utcOffsetMinutes, polarSeason, getSpanAbove };
 }
 
 /** Returns one entry for each date of `year`. It solves the year in one pass, which is faster than a `SunDay` each. */

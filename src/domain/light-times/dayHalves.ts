@@ -1,5 +1,3 @@
-import compact from 'lodash/compact';
-
 import { type DayHalf, findEventMs, SUN_EVENTS, type SunDay, type SunEvent } from '../solar';
 import type { LightDay } from './lightTimeline';
 import { describeInstant, joinTimeText } from './timeText';
@@ -29,5 +27,7 @@ export function describeHorizonEvent(day: LightDay, half: DayHalf): string | nul
 export function describeSunriseAndSunset(day: LightDay): string {
   if (day.sunDay.polarState === 'polar-day') return 'Polar day: the sun stays up';
   if (day.sunDay.polarState === 'polar-night') return 'Polar night: the sun stays down';
-  return compact(DAY_HALVES.map((half) => describeHorizonEvent(day, half))).join(' · ');
+  const sunrise = describeHorizonEvent(day, 'morning') ?? 'No sunrise';
+  const sunset = describeHorizonEvent(day, 'evening') ?? 'No sunset';
+  return `${sunrise} · ${sunset}`;
 }

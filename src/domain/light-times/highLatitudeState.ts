@@ -4,6 +4,7 @@ import { formatClockTime } from '../time/formatClockTime';
 import { containsTimestamp } from '../time/interval';
 import { findBandPeriod, type LightBand } from './bandPeriods';
 import { findNextTimelineEventMs, type LightDay } from './lightTimeline';
+import { getPolarSeason } from './polarSeason';
 import { formatDayMonth } from './timeText';
 
 export interface HighLatitudeState {
@@ -64,15 +65,15 @@ function describeWhiteNight(lowestDeg: number, day: LightDay): string {
 
 /** Returns null for a day with the ordinary sequence of light. */
 export function getHighLatitudeState(day: LightDay): HighLatitudeState | null {
-  const { polarState, noonAltitudeDeg, daylight, sunsetMs } = day.sunDay;
-  // Includes the day of the last sunrise before the polar day, whose `polarState` is 'none'.
-  if (daylight && sunsetMs === null) {
+  const { noonAltitudeDeg } = day.sunDay;
+  const season = getPolarSeason(day.sunDay);
+  if (season === 'polar-day') {
     const message = `${describePolarDayLight(day)} ${describeNextEvent('sunset', day)}`;
-    return { kind: 'polar-day', title: POLAR_MESSAGES['polar-day'], message };
+    return { kind: season, title: POLAR_MESSAGES[season], message };
   }
-  if (polarState === 'polar-night') {
+  if (season === 'polar-night') {
     const message = `${describePolarNightLight(day)} ${describeNextEvent('sunrise', day)}`;
-    return { kind: polarState, title: POLAR_MESSAGES[polarState], message };
+    return { kind: season, title: POLAR_MESSAGES[season], message };
   }
   if (noonAltitudeDeg < THRESHOLDS_DEG.goldenUpper) {
     return {

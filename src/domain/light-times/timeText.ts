@@ -14,7 +14,7 @@ import type { LightDay } from './lightTimeline';
 export interface TimeText {
   /** "18:27–19:19", "19:03", "All day" or "None" */
   value: string;
-  /** Qualifies `value`: "+1 day", "until 5 Apr" or "next 11 Aug". */
+  /** Qualifies `value`: "+1 day", "ends 13 Oct", "until 5 Apr" or "next 11 Aug". */
   note: string | null;
 }
 
@@ -72,7 +72,10 @@ export function describePeriod(period: TimeInterval, day: LightDay): TimeText {
   const startOffset = formatDayOffset(period.startMs, sunDay.isoDate, clockFormat.timeZone);
   const endOffset = formatDayOffset(period.endMs, sunDay.isoDate, clockFormat.timeZone);
   if (startOffset === endOffset) return { value, note: startOffset };
-  return { value, note: endOffset ? `ends ${endOffset}` : `starts ${startOffset}` };
+  const note = endOffset
+    ? `ends ${formatDayMonth(period.endMs, day)}`
+    : `starts ${formatDayMonth(period.startMs, day)}`;
+  return { value, note };
 }
 
 /** Returns "19:03" or "00:04 (+1 day)". */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { MAX_FONT_SCALE, Text } from '@/components/Text';
 import { addSelectableMonths } from '@/domain/light-calendar/calendarDates';
 import { SPACING } from '@/theme';
 
@@ -15,7 +15,11 @@ interface CalendarStepperProps {
   label: string;
 }
 
+/** Fits "September", so that the next button does not move between months. */
+const MONTH_LABEL_WIDTH = 94;
+
 export function CalendarStepper({ store, unit, label }: CalendarStepperProps): ReactElement {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const stepMonths = unit === 'year' ? 12 : 1;
   const isFirst = useStore(store, (state) => addSelectableMonths(state.isoDate, -stepMonths) === null);
   const isLast = useStore(store, (state) => addSelectableMonths(state.isoDate, stepMonths) === null);
@@ -38,7 +42,7 @@ export function CalendarStepper({ store, unit, label }: CalendarStepperProps): R
         variant="heading"
         align="center"
         isTabular
-        style={unit === 'month' && styles.month}
+        style={unit === 'month' && { minWidth: MONTH_LABEL_WIDTH * fontScale }}
       >
         {label}
       </Text>
@@ -54,7 +58,10 @@ export function CalendarStepper({ store, unit, label }: CalendarStepperProps): R
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -SPACING.md },
-  // Fits "September", so that the next button stays under the thumb while stepping.
-  month: { minWidth: 94 },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACING.md,
+  },
 });

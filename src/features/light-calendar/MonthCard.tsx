@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { WrapRow } from '@/components/WrapRow';
 import { getColumnLabel, listMonthRows, MONTH_COLUMNS } from '@/domain/light-calendar/monthTable';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { formatDate } from '@/domain/time/formatDate';
@@ -34,8 +35,10 @@ export function MonthCard({
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <CalendarStepper store={store} unit="month" label={formatDate(month.firstIsoDate, 'month')} />
-        <DayHalfControl half={half} />
+        <WrapRow>
+          <CalendarStepper store={store} unit="month" label={formatDate(month.firstIsoDate, 'month')} />
+          <DayHalfControl half={half} />
+        </WrapRow>
       </View>
       <View aria-hidden style={tableStyles.columns}>
         <View style={tableStyles.date} />
@@ -47,13 +50,13 @@ export function MonthCard({
       </View>
       <View>
         {rows.map((row, dayIndex) => (
-          // Keyed by position, so that a change of month updates the rows instead of remounting them.
+          // Keyed by index, so that a change of month updates the rows instead of remounting them.
           <MonthRowView
             key={dayIndex}
             row={row}
             store={store}
             isToday={row.isoDate === todayIsoDate}
-            onPress={() => openDay(row.isoDate)}
+            onOpen={openDay}
           />
         ))}
       </View>
@@ -63,11 +66,5 @@ export function MonthCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingHorizontal: SPACING.md,
-  },
+  header: { paddingHorizontal: SPACING.md },
 });

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { MonthColumn, MonthRow } from '@/domain/light-calendar/monthTable';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
+import type { IsoDate } from '@/domain/time/isoDate';
 import { type ColorName, createThemedStyles, RADII, SPACING } from '@/theme';
 
 import type { CalendarStore } from './calendarStore';
@@ -15,16 +17,23 @@ interface MonthRowViewProps {
   row: MonthRow;
   store: CalendarStore;
   isToday: boolean;
-  onPress(): void;
+  onOpen(isoDate: IsoDate): void;
 }
 
 const COLUMN_COLORS: Record<MonthColumn, ColorName> = { golden: 'primary', horizon: 'text', blue: 'blue' };
 /** Above this, a clock time is wider than its column on a 320 pt screen. */
 const MAX_CELL_FONT_SCALE = 1.3;
 
-export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps): ReactElement {
+/** Memoized, since the card renders once with the previous month before the deferred one. */
+export const MonthRowView = memo(function MonthRowView({
+  row,
+  store,
+  isToday,
+  onOpen,
+}: MonthRowViewProps): ReactElement {
   const styles = useStyles();
   const isUnderCursor = useStore(store, (state) => state.isoDate === row.isoDate);
+  const hasNotes = row.cells.some((cell) => cell.note);
 
   return (
     <>
@@ -39,8 +48,13 @@ export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps
       )}
       <Touchable
         aria-label={`${isToday ? 'Today, ' : ''}${formatDate(row.isoDate, 'full')}: ${row.description}`}
-        onPress={onPress}
-        style={[tableStyles.columns, styles.row, isUnderCursor && styles.cursorRow]}
+        onPress={() => onOpen(row.isoDate)}
+        style={[
+          tableStyles.columns,
+          styles.row,
+          hasNotes && styles.rowWithNotes,
+          isUnderCursor && styles.cursorRow,
+        ]}
       >
         <View style={tableStyles.date}>
           <Text variant="captionBold" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
@@ -60,12 +74,13 @@ export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps
               align="center"
               isTabular
               maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+              style={styles.cellText}
             >
               {value}
             </Text>
             {note && (
-              <Text variant="micro" color="textSecondary" align="center">
-                {note}
+              <Text variant="micro" color="textSecondary" align="center" style={styles.cellText}>
+                {attachUnits(note)}
               </Text>
             )}
           </View>
@@ -73,11 +88,14 @@ export function MonthRowView({ row, store, isToday, onPress }: MonthRowViewProps
       </Touchable>
     </>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { paddingVertical: SPACING.xs, borderRadius: RADII.tile },
+  row: { paddingVertical: SPACING.sm, borderRadius: RADII.tile },
+  rowWithNotes: { alignItems: 'flex-start' },
   cursorRow: { backgroundColor: colors.surfaceVariant },
+  // Fits a range on one line on a 320 pt screen.
+  cellText: { letterSpacing: -0.3 },
   clockChange: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.xs },
   rule: { flex: 1, height: 1, backgroundColor: colors.outline },
 }));

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import type { IsoDate } from '@/domain/time/isoDate';
@@ -11,9 +12,12 @@ export function useOpenDay(location: ZonedCoordinates): (isoDate: IsoDate) => vo
   const { selectDate } = useSelectedDate(location.timeZone);
   const half = useSelectedDayHalf(location);
   const selectDayHalf = useAppStore('selection', (state) => state.selectDayHalf);
-  return (isoDate) => {
-    selectDate(isoDate);
-    selectDayHalf(half);
-    router.dismissTo('/golden-hour');
-  };
+  return useCallback(
+    (isoDate) => {
+      selectDate(isoDate);
+      selectDayHalf(half);
+      router.dismissTo('/golden-hour');
+    },
+    [half, selectDate, selectDayHalf],
+  );
 }

@@ -12,10 +12,10 @@ import type { DayHalf } from '@/domain/solar';
 import { addDays, type IsoDate } from '@/domain/time/isoDate';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/units';
 
-import { useAppStore } from '../AppContext';
 import { useClockSelector } from './useClock';
 import { useClockFormat } from './usePreferences';
 import { useSelectedDate } from './useSelectedDate';
+import { useSelection } from './useSelection';
 import { useSunDay, useSunDays } from './useSunDays';
 
 /** Returns the timeline of `dayCount` days from `firstIsoDate`, with one more day at each end. */
@@ -47,5 +47,5 @@ export function useSelectedDayHalf(location: ZonedCoordinates): DayHalf {
   const defaultHalf = useClockSelector(MINUTE_MS, (nowMs) =>
     isToday ? getRelevantDayHalf(today, nowMs) : 'evening',
   );
-  return useAppStore('selection', (state) => state.dayHalf) ?? defaultHalf;
+  return useSelection((state) => state.dayHalf) ?? defaultHalf;
 }

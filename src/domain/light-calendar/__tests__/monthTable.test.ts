@@ -1,27 +1,23 @@
 import { LISBON, REINE, TROMSO } from '../../../../dev/sample-data/locations';
-import { createLightTimeline } from '../../light-times/lightTimeline';
-import { resolveSunDays } from '../../solar';
-import { addDays } from '../../time/isoDate';
-import { countDaysInMonth, getMonthStart } from '../calendarDates';
+import { getMonthStart } from '../calendarDates';
+import { createLightMonth } from '../lightMonth';
 import { buildMonthShareText, listMonthRows } from '../monthTable';
 
 // Expected times are from astronomy-engine.
 
-function createLightMonth(location, firstIsoDate) {
-  const sunDays = resolveSunDays(location, addDays(firstIsoDate, -1), countDaysInMonth(firstIsoDate) + 2, {});
-  const clockFormat = { timeZone: location.timeZone, uses24HourClock: true };
-  return { firstIsoDate, timeline: createLightTimeline(location, sunDays), clockFormat };
+function createComputedMonth(location, firstIsoDate) {
+  return createLightMonth(location, firstIsoDate, {}, { timeZone: location.timeZone, uses24HourClock: true });
 }
 
 function findRow(location, isoDate, half = 'evening') {
-  return listMonthRows(createLightMonth(location, getMonthStart(isoDate)), half).find(
+  return listMonthRows(createComputedMonth(location, getMonthStart(isoDate)), half).find(
     (row) => row.isoDate === isoDate,
   );
 }
 
 describe('listMonthRows', () => {
   it('has one row for each day of a leap February', () => {
-    expect(listMonthRows(createLightMonth(LISBON, '2028-02-01'), 'evening')).toHaveLength(29);
+    expect(listMonthRows(createComputedMonth(LISBON, '2028-02-01'), 'evening')).toHaveLength(29);
   });
 
   it.each([
@@ -32,7 +28,7 @@ describe('listMonthRows', () => {
   });
 
   it('marks only the date of a clock change', () => {
-    const rows = listMonthRows(createLightMonth(LISBON, '2027-10-01'), 'evening');
+    const rows = listMonthRows(createComputedMonth(LISBON, '2027-10-01'), 'evening');
 
     expect(rows.filter((row) => row.clockChange)).toMatchObject([
       { isoDate: '2027-10-31', clockChange: 'Clocks go back 1 h' },
@@ -43,16 +39,20 @@ describe('listMonthRows', () => {
     expect(findRow(TROMSO, '2027-05-17').description).toContain('Sunset 00:19 (+1 day)');
   });
 
+  it('marks the first date without a sunset as polar day', () => {
+    expect(findRow(TROMSO, '2027-05-18').description).toContain('Sunset None (polar day)');
+  });
+
   it('keeps golden hour in a polar day', () => {
     expect(findRow(REINE, '2027-06-21').description).toBe(
-      'Golden hour 22:29–03:50 (ends +1 day) · Sunset None (polar day) · Blue hour None',
+      'Golden hour 22:29–03:50 (ends 22 Jun) · Sunset None (polar day) · Blue hour None',
     );
   });
 });
 
 describe('buildMonthShareText', () => {
   it('gives both offsets of a month with a clock change', () => {
-    const text = buildMonthShareText(LISBON, createLightMonth(LISBON, '2027-10-01'), 'evening');
+    const text = buildMonthShareText(LISBON, createComputedMonth(LISBON, '2027-10-01'), 'evening');
 
     expect(text).toContain('Time zone: Europe/Lisbon (UTC+1, then UTC+0)');
   });

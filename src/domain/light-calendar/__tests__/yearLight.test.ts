@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
-import { LISBON, QUITO, REYKJAVIK, TROMSO } from '../../../../dev/sample-data/locations';
+import { LISBON, NORTH_POLE, QUITO, REYKJAVIK, TROMSO } from '../../../../dev/sample-data/locations';
 import { coordinatesArbitrary, PROPERTY_SEED } from '../../../../test/support/arbitraries';
+import { getPolarSeason } from '../../light-times/polarSeason';
 import { addTimeZone } from '../../location/location';
 import { computeSunDay, THRESHOLDS_DEG } from '../../solar';
+import { listIsoDates } from '../../time/isoDate';
 import { getDateAtDayIndex, getDayIndex, getYear } from '../calendarDates';
 import { describeYearLight } from '../describeYearLight';
 import { computeYearLight } from '../yearLight';
@@ -38,7 +40,7 @@ describe('computeYearLight', () => {
     expect([Math.round(startHour * 60), Math.round(endHour * 60)]).toEqual(expectedMinutes);
   });
 
-  it('agrees with the polar state of the same date on Golden Hour', () => {
+  it('agrees with the SunDay of the same date on whether the sun crosses the horizon', () => {
     const extentsByPolarState = { none: 'partial', 'polar-day': 'always', 'polar-night': 'never' };
     const property = fc.property(coordinatesArbitrary.map(addTimeZone), fc.nat(364), (location, dayIndex) => {
       const { extent } = computeYearLight(location, 2027)[dayIndex].getSpanAbove(THRESHOLDS_DEG.horizon);
@@ -49,12 +51,23 @@ describe('computeYearLight', () => {
     });
     fc.assert(property, { seed: PROPERTY_SEED, numRuns: 40 });
   });
+
+  it.each([TROMSO, NORTH_POLE])(
+    'gives each date the polar season of its SunDay at $latitude°',
+    (location) => {
+      const expectedSeasons = listIsoDates('2027-01-01', 365).map((isoDate) =>
+        getPolarSeason(computeSunDay(location, isoDate)),
+      );
+
+      expect(computeYearLight(location, 2027).map((day) => day.polarSeason)).toEqual(expectedSeasons);
+    },
+  );
 });
 
 describe('describeYearLight', () => {
   it('gives the dates of the polar seasons', () => {
     expect(describeYear(TROMSO).polarSeasons.map((season) => season.label)).toEqual([
-      'Polar day 19 May – 25 Jul',
+      'Polar day 18 May – 25 Jul',
       'Polar night 28 Nov – 14 Jan',
     ]);
   });

@@ -31,13 +31,13 @@ describe('listLightTimeRows', () => {
       'Blue hour: 19:19–19:30, 11 min',
       'Nautical twilight: 19:30–20:00, 30 min',
       'Astronomical twilight: 20:00–20:31, 31 min',
-      'Night: 20:31–06:15 (ends +1 day), 9 h 44 min',
+      'Night: 20:31–06:15 (ends 13 Oct), 9 h 44 min',
     ]);
   });
 
   it('lists an ordinary morning', () => {
     expect(listRowTexts(LISBON, '2027-10-12', 'morning')).toEqual([
-      'Night: 20:33–06:14 (starts −1 day), 9 h 41 min',
+      'Night: 20:33–06:14 (starts 11 Oct), 9 h 41 min',
       'Astronomical twilight: 06:14–06:45, 31 min',
       'Nautical twilight: 06:45–07:16, 31 min',
       'Blue hour: 07:16–07:26, 10 min',
