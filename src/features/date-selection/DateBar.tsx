@@ -43,7 +43,7 @@ export function DateBar({ timeZone }: { timeZone: string }): ReactElement {
         style={styles.date}
       >
         {isToday && <Icon name="calendar-outline" size={18} color="primary" />}
-        <Text variant="label" style={styles.dateLabel}>
+        <Text variant="label" align="center" style={styles.dateLabel}>
           {dateLabel}
         </Text>
       </Touchable>
@@ -83,5 +83,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   date: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  dateLabel: { flexShrink: 1 },
+  dateLabel: { flexShrink: 1, paddingVertical: SPACING.xs },
 }));

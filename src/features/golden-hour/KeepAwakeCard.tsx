@@ -21,7 +21,7 @@ export function KeepAwakeCard(): ReactElement {
       <SwitchRow
         icon="phone-portrait-outline"
         title="Keep screen awake"
-        subtitle="Only while this tab is open"
+        subtitle="Only on this tab"
         isOn={isOn}
         onChange={setIsOn}
       />

@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
+import { joinLastPhrase } from '@/domain/light-times/joinLastPhrase';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
@@ -37,13 +39,13 @@ export function HeroFrame({
         <HeroSky location={location} />
         <View style={styles.titleRow}>
           <Text role="heading" variant="label" color="onSky" style={styles.title}>
-            {title}
+            {attachLastWord(title)}
           </Text>
           {badge && <Badge label={badge} tone="sky" />}
         </View>
         {value}
         <Text variant="captionBold" color="onSky" style={styles.caption}>
-          {attachUnits(caption)}
+          {attachUnits(joinLastPhrase(caption))}
         </Text>
       </View>
       <View style={styles.rings}>{children}</View>

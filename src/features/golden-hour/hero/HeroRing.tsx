@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
@@ -14,9 +14,12 @@ const RING_SIZE = 76;
 const MAX_READING_FONT_SCALE = 1.15;
 /** Above this, a 12-hour time is wider than its column on a 320 pt screen. */
 const MAX_TIME_FONT_SCALE = 1.3;
+/** Below this `width / fontScale` some labels wrap, so all get two lines to keep the times aligned. */
+const MIN_WIDTH_FOR_ONE_LINE_LABELS = 350;
 
 export function HeroRing({ caption, reading }: { caption: RingCaption; reading: RingReading }): ReactElement {
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const { label, time, accent } = caption;
   const { fraction, primaryText, secondaryText, spokenText } = reading;
 
@@ -51,7 +54,7 @@ export function HeroRing({ caption, reading }: { caption: RingCaption; reading: 
         )}
       </RingGauge>
       <Text variant="captionBold" color="onSky" align="center" style={styles.label}>
-        {label}
+        {width / fontScale < MIN_WIDTH_FOR_ONE_LINE_LABELS ? label.replace(' ', '\n') : label}
       </Text>
       <Text
         variant="caption"
@@ -64,7 +67,7 @@ export function HeroRing({ caption, reading }: { caption: RingCaption; reading: 
       </Text>
       {time.note && (
         <Text variant="micro" color="onSkySecondary" align="center">
-          {time.note}
+          {attachUnits(time.note)}
         </Text>
       )}
     </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { createThemedStyles, SPACING } from '@/theme';
@@ -22,10 +23,10 @@ export function HighLatitudeNotice({ state }: { state: HighLatitudeState }): Rea
       <IconDisc name={ICONS[state.kind]} size={36} color="skyAccent" backgroundColor="skyTrack" />
       <View style={styles.texts}>
         <Text variant="label" color="onSky">
-          {state.title}
+          {attachLastWord(state.title)}
         </Text>
         <Text variant="caption" color="onSkySecondary">
-          {attachUnits(state.message)}
+          {attachUnits(attachLastWord(state.message))}
         </Text>
       </View>
     </View>

@@ -19,8 +19,16 @@ import { type Tone, TONE_COLORS } from '@/theme/tones';
 import { LightTimeMarker } from './LightTimeMarker';
 
 const TONES_BY_SUBJECT: Partial<Record<LightTimeSubject, Tone>> = { golden: 'primary', blue: 'blue' };
-/** Fits the word "Astronomical". With less space than this, the time moves below the title. */
+/** Of a title that can wrap; it fits the word "Astronomical". With less space, the time moves below the title. */
 const MIN_TITLE_WIDTH = 100;
+
+function DetailText({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.detailText}>
+      {attachUnits(text)}
+    </Text>
+  );
+}
 
 export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
   const { colors } = useTheme();
@@ -53,7 +61,7 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
           <Text
             variant="label"
             color={titleColor}
-            style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+            style={[styles.title, title.includes(' ') && { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
           >
             {title}
           </Text>
@@ -63,6 +71,8 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
         </View>
         <View style={styles.line}>
           <View style={styles.detail}>
+            <DetailText text={isCurrent ? detail : compact([detail, leadTime]).join(' · ')} />
+            {/* After the duration, which would otherwise read as the remaining time. */}
             {isCurrent && (
               <View style={[styles.nowTag, { backgroundColor: colors[accentColor] }]}>
                 <Text variant="micro" color="surface">
@@ -70,15 +80,9 @@ export function LightTimeRowView({ row }: { row: LightTimeRow }): ReactElement {
                 </Text>
               </View>
             )}
-            <Text variant="caption" color="textSecondary" style={styles.detailText}>
-              {attachUnits(compact([detail, leadTime]).join(' · '))}
-            </Text>
+            {isCurrent && leadTime && <DetailText text={leadTime} />}
           </View>
-          {time.note && (
-            <Text variant="caption" color="textSecondary">
-              {time.note}
-            </Text>
-          )}
+          {time.note && <DetailText text={time.note} />}
         </View>
       </View>
     </View>
@@ -101,7 +105,14 @@ const styles = StyleSheet.create({
   lines: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  detail: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
   detailText: { flexShrink: 1 },
   nowTag: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADII.pill },
 });

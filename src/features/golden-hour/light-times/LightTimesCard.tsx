@@ -6,10 +6,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { WrapRow } from '@/components/WrapRow';
+import { attachLastWord } from '@/content/attachLastWord';
 import { listLightTimeRows } from '@/domain/light-times/lightTimeRows';
 import { buildDayShareText } from '@/domain/light-times/shareText';
 import type { NamedLocation } from '@/domain/location/location';
 import { computeDirectSun } from '@/domain/ridge/directSun';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { DayHalfControl } from '@/features/date-selection/DayHalfControl';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
@@ -34,7 +36,7 @@ export function LightTimesCard({ location }: { location: NamedLocation }): React
   return (
     <Card title="Light times" accessory={<DayHalfControl half={half} />}>
       {/* The date bar is off screen when the calendar returns to this card. */}
-      {!isToday && <Text variant="heading">{formatDate(isoDate, 'full')}</Text>}
+      {!isToday && <Text variant="heading">{attachUnits(attachLastWord(formatDate(isoDate, 'full')))}</Text>}
       <View role="list" style={styles.rows}>
         {rows.map((row) => (
           <LightTimeRowView key={row.subject} row={row} />
