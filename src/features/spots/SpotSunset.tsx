@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { Spot } from '@/domain/spots/spot';
 import { attachUnits } from '@/domain/text/attachUnits';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
@@ -11,13 +12,14 @@ import { RADII, SPACING, SUN_COLORS } from '@/theme';
 export function SpotSunset({ spot }: { spot: Spot }): ReactElement {
   const { sunDay, sunsetText } = useTodaySunset(spot);
   const { title, detail } = sunsetText;
+  const hasSunset = sunDay.sunsetMs !== null;
 
   return (
     <View accessible style={styles.row}>
       <View style={styles.dot} />
       <View style={styles.texts}>
-        <Text variant={sunDay.sunsetMs === null ? 'captionBold' : 'label'} isTabular>
-          {attachUnits(title).replace('(polar ', '(polar\u00A0')}
+        <Text variant={hasSunset ? 'label' : 'captionBold'} isTabular>
+          {hasSunset ? attachUnits(title) : attachLastWord(title)}
         </Text>
         {detail !== '' && (
           <Text variant="caption" color="textSecondary">
