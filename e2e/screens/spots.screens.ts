@@ -62,9 +62,9 @@ defineScreenStates('spots', [
     async reachState(page) {
       const sunsetText = page.getByText('Sunset 19:04');
       await sunsetText.hover();
-      const { x, y } = await sunsetText.boundingBox();
+      const { y } = await sunsetText.boundingBox();
       await page.mouse.down();
-      await page.mouse.move(x, y, { steps: 10 });
+      await page.mouse.move(0, y, { steps: 10 });
     },
   },
   {
