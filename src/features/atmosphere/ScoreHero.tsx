@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
+import { attachLastWord } from '@/content/attachLastWord';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { describeOutlookDay, describePassedEvent } from '@/domain/scoring/describeOutlookDay';
 import type { OutlookDay } from '@/domain/scoring/outlook';
@@ -50,7 +51,7 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
         <OutlookSky day={day} />
         {passedDay && (
           <View style={styles.passedBadge}>
-            <Badge label={describePassedEvent(passedDay)} tone="sky" />
+            <Badge label={attachLastWord(describePassedEvent(passedDay))} tone="sky" />
           </View>
         )}
         {isNarrow && captionText}
@@ -77,10 +78,10 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
             </View>
           )}
         </View>
-        <Text color="onSky">{attachUnits(summary)}</Text>
+        <Text color="onSky">{attachLastWord(attachUnits(summary))}</Text>
         {verdict !== undefined && (
           <Text variant="label" color="onSky">
-            {verdict}
+            {attachLastWord(verdict)}
           </Text>
         )}
       </View>
@@ -98,7 +99,12 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     borderColor: colors.outline,
   },
   sky: { minHeight: 260, padding: 20, paddingBottom: SCENERY_HEIGHT },
-  passedBadge: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: SPACING.sm },
+  passedBadge: {
+    alignSelf: 'flex-start',
+    marginTop: -SPACING.xs,
+    marginRight: -SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
   topCaption: { marginBottom: 6 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: 6 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },

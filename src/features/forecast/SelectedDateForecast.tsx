@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { attachUnits } from '@/domain/text/attachUnits';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/isoDate';
 import { type Forecast, FORECAST_DAY_COUNT } from '@/domain/weather/forecast';
@@ -48,7 +49,7 @@ export function SelectedDateForecast({
       <Notice
         icon="calendar-outline"
         title="No forecast this far ahead"
-        message={`${subject} will appear from ${formatDate(availableFromIsoDate, 'dayMonthYear')}.`}
+        message={`${subject} will appear from ${attachUnits(formatDate(availableFromIsoDate, 'dayMonthYear'))}.`}
       />
     );
   }
