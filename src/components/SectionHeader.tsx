@@ -17,7 +17,8 @@ export function SectionHeader({ title, accessory }: SectionHeaderProps): ReactEl
       <Text role="heading" variant="overline" color="textSecondary">
         {title}
       </Text>
-      {accessory}
+      {/* On a phone, a row with growing children takes the full width unless it is wrapped. */}
+      {accessory ? <View>{accessory}</View> : null}
     </View>
   );
 }

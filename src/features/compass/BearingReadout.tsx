@@ -12,7 +12,7 @@ interface BearingReadoutProps {
   clockTime?: string;
   value: string;
   note?: string | null;
-  /** Whether it spans the card below the dial. */
+  /** Whether it spans the card below the dial, with the value beside the label instead of below it. */
   isFullWidth: boolean;
 }
 
@@ -28,8 +28,8 @@ export function BearingReadout({
   isFullWidth,
 }: BearingReadoutProps): ReactElement {
   return (
-    <View accessible testID="bearing-readout" style={styles.readout}>
-      <View style={styles.labelRow}>
+    <View accessible testID="bearing-readout" style={isFullWidth && styles.fullWidthReadout}>
+      <View style={[styles.labelRow, isFullWidth && styles.fullWidthLabelRow]}>
         <View style={[styles.swatch, { backgroundColor: color }]} />
         <Text variant="caption" color="textSecondary" style={styles.label}>
           {label}
@@ -40,11 +40,7 @@ export function BearingReadout({
         {value}
       </Text>
       {Boolean(note) && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          style={[styles.note, isFullWidth && styles.indentedNote]}
-        >
+        <Text variant="caption" color="textSecondary" style={isFullWidth && styles.fullWidthNote}>
           {note}
         </Text>
       )}
@@ -53,18 +49,10 @@ export function BearingReadout({
 }
 
 const styles = StyleSheet.create({
-  // The value is beside the label across a whole card, and wraps below it in the column beside the dial.
-  readout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  note: { width: '100%' },
-  indentedNote: { paddingLeft: SWATCH_SIZE + SWATCH_GAP },
-  labelRow: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 130,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SWATCH_GAP,
-  },
+  fullWidthReadout: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  fullWidthLabelRow: { flexGrow: 1, flexBasis: '50%' },
+  fullWidthNote: { width: '100%', paddingLeft: SWATCH_SIZE + SWATCH_GAP },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SWATCH_GAP },
   swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
 });

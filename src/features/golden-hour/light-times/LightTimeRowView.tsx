@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   marker: { width: 20, alignItems: 'center' },
   lines: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1 },
   detail: {
     flexGrow: 1,
     flexShrink: 1,
