@@ -49,7 +49,10 @@ export async function saveScreenshots(page: Page, pathPrefix: string) {
   for (const { name, width, height, textScale } of SELECTED_VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DURATION_MS);
-    if (textScale !== 1) await page.evaluate(scaleText, textScale);
+    if (textScale !== 1) {
+      await page.evaluate(scaleText, textScale);
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+    }
     const fullHeight = height + (await page.evaluate(measureOverflowHeight));
     if (fullHeight <= MAX_SCREENSHOT_HEIGHT) await page.setViewportSize({ width, height: fullHeight });
 

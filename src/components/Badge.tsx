@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING, useTheme } from '@/theme';
+import { RADII, useTheme } from '@/theme';
 import { type Tone, TONE_COLORS } from '@/theme/tones';
 
 import { Text } from './Text';
@@ -14,8 +14,10 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   const { colors } = useTheme();
   const { container, content } = TONE_COLORS[tone];
+  // The night sky is as dark as the container.
+  const borderColor = tone === 'sky' ? colors.skyTrack : colors[container];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[container] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[container], borderColor }]}>
       <Text variant="captionBold" color={content}>
         {label}
       </Text>
@@ -24,5 +26,5 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADII.pill },
+  badge: { paddingHorizontal: 9, paddingVertical: 3, borderWidth: 1, borderRadius: RADII.pill },
 });

@@ -28,13 +28,19 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
           {message}
         </Text>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 20, padding: SPACING.lg },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 20,
+    paddingVertical: SPACING.lg,
+  },
   texts: { gap: SPACING.sm, maxWidth: 340 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
 });

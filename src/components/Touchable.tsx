@@ -11,6 +11,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a button role, the minimum touch size, a pressed state and a light haptic. */
 export function Touchable({ style, onPress, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const isDimmed = disabled && !pressableProps['aria-busy'];
+
   function handlePress(): void {
     playTapHaptic();
     onPress();
@@ -21,7 +23,7 @@ export function Touchable({ style, onPress, disabled, ...pressableProps }: Touch
       role="button"
       disabled={disabled}
       onPress={handlePress}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { useTheme } from '@/theme';
+import { SCREEN_MARGIN, useTheme } from '@/theme';
 
 /** Shown when start-up fails, and as the router's error boundary, which names the `retry` prop. */
 export function ErrorScreen({ retry }: { retry(): void }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
+    <View style={{ flex: 1, padding: SCREEN_MARGIN, backgroundColor: colors.background }}>
       <EmptyState
         icon="cloudy-night-outline"
         title={'Something went\u00A0wrong'}

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { navigateBack } from '@/components/navigateBack';
 import { Screen } from '@/components/Screen';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
 
 interface NotFoundScreenProps {
   title?: string;
@@ -16,9 +17,11 @@ export function NotFoundScreen({
 }: NotFoundScreenProps): ReactElement {
   return (
     <Screen>
-      <EmptyState icon="trail-sign-outline" title={title} message={message}>
-        <Button label="Go back" onPress={navigateBack} />
-      </EmptyState>
+      <ScreenScrollView>
+        <EmptyState icon="trail-sign-outline" title={title} message={message}>
+          <Button label="Go back" onPress={navigateBack} />
+        </EmptyState>
+      </ScreenScrollView>
     </Screen>
   );
 }
