@@ -25,7 +25,7 @@ export const MIDNIGHT_SUN_ARTICLE: Article = {
       heading: 'How long it lasts',
       paragraphs: [
         'Geometry alone would give the Arctic Circle a single day of midnight sun. It gets about a month, because the air bends light over the horizon and because the sun has not set until its upper edge has gone. The same two effects carry the midnight sun some 90 km south of the Circle.',
-        'From there the season grows quickly. Tromsø has no sunset from about 19 May to 25 July, and Longyearbyen, on Svalbard, from about 19 April to 23 August. At the North Pole the sun rises once, around 18 March, and sets once, around 25 September. Antarctica has the same seasons six months later.',
+        'From there the season grows quickly. Tromsø has no sunset from about 18 May to 25 July, and Longyearbyen, on Svalbard, from about 18 April to 23 August. At the North Pole the sun rises once, around 18 March, and sets once, around 25 September. Antarctica has the same seasons six months later.',
       ],
     },
     {

@@ -30,7 +30,7 @@ export const POLAR_NIGHT_ARTICLE: Article = {
       heading: 'Shorter than the polar day',
       paragraphs: [
         'At the horizon, the atmosphere lifts the sun’s image by a little more than its own width. That lengthens the midnight sun and shortens the polar night. On the Arctic Circle itself the shortest day still has about two hours between sunrise and sunset, and polar night only begins at about 67.4° north.',
-        'Kiruna, in Sweden, goes without the sun for three weeks. Tromsø waits about 48 days, from late November to the middle of January, against 68 days of midnight sun. Longyearbyen waits from about 27 October to 15 February.',
+        'Kiruna, in Sweden, goes without the sun for three weeks. Tromsø waits about 48 days, from late November to the middle of January, against 69 days of midnight sun. Longyearbyen waits from about 27 October to 15 February.',
         'Between the two seasons the days change at a startling pace. Longyearbyen goes from no sun at all to sun around the clock in about nine weeks, gaining more than 20 minutes a day on average. A plan made for one weekend can be an hour out by the next.',
       ],
     },

@@ -1,3 +1,4 @@
+import { getSeasonWithoutSunset } from '../light-times/polarSeason';
 import type { ZonedCoordinates } from '../location/coordinates';
 import {
   findNextEventMs,
@@ -64,11 +65,11 @@ export function resolveRestLightState(
     resolveSunDay(location, addDays(todayIsoDate, dayOffset), remoteByKey);
   const sunDays: AdjacentDays = [resolveDay(-1), resolveDay(0), resolveDay(1)];
 
-  const { sunsetMs, polarState } = selectListedDay(sunDays, nowMs);
+  const listedDay = selectListedDay(sunDays, nowMs);
+  const { sunsetMs } = listedDay;
   if (sunsetMs === null) {
     return {
-      // The first day of the midnight sun has a sunrise, so its `polarState` is `none`.
-      status: polarState === 'polar-night' ? 'polar-night' : 'polar-day',
+      status: getSeasonWithoutSunset(listedDay),
       nextSunsetMs: findNextEventMs(location, SUN_EVENTS.sunset, nowMs),
     };
   }

@@ -1,5 +1,6 @@
 import { getDistance, getGreatCircleBearing } from 'geolib';
 
+import { getSeasonWithoutSunset } from '../light-times/polarSeason';
 import { getCompassPoint } from '../location/bearing';
 import type { Coordinates } from '../location/coordinates';
 import type { RidgeAngles } from '../ridge/directSun';
@@ -8,8 +9,8 @@ import { type ClockFormat, formatClockTime, formatDayOffset } from '../time/form
 import { formatTimeZoneName, getUtcOffsetMinutes, isSupportedTimeZone } from '../time/timeZone';
 import { formatDistance, type UnitSystem } from '../units/formatMeasurement';
 
-/** A shorter distance rounds to zero in miles, and is within the error of a position fix. */
-const MIN_DISTANCE_METERS = 100;
+/** A shorter distance is within the error of a position fix. */
+export const MIN_DISTANCE_METERS = 100;
 
 export interface SunsetText {
   /** "Sunset 19:03", or why there is none. */
@@ -27,13 +28,12 @@ function describeTimeZone(timestampMs: number, timeZone: string, phoneTimeZone: 
 
 /** `clockFormat` has the spot's zone. */
 export function describeSpotSunset(
-  { polarState, sunsetMs, isoDate }: SunDay,
+  sunDay: SunDay,
   clockFormat: ClockFormat,
   phoneTimeZone: string,
 ): SunsetText {
-  if (polarState !== 'none') return { title: POLAR_MESSAGES[polarState], detail: '' };
-  // The sun rises but does not set on the day that polar day begins.
-  if (sunsetMs === null) return { title: POLAR_MESSAGES['polar-day'], detail: '' };
+  const { sunsetMs, isoDate } = sunDay;
+  if (sunsetMs === null) return { title: POLAR_MESSAGES[getSeasonWithoutSunset(sunDay)], detail: '' };
 
   const details = [
     formatDayOffset(sunsetMs, isoDate, clockFormat.timeZone),

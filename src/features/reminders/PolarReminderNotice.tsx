@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Notice } from '@/components/Notice';
 import { attachLastWord } from '@/content/attachLastWord';
+import { getPolarSeason } from '@/domain/light-times/polarSeason';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { POLAR_MESSAGES } from '@/domain/solar';
 import { describePolarSun } from '@/domain/widgets/describeWidgetSun';
@@ -10,7 +11,9 @@ import { useSunDay } from '@/state/hooks/useSunDays';
 
 /** In polar day or polar night, explains why there are fewer reminders, and until when. */
 export function PolarReminderNotice({ location }: { location: ZonedCoordinates }): ReactElement | null {
-  const { polarState, startMs } = useSunDay(location, useTodayIsoDate(location.timeZone));
+  const sunDay = useSunDay(location, useTodayIsoDate(location.timeZone));
+  const { startMs } = sunDay;
+  const polarState = getPolarSeason(sunDay);
   const nextEventText = useMemo(
     () => (polarState === 'none' ? null : describePolarSun(polarState, location, startMs).sunSummary),
     [polarState, location, startMs],
