@@ -99,12 +99,10 @@ function buildRidgeRow(day: LightDay, directSun: DirectSun, side: RidgeSide): Li
   const crossing = directSun[side];
   if (!crossing) return null;
 
-  const { title, value, detail } = describeRidgeCrossing(side, crossing, day.sunDay, day.clockFormat);
-  const texts = { subject: 'ridge', title, detail } as const;
-  if (crossing.status !== 'crosses')
-    return { ...texts, time: { value, note: null }, occurrence: { kind: 'none' } };
-  const { timestampMs } = crossing;
-  return { ...texts, time: describeInstant(timestampMs, day), occurrence: { kind: 'instant', timestampMs } };
+  const { title, value, note, detail } = describeRidgeCrossing(side, crossing, day.sunDay, day.clockFormat);
+  const occurrence: Occurrence =
+    crossing.status === 'crosses' ? { kind: 'instant', timestampMs: crossing.timestampMs } : { kind: 'none' };
+  return { subject: 'ridge', title, time: { value, note }, detail, occurrence };
 }
 
 /** Returns the rows of one `half` of the day, in the order in which they start on an ordinary day. */

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { isTooClose, TOO_CLOSE_MESSAGE } from '../alignment/pointTarget';
 import type { Coordinates } from '../location/coordinates';
-import { parseCoordinates } from '../location/parseCoordinates';
+import { EXAMPLE_COORDINATES, parseCoordinates } from '../location/parseCoordinates';
 
-const FORMAT_MESSAGE = 'Enter a latitude and a longitude, such as 38.716, −9.131';
+const FORMAT_MESSAGE = `Enter a latitude and a longitude, such as ${EXAMPLE_COORDINATES}`;
 
 const typedCoordinatesSchema = z.string().transform((text, context) => {
   const parsed = parseCoordinates(text);

@@ -1,11 +1,11 @@
-import { METERS_PER_MILE } from '../units/formatMeasurement';
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../units/formatMeasurement';
 import { parseDecimal } from './parseDecimal';
 
 const LENGTH_UNITS = {
   m: { meters: 1, suffixPattern: /^(m|metres?|meters?)$/ },
   km: { meters: 1000, suffixPattern: /^(km|kilometres?|kilometers?)$/ },
-  ft: { meters: 0.3048, suffixPattern: /^(ft|foot|feet)$/ },
-  yd: { meters: 0.9144, suffixPattern: /^(yds?|yards?)$/ },
+  ft: { meters: METERS_PER_FOOT, suffixPattern: /^(ft|foot|feet)$/ },
+  yd: { meters: 3 * METERS_PER_FOOT, suffixPattern: /^(yds?|yards?)$/ },
   mi: { meters: METERS_PER_MILE, suffixPattern: /^(mi|miles?)$/ },
 };
 
