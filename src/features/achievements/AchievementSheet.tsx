@@ -6,10 +6,9 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Text } from '@/components/Text';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { AchievementId, AchievementState } from '@/domain/achievements/achievements';
 import { describeAchievementProgress } from '@/domain/achievements/describeAchievement';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { useAppStore } from '@/state/AppContext';
 import { SPACING } from '@/theme';
 

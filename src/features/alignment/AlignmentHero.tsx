@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import type { AlignmentHeadline } from '@/domain/alignment/describeAlignments';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, RADII } from '@/theme';
 import { SKIES } from '@/theme/skyColors';
 

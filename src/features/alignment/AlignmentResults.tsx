@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { describePassage, formatBearingRange } from '@/domain/alignment/describeAlignments';
 import type { AlignmentResult } from '@/domain/alignment/findAlignments';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useForecast } from '@/state/hooks/useForecast';
 
 import { EstimateNotice } from '../attribution/EstimateNotice';

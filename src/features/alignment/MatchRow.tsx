@@ -12,7 +12,7 @@ import { formatEventTime } from '@/domain/horizon/formatEventTime';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { computeSkyScoreAt } from '@/domain/scoring/skyScore';
 import { findEventMs } from '@/domain/solar';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import type { Forecast } from '@/domain/weather/forecast';
 import { useAppStore } from '@/state/AppContext';

@@ -5,8 +5,7 @@ import { FullWidthArtwork } from '@/components/artwork/FullWidthArtwork';
 import { ARTICLE_SCENES } from '@/components/artwork/scenes/articleScenes';
 import { Text } from '@/components/Text';
 import type { Article } from '@/content/articles';
-import { attachLastWord } from '@/content/attachLastWord';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { RADII, SPACING } from '@/theme';
 
 import { ArticleDiagramCard } from './ArticleDiagramCard';

@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { type Article, formatReadingTime } from '@/content/articles';
-import { attachLastWord } from '@/content/attachLastWord';
+import { attachLastWord } from '@/domain/text/lineBreaks';
 import { RADII, SPACING } from '@/theme';
 
 import { useIsArticleRead } from './useIsArticleRead';

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatOutlookResult } from '@/domain/scoring/describeOutlookDay';
 import { isUncertainDay, type OutlookDay } from '@/domain/scoring/outlook';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { SCORE_APPEARANCES } from '@/theme/weatherColors';
 

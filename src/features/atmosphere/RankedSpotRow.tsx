@@ -9,7 +9,7 @@ import {
   formatOutlookTime,
 } from '@/domain/scoring/describeOutlookDay';
 import type { RankedSpot } from '@/domain/scoring/spotRanking';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDistance } from '@/domain/units/formatMeasurement';
 import { useClockFormat, useUnitSystem } from '@/state/hooks/usePreferences';
 import { createThemedStyles, RADII, SPACING } from '@/theme';

@@ -1,3 +1,4 @@
+import { attachWords } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { useAppStore } from '@/state/AppContext';
@@ -8,5 +9,5 @@ export function useLastBackupText(): string {
   const timeZone = useAppStore('device', (state) => state.timeZone);
   if (lastBackupAtMs === null) return 'No backup yet';
   const dateText = formatDate(getLocalIsoDate(lastBackupAtMs, timeZone), 'dayMonthYear');
-  return `Last backup ${dateText.replaceAll(' ', '\u00A0')}`;
+  return `Last backup ${attachWords(dateText)}`;
 }

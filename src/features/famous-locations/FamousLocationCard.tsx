@@ -9,9 +9,8 @@ import { FAMOUS_LOCATION_SCENES } from '@/components/artwork/scenes/famousLocati
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { FamousLocation } from '@/content/famous-locations';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 

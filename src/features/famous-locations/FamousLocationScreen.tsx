@@ -9,7 +9,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { FAMOUS_LOCATIONS } from '@/content/famous-locations';
 import { formatCoordinates } from '@/domain/location/coordinates';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { RADII } from '@/theme';
 
 import { NotFoundScreen } from '../shell/NotFoundScreen';

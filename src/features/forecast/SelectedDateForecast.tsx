@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays } from '@/domain/time/isoDate';
 import { type Forecast, FORECAST_DAY_COUNT } from '@/domain/weather/forecast';

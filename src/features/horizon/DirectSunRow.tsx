@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { RidgeCrossingText } from '@/domain/ridge/describeRidgeCrossing';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { SPACING } from '@/theme';
 
 export function DirectSunRow({ crossingText }: { crossingText: RidgeCrossingText }): ReactElement {

@@ -28,7 +28,7 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
   return (
     <View style={styles.summary}>
       <Text role="heading" variant="title" color="onSky" style={styles.title}>
-        {POLAR_MESSAGES[polarState].replace('(polar ', '(polar\u00A0')}
+        {POLAR_MESSAGES[polarState]}
       </Text>
       <Badge tone="sky" label={describeNextEvent(nextEventMs)} />
     </View>
@@ -37,6 +37,6 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'flex-start', gap: SPACING.sm, paddingTop: SPACING.xs },
-  // The margin keeps a second line clear of the sun.
-  title: { marginRight: 44, fontSize: 20 },
+  // Fits one line on a 320 pt screen.
+  title: { fontSize: 18, lineHeight: 25 },
 });

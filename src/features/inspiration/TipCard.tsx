@@ -5,9 +5,8 @@ import { FullWidthArtwork } from '@/components/artwork/FullWidthArtwork';
 import { INSPIRATION_SCENES } from '@/components/artwork/scenes/inspirationScenes';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { InspirationCard } from '@/content/inspiration';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { RADII, SPACING } from '@/theme';
 
 interface TipCardProps {

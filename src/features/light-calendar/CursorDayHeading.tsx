@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { describeSunriseAndSunset } from '@/domain/light-times/dayHalves';
-import { joinLastPhrase } from '@/domain/light-times/joinLastPhrase';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
+import { attachLastPhrase } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import { useLightDay } from '@/state/hooks/useLightDay';
 import { SPACING } from '@/theme';
@@ -34,7 +34,7 @@ export function CursorDayHeading({
         <TextButton label="Open" accessibilityLabel="Open this day" onPress={() => openDay(isoDate)} />
       </View>
       <Text variant="caption" color="textSecondary" isTabular>
-        {joinLastPhrase(describeSunriseAndSunset(day))}
+        {attachLastPhrase(describeSunriseAndSunset(day))}
       </Text>
     </View>
   );

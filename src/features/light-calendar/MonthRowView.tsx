@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { MonthColumn, MonthRow } from '@/domain/light-calendar/monthTable';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import type { IsoDate } from '@/domain/time/isoDate';
 import { type ColorName, createThemedStyles, RADII, SPACING } from '@/theme';

@@ -7,7 +7,7 @@ import { describeLight, formatLux, formatLuxDigits } from '@/domain/light-intens
 import { LIGHT_SOURCE_LABELS } from '@/domain/light-intensity/lightEstimate';
 import { isBehindRidge } from '@/domain/ridge/ridgeShade';
 import { computeSunPosition } from '@/domain/solar';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { CursorResetButton } from '@/features/chart-cursor/CursorResetButton';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StatTile } from '@/components/StatTile';
 import { findFirstLightMs, formatTimelineInstant } from '@/domain/charts/chartTimeline';
 import { findOneStopChange, ONE_STOP_SEARCH_DURATION_MS } from '@/domain/light-intensity/lightEstimate';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDuration } from '@/domain/time/formatDuration';
 
 import type { LightReadoutProps } from './useCursorLight';

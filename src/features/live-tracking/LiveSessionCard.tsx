@@ -7,7 +7,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { describeLiveSession } from '@/domain/live-session/describeLiveSession';
 import type { LiveSession } from '@/domain/live-session/liveSession';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useAppStore } from '@/state/AppContext';
 import { createThemedStyles, SPACING } from '@/theme';
 

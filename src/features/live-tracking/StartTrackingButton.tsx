@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { getTrackingAvailableMs, MAX_SESSION_HOURS } from '@/domain/live-session/trackableGoldenHour';
 import type { ActiveLocation } from '@/domain/location/location';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatUpcomingTime } from '@/domain/time/formatUpcomingTime';
 import { playSuccessHaptic } from '@/services/haptics/haptics';
 import { useAppStore } from '@/state/AppContext';

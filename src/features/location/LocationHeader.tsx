@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { TabHeader } from '@/components/TabHeader';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { describeLocationTime } from '@/domain/location/describeLocationTime';
+import { attachLastPhrase } from '@/domain/text/lineBreaks';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useAppStore } from '@/state/AppContext';
 import { useClockSelector } from '@/state/hooks/useClock';
@@ -16,11 +17,6 @@ import { LocationSwitcherSheet } from './LocationSwitcherSheet';
 const MIN_WIDTH_WITH_SEARCH = 360;
 /** The number of characters that fit at the full title size and the default font scale. */
 const MAX_FULL_SIZE_TITLE_LENGTH = 18;
-
-/** Replaces the spaces in the last phrase of `caption` with no-break spaces, so that it wraps after the "·". */
-function joinLastPhrase(caption: string): string {
-  return caption.replace(/[^· ][^·]*$/, (phrase) => phrase.replaceAll(' ', '\u00A0'));
-}
 
 export function LocationHeader(): ReactElement {
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
@@ -38,7 +34,7 @@ export function LocationHeader(): ReactElement {
   return (
     <View onLayout={onLayout}>
       <TabHeader
-        caption={joinLastPhrase(caption)}
+        caption={attachLastPhrase(caption)}
         title={title}
         isCompact={isNarrow || title.length * fontScale > MAX_FULL_SIZE_TITLE_LENGTH}
         titleAction={{

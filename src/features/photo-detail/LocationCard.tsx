@@ -10,7 +10,7 @@ import { MAX_LOCATION_NAME_LENGTH } from '@/domain/location/location';
 import { getCaptureMinuteMs } from '@/domain/photos/captureTime';
 import type { Photo } from '@/domain/photos/photo';
 import type { PhotoLocation } from '@/domain/photos/photoLocation';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { useAppStore, useStores } from '@/state/AppContext';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatCaptureTime, formatUtcOffset, getCaptureIsoDate } from '@/domain/photos/captureTime';
 import type { Photo } from '@/domain/photos/photo';
+import { attachWords } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import { getUtcOffsetMinutes } from '@/domain/time/timeZone';
 import { SPACING } from '@/theme';
@@ -14,8 +15,7 @@ export function PhotoCaption({ photo }: { photo: Photo }): ReactElement {
   const { timeZone, uses24HourClock } = usePhoneClock();
   const isPhoneOffset = getUtcOffsetMinutes(photo.takenAtMs, timeZone) === photo.utcOffsetMinutes;
   const offsetText = isPhoneOffset ? '' : ` (${formatUtcOffset(photo.utcOffsetMinutes)})`;
-  // No-break spaces keep the time on one line.
-  const timeText = `at ${formatCaptureTime(photo, uses24HourClock)}${offsetText}`.replaceAll(' ', '\u00A0');
+  const timeText = attachWords(`at ${formatCaptureTime(photo, uses24HourClock)}${offsetText}`);
 
   return (
     <View style={styles.caption}>

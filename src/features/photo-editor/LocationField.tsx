@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { PhotoLocation } from '@/domain/photos/photoLocation';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useAppStore } from '@/state/AppContext';
 
 import { PickerField } from './PickerField';

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { DATA_SOURCES } from '@/content/dataSources';
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { Place } from '@/domain/location/place';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatCount } from '@/domain/units/formatMeasurement';
 
 import { AttributionLink } from '../attribution/AttributionLink';

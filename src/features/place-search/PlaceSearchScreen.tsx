@@ -11,7 +11,7 @@ import { addTimeZone } from '@/domain/location/location';
 import type { Place } from '@/domain/location/place';
 import { parsePlaceQuery } from '@/domain/location/placeQuery';
 import type { Spot } from '@/domain/spots/spot';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useStores } from '@/state/AppContext';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { attachLastWord } from '@/content/attachLastWord';
 import { getPolarSeason } from '@/domain/light-times/polarSeason';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { POLAR_MESSAGES } from '@/domain/solar';
+import { attachLastWord } from '@/domain/text/lineBreaks';
 import { describePolarSun } from '@/domain/widgets/describeWidgetSun';
 import { useTodayIsoDate } from '@/state/hooks/useClock';
 import { useSunDay } from '@/state/hooks/useSunDays';

@@ -5,7 +5,7 @@ import { IconDisc } from '@/components/IconDisc';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import { REMINDER_SETTING_KEYS } from '@/domain/reminders/reminder';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useAppStore } from '@/state/AppContext';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 

@@ -8,9 +8,8 @@ import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { WrapRow } from '@/components/WrapRow';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { ActiveLocation } from '@/domain/location/location';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 
 import { useRestLight } from './useRestLight';
 import { WarmthBar } from './WarmthBar';

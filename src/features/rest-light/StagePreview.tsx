@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { RestLightStage } from '@/domain/rest-light/restLightState';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 import { REST_LIGHT_COLORS } from '@/theme/restLightColors';
 

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Topic } from '@/content/settingsTopics';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { SPACING } from '@/theme';
 
 export function TopicCard({ icon, title, subtitle, text }: Topic): ReactElement {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ListRow';
 import { formatCoordinates } from '@/domain/location/coordinates';
 import type { Spot } from '@/domain/spots/spot';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 
 interface SpotChoiceRowProps {
   spot: Spot;

@@ -8,7 +8,7 @@ import { type Coordinates, formatCoordinates } from '@/domain/location/coordinat
 import { computeSunPosition } from '@/domain/solar';
 import { describeSpotDistance, describeSpotRidges } from '@/domain/spots/describeSpot';
 import type { Spot } from '@/domain/spots/spot';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useUnitSystem } from '@/state/hooks/usePreferences';
 import { RADII, SPACING } from '@/theme';
 

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { Spot } from '@/domain/spots/spot';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { useTodaySunset } from '@/state/hooks/useTodaySunset';
 import { RADII, SPACING, SUN_COLORS } from '@/theme';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { UV_ADVICE } from '@/domain/weather/describeUv';
 import { getUvCategory } from '@/domain/weather/uvIndex';
 import { SPACING } from '@/theme';

@@ -3,11 +3,9 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
-import { joinLastPhrase } from '@/domain/light-times/joinLastPhrase';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastPhrase, attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, RADII, SPACING } from '@/theme';
 
 import { HeroSky, MAX_TEXT_WIDTH, TEXT_FREE_HEIGHT } from './HeroSky';
@@ -45,7 +43,7 @@ export function HeroFrame({
         </View>
         {value}
         <Text variant="captionBold" color="onSky" style={styles.caption}>
-          {attachUnits(joinLastPhrase(caption))}
+          {attachUnits(attachLastPhrase(caption))}
         </Text>
       </View>
       <View style={styles.rings}>{children}</View>

@@ -5,7 +5,7 @@ import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
 import type { RingCaption, RingReading } from '@/domain/light-times/heroRings';
 import { joinTimeText } from '@/domain/light-times/timeText';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { useTheme } from '@/theme';
 import { RING_COLORS } from '@/theme/ringColors';
 

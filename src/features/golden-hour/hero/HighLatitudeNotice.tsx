@@ -4,9 +4,8 @@ import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/IconDisc';
 import { Text } from '@/components/Text';
-import { attachLastWord } from '@/content/attachLastWord';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, SPACING } from '@/theme';
 
 const ICONS: Record<HighLatitudeState['kind'], IconName> = {
@@ -23,7 +22,7 @@ export function HighLatitudeNotice({ state }: { state: HighLatitudeState }): Rea
       <IconDisc name={ICONS[state.kind]} size={36} color="skyAccent" backgroundColor="skyTrack" />
       <View style={styles.texts}>
         <Text variant="label" color="onSky">
-          {attachLastWord(state.title)}
+          {state.title}
         </Text>
         <Text variant="caption" color="onSkySecondary">
           {attachUnits(attachLastWord(state.message))}

@@ -10,7 +10,7 @@ import {
   type LightTimeSubject,
 } from '@/domain/light-times/lightTimeRows';
 import { joinTimeText } from '@/domain/light-times/timeText';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { SECOND_MS } from '@/domain/time/units';
 import { useClockSelector } from '@/state/hooks/useClock';
 import { RADII, SPACING, useTheme } from '@/theme';

@@ -8,7 +8,7 @@ import { describeRidgeCrossing, type RidgeSide } from '@/domain/ridge/describeRi
 import { computeDirectSun } from '@/domain/ridge/directSun';
 import { ridgeAngleSchema } from '@/domain/ridge/ridgeAngle';
 import type { SpotDetails, SpotFormValues } from '@/domain/spots/spotForm';
-import { attachUnits } from '@/domain/text/attachUnits';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { getLocalIsoDate } from '@/domain/time/isoDate';
 import { useDependencies } from '@/state/AppContext';
 import { useClockFormat } from '@/state/hooks/usePreferences';
