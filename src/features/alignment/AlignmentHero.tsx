@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { HeroCard } from '@/components/HeroCard';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import type { AlignmentHeadline } from '@/domain/alignment/describeAlignments';
 import { attachUnits } from '@/domain/text/lineBreaks';
-import { createThemedStyles, RADII } from '@/theme';
 import { SKIES } from '@/theme/skyColors';
 
 import { Lighthouse, LIGHTHOUSE_WIDTH } from './Lighthouse';
@@ -20,9 +20,8 @@ const LIGHTHOUSE_X = 0.8;
 const UNALIGNED_SUN_X = 0.42;
 
 export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.hero}>
+    <HeroCard style={styles.hero}>
       <SkyScene
         skyColors={isAligned ? SKIES.sunset : SKIES.blue}
         sunAltitudeDeg={isAligned ? 2 : 0}
@@ -44,18 +43,12 @@ export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): Reac
         </Text>
         <Text color="onSky">{attachUnits(headline.detail)}</Text>
       </View>
-    </View>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  hero: {
-    padding: 20,
-    paddingBottom: 100,
-    borderRadius: RADII.hero,
-    backgroundColor: colors.ground,
-    overflow: 'hidden',
-  },
+const styles = StyleSheet.create({
+  hero: { padding: 20, paddingBottom: 100 },
   lighthouse: {
     position: 'absolute',
     bottom: 4,
@@ -63,4 +56,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginLeft: -LIGHTHOUSE_WIDTH / 2,
   },
   texts: { gap: 2 },
-}));
+});

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { HeroCard } from '@/components/HeroCard';
 import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
@@ -9,7 +10,7 @@ import { describeOutlookDay, describePassedEvent } from '@/domain/scoring/descri
 import type { OutlookDay } from '@/domain/scoring/outlook';
 import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { useClockFormat } from '@/state/hooks/usePreferences';
-import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
+import { SPACING, useTheme } from '@/theme';
 import { SCORE_APPEARANCES } from '@/theme/weatherColors';
 
 import { EventConditions } from './EventConditions';
@@ -27,7 +28,6 @@ interface ScoreHeroProps {
 const MIN_SCREEN_WIDTH_FOR_SIDE_CAPTION = 375;
 
 export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width < MIN_SCREEN_WIDTH_FOR_SIDE_CAPTION * fontScale;
@@ -45,7 +45,7 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
   );
 
   return (
-    <View style={styles.hero}>
+    <HeroCard>
       <View style={styles.sky}>
         <OutlookSky day={day} />
         {passedDay && (
@@ -85,18 +85,11 @@ export function ScoreHero({ day, passedDay, location, nowMs }: ScoreHeroProps): 
         )}
       </View>
       {skyScore && <EventConditions weather={skyScore.weather} />}
-    </View>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
-  hero: {
-    borderRadius: RADII.hero,
-    overflow: 'hidden',
-    backgroundColor: colors.ground,
-    borderWidth: colorScheme === 'dark' ? 1 : 0,
-    borderColor: colors.outline,
-  },
+const styles = StyleSheet.create({
   sky: { minHeight: 260, padding: 20, paddingBottom: SCENERY_HEIGHT },
   passedBadge: {
     alignSelf: 'flex-start',
@@ -108,4 +101,4 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginBottom: 6 },
   titles: { flex: 1, gap: 2, paddingTop: SPACING.xs },
   score: { fontSize: 28, lineHeight: 36 },
-}));
+});

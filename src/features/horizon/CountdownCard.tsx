@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { HeroCard } from '@/components/HeroCard';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { createThemedStyles, RADII } from '@/theme';
 
 import { EventSummary } from './EventSummary';
 import { HorizonSky } from './HorizonSky';
@@ -10,11 +10,10 @@ import { PolarPeriodSummary } from './PolarPeriodSummary';
 import { useHorizonSummary } from './useHorizonSummary';
 
 export function CountdownCard({ location }: { location: ZonedCoordinates }): ReactElement {
-  const styles = useStyles();
   const summary = useHorizonSummary(location);
 
   return (
-    <View style={styles.card}>
+    <HeroCard style={styles.card}>
       <HorizonSky location={location} />
       {summary.status === 'polar' ? (
         <PolarPeriodSummary summary={summary} timeZone={location.timeZone} />
@@ -25,18 +24,10 @@ export function CountdownCard({ location }: { location: ZonedCoordinates }): Rea
           hasCountdown={summary.status === 'countdown'}
         />
       )}
-    </View>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    minHeight: 128,
-    paddingHorizontal: 20,
-    paddingTop: 14,
-    paddingBottom: 34,
-    borderRadius: RADII.hero,
-    backgroundColor: colors.ground,
-    overflow: 'hidden',
-  },
-}));
+const styles = StyleSheet.create({
+  card: { minHeight: 128, paddingHorizontal: 20, paddingTop: 14, paddingBottom: 34 },
+});

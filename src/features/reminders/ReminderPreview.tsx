@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { HeroCard } from '@/components/HeroCard';
 import { IconDisc } from '@/components/IconDisc';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
@@ -30,7 +31,7 @@ export function ReminderPreview({
   if (!reminder) return null;
 
   return (
-    <View accessible style={styles.hero}>
+    <HeroCard accessible style={styles.hero}>
       <SkyScene sunAltitudeDeg={0.3} sunRadius={16} ridgeHeight={36} textExtent={0.6} />
       <Text variant="overline" color="onSky">
         {pendingReminder ? `Arrives at ${reminder.triggerText}` : 'A reminder looks like this'}
@@ -46,19 +47,12 @@ export function ReminderPreview({
           </Text>
         </View>
       </View>
-    </View>
+    </HeroCard>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  hero: {
-    gap: SPACING.sm,
-    padding: SPACING.lg,
-    paddingBottom: 68,
-    borderRadius: RADII.hero,
-    backgroundColor: colors.ground,
-    overflow: 'hidden',
-  },
+  hero: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: 68 },
   notification: {
     flexDirection: 'row',
     alignItems: 'center',

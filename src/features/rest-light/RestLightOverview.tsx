@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { HeroCard } from '@/components/HeroCard';
 import { SkyScene } from '@/components/sky/SkyScene';
 import { Text } from '@/components/Text';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
@@ -9,20 +10,18 @@ import { computeSunPosition } from '@/domain/solar';
 import { attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
-import { createThemedStyles, RADII } from '@/theme';
 
 import { StagePreview } from './StagePreview';
 import { useRestLight } from './useRestLight';
 
 /** The current advice below the sky as it is now, then the three stages of the evening. */
 export function RestLightOverview({ location }: { location: ZonedCoordinates }): ReactElement {
-  const styles = useStyles();
   const { title, detail, schedule } = useRestLight(location);
   const { altitudeDeg } = computeSunPosition(location, useNowMs(MINUTE_MS));
 
   return (
     <>
-      <View style={styles.hero}>
+      <HeroCard>
         <View style={styles.sky}>
           <SkyScene sunAltitudeDeg={altitudeDeg} />
         </View>
@@ -32,7 +31,7 @@ export function RestLightOverview({ location }: { location: ZonedCoordinates }):
           </Text>
           <Text color="onSkySecondary">{attachUnits(detail)}</Text>
         </View>
-      </View>
+      </HeroCard>
       {schedule && (
         <Card title={`Sunset at ${schedule.nightShiftTime}`}>
           <View style={styles.stages}>
@@ -50,16 +49,8 @@ export function RestLightOverview({ location }: { location: ZonedCoordinates }):
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
-  hero: {
-    borderRadius: RADII.hero,
-    overflow: 'hidden',
-    backgroundColor: colors.ground,
-    // The night sky is as dark as the dark theme's background.
-    borderWidth: colorScheme === 'dark' ? 1 : 0,
-    borderColor: colors.outline,
-  },
+const styles = StyleSheet.create({
   sky: { height: 148 },
   advice: { gap: 2, paddingHorizontal: 20, paddingBottom: 20 },
   stages: { flexDirection: 'row' },
-}));
+});

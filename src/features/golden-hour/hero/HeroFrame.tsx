@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import type { HighLatitudeState } from '@/domain/light-times/highLatitudeState';
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
 import { attachLastPhrase, attachLastWord, attachUnits } from '@/domain/text/lineBreaks';
-import { createThemedStyles, RADII, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { HeroSky, MAX_TEXT_WIDTH, TEXT_FREE_HEIGHT } from './HeroSky';
 import { HighLatitudeNotice } from './HighLatitudeNotice';
@@ -30,9 +31,8 @@ export function HeroFrame({
   highLatitudeState,
   children,
 }: HeroFrameProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View testID="golden-hour-hero" style={styles.hero}>
+    <HeroCard testID="golden-hour-hero">
       <View style={styles.sky}>
         <HeroSky location={location} />
         <View style={styles.titleRow}>
@@ -48,19 +48,11 @@ export function HeroFrame({
       </View>
       <View style={styles.rings}>{children}</View>
       {highLatitudeState && <HighLatitudeNotice state={highLatitudeState} />}
-    </View>
+    </HeroCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
-  hero: {
-    overflow: 'hidden',
-    borderRadius: RADII.hero,
-    backgroundColor: colors.ground,
-    // The night sky is as dark as the dark theme's background.
-    borderWidth: colorScheme === 'dark' ? 1 : 0,
-    borderColor: colors.outline,
-  },
+const styles = StyleSheet.create({
   sky: { paddingTop: 18, paddingHorizontal: 20, paddingBottom: TEXT_FREE_HEIGHT },
   // A badge that does not fit moves above the title, so that the title stays next to its value.
   titleRow: {
@@ -79,4 +71,4 @@ const useStyles = createThemedStyles(({ colors, colorScheme }) => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.lg,
   },
-}));
+});
