@@ -116,6 +116,16 @@ describe('the countdown card', () => {
     expect(screen.queryByRole('timer')).toBeNull();
   });
 
+  it('shows the sunrise of another date whose morning is selected on Golden Hour', async () => {
+    await renderApp({ route: '/golden-hour', now: '2027-10-11T12:00:00Z' });
+    await pressControl('Next day');
+    await pressControl('Morning', 'radio');
+
+    await pressControl('Horizon', 'tab');
+
+    expect(screen.getByRole('heading', { name: 'Sunrise' })).toBeVisible();
+  });
+
   it('marks the time as computed while the sun-times service fails', async () => {
     await renderApp({ scenario: 'sun-times-error' });
     await advanceTime(SECOND_MS);

@@ -17,6 +17,15 @@ describe('the light intensity card', () => {
     expect(intensityCard.queryText(/^Low sun/)).toBeVisible();
   });
 
+  it('reads the start of the morning golden hour of another date when Morning is selected', async () => {
+    await renderApp({ route, now: '2027-10-11T12:00:00Z' });
+    await pressControl('Next day');
+
+    await pressControl('Morning', 'radio');
+
+    expect(intensityCard.queryText(/^Twilight · 07:26/)).toBeVisible();
+  });
+
   it('shows the exposure value and a starting exposure', async () => {
     await renderApp({ route });
 

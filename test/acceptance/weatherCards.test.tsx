@@ -57,6 +57,15 @@ describe('shoot window', () => {
     expect(screen.getByLabelText('18:27, score 90, Golden hour, 52 min, Best')).toBeVisible();
   });
 
+  it('surrounds the morning golden hour of another date when Morning is selected', async () => {
+    await renderApp({ route, scenario: 'vivid-sky', now: '2027-10-11T12:00:00Z' });
+    await pressControl('Next day');
+
+    await pressControl('Morning', 'radio');
+
+    expect(screen.getByLabelText(/^07:26, score \d+, Golden hour, 5\d min, Best$/)).toBeVisible();
+  });
+
   it('says so on another date that has no golden hour', async () => {
     await renderApp({ route, position: SVALBARD, now: '2027-06-21T12:00:00Z' });
 

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 
 import { findHalfDayBandPeriod } from '../light-times/bandPeriods';
 import { type LightDay, type LightTimeline, listRoundedPeriods } from '../light-times/lightTimeline';
-import { LIGHT_PHASES, type LightPeriod, type LightPhase } from '../solar';
+import { type DayHalf, LIGHT_PHASES, type LightPeriod, type LightPhase } from '../solar';
 import { getOverlapMs, type TimeInterval } from '../time/interval';
 import { HOUR_MS, roundToMinute } from '../time/units';
 import type { Forecast } from '../weather/forecast';
@@ -62,9 +62,9 @@ export function findBestShootWindow(windows: readonly ShootWindow[]): ShootWindo
   return maxBy(windows.filter(hasSoftLight), 'score') ?? null;
 }
 
-/** Returns the start at which the middle window opens with the evening golden hour, or null if there is none. */
-export function getEveningWindowsStartMs(day: LightDay): number | null {
-  const { period, occurs } = findHalfDayBandPeriod(day, 'golden', 'evening');
+/** Returns the start at which the middle window opens with the golden hour of `half`, or null if there is none. */
+export function getPlannedWindowsStartMs(day: LightDay, half: DayHalf): number | null {
+  const { period, occurs } = findHalfDayBandPeriod(day, 'golden', half);
   // Near a pole the period can have started weeks earlier.
   return occurs ? roundToMinute(Math.max(period.startMs, day.sunDay.startMs)) - HOUR_MS : null;
 }

@@ -22,7 +22,8 @@ export function useHorizonSummary(location: ZonedCoordinates): HorizonSummary {
   const sunDays = useSunDays(location, addDays(todayIsoDate, -1), SUMMARY_DAY_COUNT);
   const lastEventMs = useClockSelector(SECOND_MS, (nowMs) => findLastEventMs(sunDays, nowMs));
   const isPlanningMorning = useSelection(
-    ({ cursorMs }) => !isToday && cursorMs !== null && cursorMs < selectedDay.solarNoonMs,
+    ({ cursorMs, dayHalf }) =>
+      !isToday && (cursorMs === null ? dayHalf === 'morning' : cursorMs < selectedDay.solarNoonMs),
   );
 
   return useMemo(() => {

@@ -4,21 +4,22 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import type { ActiveLocation } from '@/domain/location/location';
-import { getEveningWindowsStartMs, listShootWindows } from '@/domain/scoring/shootWindows';
+import { getPlannedWindowsStartMs, listShootWindows } from '@/domain/scoring/shootWindows';
 import { MINUTE_MS } from '@/domain/time/units';
 import { useNowMs } from '@/state/hooks/useClock';
-import { useLightDay } from '@/state/hooks/useLightDay';
+import { useLightDay, useSelectedDayHalf } from '@/state/hooks/useLightDay';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
 
 import { SelectedDateForecast } from '../forecast/SelectedDateForecast';
 import { ShootWindowTiles } from './ShootWindowTiles';
 
-/** Scores the next three hours, or on another date the three around its evening golden hour. */
+/** Scores the next three hours, or on another date the three around the selected half's golden hour. */
 export function ShootWindowCard({ location }: { location: ActiveLocation }): ReactElement {
   const { isoDate, isToday } = useSelectedDate(location.timeZone);
   const nowMs = useNowMs(MINUTE_MS);
   const day = useLightDay(location, isoDate);
-  const startMs = isToday ? nowMs : getEveningWindowsStartMs(day);
+  const half = useSelectedDayHalf(location);
+  const startMs = isToday ? nowMs : getPlannedWindowsStartMs(day, half);
 
   return (
     <Card
@@ -35,7 +36,7 @@ export function ShootWindowCard({ location }: { location: ActiveLocation }): Rea
             <Notice
               icon="sunny-outline"
               title="No window to score"
-              message="This date has no evening golden hour here."
+              message={`This date has no ${half} golden hour here.`}
             />
           ) : (
             <ShootWindowTiles

@@ -1,5 +1,5 @@
 import type { ZonedCoordinates } from '@/domain/location/coordinates';
-import { findEventMs, SUN_EVENTS, type SunDay } from '@/domain/solar';
+import { type DayHalf, findEventMs, SUN_EVENTS, type SunDay } from '@/domain/solar';
 import { MINUTE_MS, roundToMinute } from '@/domain/time/units';
 
 import { useClockSelector } from './useClock';
@@ -7,18 +7,20 @@ import { useSelectedDate } from './useSelectedDate';
 import { useSelection } from './useSelection';
 import { useSunDay } from './useSunDays';
 
-function getPlanningInstantMs(sunDay: SunDay): number {
-  return roundToMinute(findEventMs(sunDay.crossings, SUN_EVENTS.eveningGoldenStart) ?? sunDay.solarNoonMs);
+function getPlanningInstantMs(sunDay: SunDay, half: DayHalf | null): number {
+  const event = half === 'morning' ? SUN_EVENTS.morningGoldenStart : SUN_EVENTS.eveningGoldenStart;
+  return roundToMinute(findEventMs(sunDay.crossings, event) ?? sunDay.solarNoonMs);
 }
 
 /**
  * Returns the minute that is displayed while there is no cursor. Today that is the current minute. On another
- * date it is the start of the evening golden hour, or solar noon where that event does not occur.
+ * date it is the start of golden hour in the selected half, or solar noon where that event does not occur.
  */
 export function useDefaultInstantMs(location: ZonedCoordinates): number {
   const { isoDate, isToday } = useSelectedDate(location.timeZone);
   const sunDay = useSunDay(location, isoDate);
-  return useClockSelector(MINUTE_MS, (nowMs) => (isToday ? nowMs : getPlanningInstantMs(sunDay)));
+  const half = useSelection((state) => (isToday ? null : state.dayHalf));
+  return useClockSelector(MINUTE_MS, (nowMs) => (isToday ? nowMs : getPlanningInstantMs(sunDay, half)));
 }
 
 /** Returns the cursor's instant, else `defaultInstantMs`. The caller re-renders on each cursor movement. */

@@ -2,7 +2,7 @@ import { LISBON, NORTH_POLE, SVALBARD } from '../../../../dev/sample-data/locati
 import { createLightDay } from '../../../../test/support/createLightDay';
 import { createForecast } from '../../../../test/support/weatherFixtures';
 import { HOUR_MS, MINUTE_MS, roundToMinute } from '../../time/units';
-import { findBestShootWindow, getEveningWindowsStartMs, listShootWindows } from '../shootWindows';
+import { findBestShootWindow, getPlannedWindowsStartMs, listShootWindows } from '../shootWindows';
 
 // Golden hour is 18:27–19:19, blue hour 19:19–19:30, and night begins at 20:31.
 const day = createLightDay(LISBON, '2027-10-12');
@@ -61,18 +61,20 @@ describe('findBestShootWindow', () => {
   });
 });
 
-describe('getEveningWindowsStartMs', () => {
+describe('getPlannedWindowsStartMs', () => {
   it('starts one hour before the evening golden hour', () => {
-    expect(getEveningWindowsStartMs(day)).toBe(parseLisbonTime('17:27'));
+    expect(getPlannedWindowsStartMs(day, 'evening')).toBe(parseLisbonTime('17:27'));
   });
 
   it('stays at the selected date when the golden hour started weeks earlier', () => {
     const polarDay = createLightDay(NORTH_POLE, '2027-03-25');
 
-    expect(getEveningWindowsStartMs(polarDay)).toBe(roundToMinute(polarDay.sunDay.startMs) - HOUR_MS);
+    expect(getPlannedWindowsStartMs(polarDay, 'evening')).toBe(
+      roundToMinute(polarDay.sunDay.startMs) - HOUR_MS,
+    );
   });
 
   it('returns null on a date without a golden hour', () => {
-    expect(getEveningWindowsStartMs(createLightDay(SVALBARD, '2027-06-21'))).toBeNull();
+    expect(getPlannedWindowsStartMs(createLightDay(SVALBARD, '2027-06-21'), 'evening')).toBeNull();
   });
 });
