@@ -46,6 +46,17 @@ describe('saving a spot', () => {
     expect(screen.getByRole('button', { name: /^Miradouro da Graça, Saved spot/ })).toBeVisible();
   });
 
+  it('stores the position to which the user has moved with the app open', async () => {
+    const { standIns } = await renderApp({ route: '/horizon' });
+    standIns.location.position = OIA;
+    await pressControl('Save spot');
+    await enterText('Name', 'West wall');
+
+    await pressControl('Save');
+
+    expect(await listStoredSpots(standIns)).toMatchObject([{ ...OIA, name: 'West wall' }]);
+  });
+
   it('keeps the coordinates at which the form opened when the position changes', async () => {
     const standIns = await openSaveSheet();
     await enterText('Name', 'West wall');

@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { WrapRow } from '@/components/WrapRow';
 import type { ActiveLocation } from '@/domain/location/location';
 import type { Spot } from '@/domain/spots/spot';
+import { useStores } from '@/state/AppContext';
 import { useActiveSpot } from '@/state/hooks/useActiveSpot';
 import { SPACING } from '@/theme';
 
@@ -13,9 +14,18 @@ import { EditSpotSheet } from '../spots/EditSpotSheet';
 import { SaveSpotSheet } from '../spots/SaveSpotSheet';
 
 export function SpotActions({ location }: { location: ActiveLocation }): ReactElement {
+  const stores = useStores();
   const activeSpot = useActiveSpot();
   const [isSaving, setIsSaving] = useState(false);
   const [editedSpot, setEditedSpot] = useState<Spot | null>(null);
+
+  function openSaveSheet(): void {
+    const { permission, positionStatus, selectPosition } = stores.location.getState();
+    // The user can have moved since the position was read.
+    const canRefresh = permission === 'granted' && positionStatus !== 'locating';
+    if (location.source === 'position' && canRefresh) void selectPosition();
+    setIsSaving(true);
+  }
 
   return (
     <>
@@ -28,12 +38,7 @@ export function SpotActions({ location }: { location: ActiveLocation }): ReactEl
             style={styles.button}
           />
         ) : (
-          <Button
-            label="Save spot"
-            icon="bookmark-outline"
-            onPress={() => setIsSaving(true)}
-            style={styles.button}
-          />
+          <Button label="Save spot" icon="bookmark-outline" onPress={openSaveSheet} style={styles.button} />
         )}
         <Button
           label="My spots"
