@@ -1,8 +1,13 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 
-/** Supplies the two React Native APIs that the app or its libraries call and that react-native-web lacks. */
+/** Supplies the React Native APIs that the app or its libraries call and that react-native-web lacks. */
 export function installNativeApiStandIns(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+  // The browser tests set this attribute to emulate the phone's text size.
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = Number(document.documentElement.dataset.fontScale ?? 1);
+  });
 
   // Escape is the Android back button: the newest listener that returns true consumes it.
   const backListeners = new Set<() => unknown>();

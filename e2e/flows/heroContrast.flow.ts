@@ -3,7 +3,7 @@ import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
 import { expect, openApp, test } from '../support/app';
-import { scaleText } from '../support/saveScreenshots';
+import { scaleText } from '../support/scaleText';
 
 // axe-core cannot measure text over a gradient, so this test reads the rendered pixels.
 
@@ -69,7 +69,7 @@ for (const [width, textScale] of [
     await page.setViewportSize({ width, height: 844 });
     await openApp(page, { route: '/golden-hour', scenario: 'long-text', now: '2027-06-21T13:00:00+01:00' });
     await expect(page.getByText('Golden hour starts in')).toBeVisible();
-    await page.evaluate(scaleText, textScale);
+    await scaleText(page, textScale);
 
     for (const isoTime of ISO_TIMES) {
       const contrast = await measureLowestContrast(page, `2027-06-21T${isoTime}:00+01:00`);

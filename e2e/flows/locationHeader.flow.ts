@@ -1,5 +1,5 @@
 import { expect, openApp, test } from '../support/app';
-import { scaleText } from '../support/saveScreenshots';
+import { scaleText } from '../support/scaleText';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -8,7 +8,7 @@ test('the header shows an 18-character name in full at 320 pt with large text', 
   const title = page.getByRole('button', { name: /Change location/ }).getByText('Miradouro da Graça');
   await expect(page.getByRole('button', { name: 'Search a place' })).toBeHidden();
 
-  await page.evaluate(scaleText, 1.3);
+  await scaleText(page, 1.3);
 
   expect(await title.evaluate((element) => element.scrollWidth - element.clientWidth)).toBe(0);
 });

@@ -27,6 +27,7 @@ const STATES: ScreenState[] = [
     },
   },
   { name: 'comparison', scenario: 'spots-to-compare', reachState: openComparison },
+  { name: 'comparison-database-error', scenario: 'database-error', reachState: openComparison },
   { name: 'comparison-empty', scenario: 'empty', reachState: openComparison },
   {
     name: 'comparison-loading',

@@ -51,6 +51,16 @@ defineScreenStates('explore', [
       await clickButton('Save spot')(page);
     },
   },
+  {
+    name: 'famous-location-save-error',
+    route: '/famous-locations/chobe-river',
+    scenario: 'disk-full',
+    async reachState(page) {
+      await disableDismissTimeouts(page);
+      await clickButton('Save spot')(page);
+      await page.getByText(/Couldn’t save “/).waitFor();
+    },
+  },
   { name: 'rest-light', route: '/rest-light', now: '2027-10-12T18:15:00Z' },
   { name: 'rest-light-late-sunset', route: '/rest-light', position: REYKJAVIK, now: '2027-06-21T22:30:00Z' },
   { name: 'rest-light-polar-night', route: '/rest-light', position: SVALBARD, now: '2027-12-21T18:00:00Z' },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { QUITO } from '../../dev/sample-data/locations';
+import { QUITO, SVALBARD } from '../../dev/sample-data/locations';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 const route = '/golden-hour';
@@ -19,6 +19,13 @@ defineScreenStates('weather-cards', [
   { name: 'stale', route, scenario: 'offline-recent-cache' },
   { name: 'next-day', route, scenario: 'long-text', reachState: stepDate('Next day', 1) },
   { name: 'no-data', route, scenario: 'incomplete-forecast', reachState: stepDate('Next day', 5) },
+  {
+    name: 'no-golden-hour',
+    route,
+    position: SVALBARD,
+    now: '2027-06-21T12:00:00Z',
+    reachState: stepDate('Next day', 1),
+  },
   { name: 'beyond-forecast', route, reachState: stepDate('Next day', 10) },
   { name: 'past-date', route, reachState: stepDate('Previous day', 1) },
 ]);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { scaleText } from './scaleText';
+
 /** The journal and the stand-in responses arrive after the first frame, and can change the screen's height. */
 const LOAD_DURATION_MS = 800;
 const SETTLE_DURATION_MS = 400;
@@ -15,24 +17,6 @@ const VARIANTS = [
 const SELECTED_VARIANTS = VARIANTS.filter(
   ({ name }) => process.env.SCREEN_VARIANTS?.split(',').includes(name) ?? true,
 );
-
-/** Emulates the phone's text size setting. Runs in the page. */
-export function scaleText(textScale: number) {
-  const texts = [
-    ...document.querySelectorAll<HTMLElement>('main [dir], main [dir] span, main input, main textarea'),
-  ].map((element) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontFamily, fontSize, lineHeight };
-  });
-  for (const { element, fontFamily, fontSize, lineHeight } of texts) {
-    if (!fontFamily.includes('Manrope') || element.closest('[data-testid$="widget-preview"]')) continue;
-    // The app limits its `display` and `micro` variants with `maxFontSizeMultiplier`, which a browser ignores.
-    const isLimited = parseFloat(fontSize) >= 36 || parseFloat(fontSize) <= 11;
-    const scale = isLimited ? Math.min(textScale, 1.15) : textScale;
-    element.style.fontSize = `calc(${fontSize} * ${scale})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-  }
-}
 
 /** Returns the height that the visible scroll view hides, or 0 behind a dialog. Runs in the page. */
 function measureOverflowHeight() {
@@ -50,7 +34,7 @@ export async function saveScreenshots(page: Page, pathPrefix: string) {
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(SETTLE_DURATION_MS);
     if (textScale !== 1) {
-      await page.evaluate(scaleText, textScale);
+      await scaleText(page, textScale);
       await page.waitForTimeout(SETTLE_DURATION_MS);
     }
     const fullHeight = height + (await page.evaluate(measureOverflowHeight));
