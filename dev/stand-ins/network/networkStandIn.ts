@@ -72,14 +72,15 @@ export function createNetworkStandIn(clock: Clock): NetworkStandIn {
       const behavior = standIn.isOnline ? standIn.behaviors[serviceName] : 'network-error';
       if (behavior === 'network-error') throw new TypeError('fetch failed');
       if (behavior === 'no-response') return new Promise(() => {});
-      if (behavior === 'stalled-body') return { status: 200, text: () => new Promise(() => {}) };
+      if (behavior === 'stalled-body')
+        return { status: 200, headers: new Headers(), text: () => new Promise(() => {}) };
 
       const response =
         behavior === 'ok'
           ? { status: 200, body: JSON.stringify(bodyBuilders[serviceName](url.searchParams)) }
           : behavior;
       if (standIn.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, standIn.latencyMs));
-      return { status: response.status, text: async () => response.body };
+      return { status: response.status, headers: new Headers(), text: async () => response.body };
     },
   };
   return standIn;

@@ -8,7 +8,7 @@ import { rejectAfterTimeout } from '../clock/rejectAfterTimeout';
 export type Fetch = (
   url: string,
   options: { headers: Record<string, string>; signal: AbortSignal },
-) => Promise<{ status: number; headers?: Pick<Headers, 'get'>; text(): Promise<string> }>;
+) => Promise<{ status: number; headers: Pick<Headers, 'get'>; text(): Promise<string> }>;
 
 /** The service answered with a status other than 200. */
 export class HttpStatusError extends Error {
@@ -17,7 +17,7 @@ export class HttpStatusError extends Error {
 
   constructor(url: string, { status, headers }: Awaited<ReturnType<Fetch>>) {
     super(`status of ${url} must be 200, received ${status}`);
-    const retryAfterSeconds = Number(headers?.get('Retry-After'));
+    const retryAfterSeconds = Number(headers.get('Retry-After'));
     this.retryAfterMs = retryAfterSeconds > 0 ? retryAfterSeconds * SECOND_MS : null;
   }
 }

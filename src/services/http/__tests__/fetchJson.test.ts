@@ -5,7 +5,8 @@ import { fetchJson } from '../fetchJson';
 
 const sendRequest = (fetch) =>
   fetchJson(fetch, 'https://service.test/count', { q: 'São Jorge' }, z.object({ count: z.number() }));
-const createFetch = ({ status, body }) => jest.fn(async () => ({ status, text: async () => body }));
+const createFetch = ({ status, body }) =>
+  jest.fn(async () => ({ status, headers: new Headers(), text: async () => body }));
 const createPendingPromise = () => new Promise(() => {});
 
 /** Sends the headers after 5 s and never completes the body. */
