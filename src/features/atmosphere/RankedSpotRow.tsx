@@ -9,6 +9,7 @@ import {
   formatOutlookTime,
 } from '@/domain/scoring/describeOutlookDay';
 import type { RankedSpot } from '@/domain/scoring/spotRanking';
+import { MIN_DISTANCE_METERS } from '@/domain/spots/describeSpot';
 import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDistance } from '@/domain/units/formatMeasurement';
 import { useClockFormat, useUnitSystem } from '@/state/hooks/usePreferences';
@@ -24,9 +25,6 @@ interface RankedSpotRowProps {
   onPress(): void;
 }
 
-/** A shorter distance would be shown as 0.0 mi. */
-const MIN_SHOWN_DISTANCE_METERS = 100;
-
 export function RankedSpotRow({ rankedSpot, rank, nowMs, onPress }: RankedSpotRowProps): ReactElement {
   const styles = useStyles();
   const { spot, distanceMeters, nextDay } = rankedSpot;
@@ -37,7 +35,7 @@ export function RankedSpotRow({ rankedSpot, rank, nowMs, onPress }: RankedSpotRo
       ? timeText
       : `${formatOutlookDayName(nextDay, spot.timeZone, nowMs)} ${timeText}`;
   const distanceText =
-    distanceMeters < MIN_SHOWN_DISTANCE_METERS ? 'here' : formatDistance(distanceMeters, unitSystem);
+    distanceMeters < MIN_DISTANCE_METERS ? 'here' : formatDistance(distanceMeters, unitSystem);
   const isScored = nextDay.status === 'scored';
   const isBest = isScored && rank === 1;
 

@@ -83,5 +83,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   date: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  dateLabel: { flexShrink: 1, paddingVertical: SPACING.xs },
+  dateLabel: { flexShrink: 1, padding: SPACING.xs },
 }));

@@ -13,7 +13,7 @@ import { createThemedStyles, SPACING } from '@/theme';
 
 import { SessionCountdown } from './SessionCountdown';
 
-/** Mirrors the Lock Screen activity, so it expects the dark theme. */
+/** Has the colours of the Lock Screen activity, so it expects the dark theme. */
 export function LiveSessionCard({ session }: { session: LiveSession }): ReactElement {
   const styles = useStyles();
   const uses24HourClock = useAppStore('device', (state) => state.uses24HourClock);
@@ -26,7 +26,7 @@ export function LiveSessionCard({ session }: { session: LiveSession }): ReactEle
 
   return (
     <Card
-      title="On your Lock Screen"
+      title="Live tracking is on"
       accessory={<Icon name="radio-outline" size={18} color="primary" />}
       style={styles.card}
     >
