@@ -2,9 +2,23 @@ import { useCallback, useSyncExternalStore } from 'react';
 
 import { getLocalIsoDate, type IsoDate } from '@/domain/time/isoDate';
 import { MINUTE_MS } from '@/domain/time/units';
+import type { Clock } from '@/services/clock/Clock';
 
 import { useDependencies } from '../AppContext';
-import { useIsScreenActive } from './useIsScreenActive';
+import type { Unsubscribe } from '../subscriptions/unsubscribe';
+import { useRunWhileActive } from './useRunWhileActive';
+
+/** Calls `onTick` now and on each multiple of `periodMs`. */
+function startTicks(clock: Clock, periodMs: number, onTick: () => void): Unsubscribe {
+  let timeoutId: ReturnType<typeof setTimeout>;
+  function runTick(): void {
+    timeoutId = setTimeout(runTick, periodMs - (clock.getNowMs() % periodMs));
+    onTick();
+  }
+
+  runTick();
+  return () => clearTimeout(timeoutId);
+}
 
 /**
  * Evaluates `selectValue` on each multiple of `periodMs` while the screen is active, and re-renders only when
@@ -15,24 +29,11 @@ export function useClockSelector<Value extends string | number | boolean | null>
   selectValue: (nowMs: number) => Value,
 ): Value {
   const { clock } = useDependencies();
-  const isScreenActive = useIsScreenActive();
+  const runWhileActive = useRunWhileActive();
 
   const subscribeToTicks = useCallback(
-    (onTick: () => void) => {
-      let timeoutId: ReturnType<typeof setTimeout> | undefined;
-      const scheduleTick = (): void => {
-        timeoutId = setTimeout(
-          () => {
-            scheduleTick();
-            onTick();
-          },
-          periodMs - (clock.getNowMs() % periodMs),
-        );
-      };
-      if (isScreenActive) scheduleTick();
-      return () => clearTimeout(timeoutId);
-    },
-    [clock, isScreenActive, periodMs],
+    (onTick: () => void) => runWhileActive(() => startTicks(clock, periodMs, onTick)),
+    [clock, periodMs, runWhileActive],
   );
 
   return useSyncExternalStore(subscribeToTicks, () =>

@@ -6,7 +6,7 @@ import { type Forecast, getForecastFreshness } from '@/domain/weather/forecast';
 
 import { useAppStore } from '../AppContext';
 import { useClockSelector } from './useClock';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useRunWhileActive } from './useRunWhileActive';
 
 export type ForecastState =
   | { status: 'loading' }
@@ -22,11 +22,11 @@ export function useForecast({ latitude, longitude }: Coordinates): ForecastState
   const freshness = useClockSelector(MINUTE_MS, (nowMs) =>
     forecast ? getForecastFreshness(forecast, nowMs) : null,
   );
-  const isScreenActive = useIsScreenActive();
+  const runWhileActive = useRunWhileActive();
 
   useEffect(
-    () => (isScreenActive ? watchForecast({ latitude, longitude }) : undefined),
-    [isScreenActive, latitude, longitude, watchForecast],
+    () => runWhileActive(() => watchForecast({ latitude, longitude })),
+    [latitude, longitude, runWhileActive, watchForecast],
   );
 
   return useMemo(() => {

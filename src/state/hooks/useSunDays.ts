@@ -12,7 +12,7 @@ import {
 import { type IsoDate, listIsoDates } from '@/domain/time/isoDate';
 
 import { useAppStore } from '../AppContext';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useRunWhileActive } from './useRunWhileActive';
 
 /** Stepping through dates requests only the last one, which stays within the service's 5 requests a second. */
 const REQUEST_DEBOUNCE_MS = 300;
@@ -42,12 +42,18 @@ export function useSunDays(location: ZonedCoordinates, firstIsoDate: IsoDate, da
 
 /** Requests the remote times of the active location and selected date whenever the screen becomes active. */
 export function useSunTimesRequest(activeLocation: ZonedCoordinates, selectedIsoDate: IsoDate): void {
-  const isScreenActive = useIsScreenActive();
+  const runWhileActive = useRunWhileActive();
   const requestSunTimes = useAppStore('sunTimes', (state) => state.requestSunTimes);
 
-  useEffect(() => {
-    if (!isScreenActive) return undefined;
-    const timeoutId = setTimeout(() => requestSunTimes(activeLocation, selectedIsoDate), REQUEST_DEBOUNCE_MS);
-    return () => clearTimeout(timeoutId);
-  }, [activeLocation, selectedIsoDate, isScreenActive, requestSunTimes]);
+  useEffect(
+    () =>
+      runWhileActive(() => {
+        const timeoutId = setTimeout(
+          () => requestSunTimes(activeLocation, selectedIsoDate),
+          REQUEST_DEBOUNCE_MS,
+        );
+        return () => clearTimeout(timeoutId);
+      }),
+    [activeLocation, selectedIsoDate, requestSunTimes, runWhileActive],
+  );
 }
