@@ -3,6 +3,7 @@ import { useScrollToTop } from 'expo-router';
 import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListCell } from '@/components/ListCell';
 import { type GalleryRow, listGalleryRows } from '@/domain/photos/galleryRows';
 import type { Photo } from '@/domain/photos/photo';
 import { SCREEN_MARGIN, SPACING } from '@/theme';
@@ -25,6 +26,7 @@ export function PhotoGrid({ photos }: { photos: readonly Photo[] }): ReactElemen
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
+      CellRendererComponent={ListCell}
       getItemType={getRowType}
       // By default the list would scroll to keep a newly added month out of view.
       maintainVisibleContentPosition={{ disabled: true }}

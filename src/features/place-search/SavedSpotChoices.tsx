@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/ListCell';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useScreenBottomPadding } from '@/components/useScreenBottomPadding';
 import type { Spot } from '@/domain/spots/spot';
@@ -34,6 +35,7 @@ export function SavedSpotChoices({ query, onSelect, children }: SavedSpotChoices
       ref={listRef}
       data={listedSpots}
       keyExtractor={(spot) => spot.id}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { ListCell } from '@/components/ListCell';
 import { Text } from '@/components/Text';
 import { useScreenBottomPadding } from '@/components/useScreenBottomPadding';
 import type { Coordinates } from '@/domain/location/coordinates';
@@ -51,6 +52,7 @@ export function SpotList({ spots, origin, onEdit, onActivate }: SpotListProps): 
         ref={listRef}
         data={listedSpots}
         keyExtractor={(spot) => spot.id}
+        CellRendererComponent={ListCell}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Otherwise a first row that Undo restores is inserted above the viewport.
