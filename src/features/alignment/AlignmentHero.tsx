@@ -21,7 +21,7 @@ const UNALIGNED_SUN_X = 0.42;
 
 export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): ReactElement {
   return (
-    <HeroCard style={styles.hero}>
+    <HeroCard>
       <SkyScene
         skyColors={isAligned ? SKIES.sunset : SKIES.blue}
         sunAltitudeDeg={isAligned ? 2 : 0}
@@ -48,12 +48,12 @@ export function AlignmentHero({ headline, isAligned }: AlignmentHeroProps): Reac
 }
 
 const styles = StyleSheet.create({
-  hero: { padding: 20, paddingBottom: 100 },
   lighthouse: {
     position: 'absolute',
     bottom: 4,
     left: `${LIGHTHOUSE_X * 100}%`,
     marginLeft: -LIGHTHOUSE_WIDTH / 2,
   },
-  texts: { gap: 2 },
+  // On a phone, padding on the card would shift the lighthouse's percentage offset away from the sun.
+  texts: { gap: 2, padding: 20, paddingBottom: 100 },
 });
