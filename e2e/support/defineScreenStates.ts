@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, openApp, type OpenAppOptions, test } from './app';
+import { expectPhoneLayout } from './phone-layout/expectPhoneLayout';
 import { saveScreenshots } from './saveScreenshots';
 
 export interface ScreenState extends OpenAppOptions {
@@ -32,7 +33,7 @@ async function expectNoSeriousViolations(page: Page) {
 
 /**
  * Declares the states of one feature. In both themes, the `screenshots` project saves each state to
- * build/screenshots/ and the `accessibility` project checks it with axe-core.
+ * build/screenshots/ and the `accessibility` project checks it with axe-core. Both check its layout on a phone.
  */
 export function defineScreenStates(featureName: string, states: ScreenState[]) {
   for (const { name, reachState, ...openAppOptions } of states) {
@@ -43,6 +44,7 @@ export function defineScreenStates(featureName: string, states: ScreenState[]) {
       if (project.name === 'screenshots')
         await saveScreenshots(page, `build/screenshots/${featureName}/${name}`);
       else await expectNoSeriousViolations(page);
+      await expectPhoneLayout(page);
       await expect(page.locator('main')).not.toContainText(/NaN|undefined|Invalid DateTime/);
     });
   }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { expectPhoneLayout } from './phone-layout/expectPhoneLayout';
 import { scaleText } from './scaleText';
 
 /** The journal and the stand-in responses arrive after the first frame, and can change the screen's height. */
@@ -37,6 +38,7 @@ export async function saveScreenshots(page: Page, pathPrefix: string) {
       await scaleText(page, textScale);
       await page.waitForTimeout(SETTLE_DURATION_MS);
     }
+    await expectPhoneLayout(page);
     const fullHeight = height + (await page.evaluate(measureOverflowHeight));
     if (fullHeight <= MAX_SCREENSHOT_HEIGHT) await page.setViewportSize({ width, height: fullHeight });
 
