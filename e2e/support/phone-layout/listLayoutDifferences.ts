@@ -19,6 +19,8 @@ function buildTree(element: HTMLElement, createNode) {
   const node = createNode();
   applyContainerStyle(node, element);
   applyItemStyle(node, element);
+  // Yoga's JavaScript binding cannot be given the baseline of a text.
+  if (getComputedStyle(element).alignItems === 'baseline') node.setHeight(getBorderBoxSize(element).height);
 
   if (getComputedStyle(element).display !== 'flex') {
     const isText = element.matches('[dir]:not(input, textarea)');
