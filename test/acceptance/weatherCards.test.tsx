@@ -17,9 +17,9 @@ describe('shoot window', () => {
   it('scores and names the next three hours, and marks the best', async () => {
     await renderApp({ route });
 
-    expect(screen.getByLabelText('Now, score 78, Golden hour, 48 min, Best')).toBeVisible();
-    expect(screen.getByLabelText('19:15, score 51, Blue hour, 11 min')).toBeVisible();
-    expect(screen.getByLabelText('20:15, score 38, Night')).toBeVisible();
+    expect(screen.getByLabelText('Now, score 78, Golden hour, from 18:27, Best')).toBeVisible();
+    expect(screen.getByLabelText('19:15, score 51, Blue hour, from 19:19')).toBeVisible();
+    expect(screen.getByLabelText('20:15, score 38, Night, from 20:31')).toBeVisible();
   });
 
   it('marks no window as the best at midday', async () => {
@@ -45,7 +45,7 @@ describe('shoot window', () => {
   it('counts a golden hour that spans midnight', async () => {
     await renderApp({ route, scenario: 'vivid-sky', position: REINE, now: '2027-06-21T23:30:00+02:00' });
 
-    expect(screen.getAllByLabelText(/, score 90, Golden hour, 1 h/)).toHaveLength(3);
+    expect(screen.getAllByLabelText(/, score 90, Golden hour(, Best)?$/)).toHaveLength(3);
   });
 
   it('surrounds the evening golden hour of another date', async () => {
@@ -54,7 +54,7 @@ describe('shoot window', () => {
     await pressControl('Next day');
 
     expect(screen.getByLabelText('17:27, score 40, Daylight')).toBeVisible();
-    expect(screen.getByLabelText('18:27, score 90, Golden hour, 52 min, Best')).toBeVisible();
+    expect(screen.getByLabelText('18:27, score 90, Golden hour, until 19:19, Best')).toBeVisible();
   });
 
   it('surrounds the morning golden hour of another date when Morning is selected', async () => {
@@ -63,7 +63,7 @@ describe('shoot window', () => {
 
     await pressControl('Morning', 'radio');
 
-    expect(screen.getByLabelText(/^07:26, score \d+, Golden hour, 5\d min, Best$/)).toBeVisible();
+    expect(screen.getByLabelText(/^07:26, score \d+, Golden hour, until 08:18, Best$/)).toBeVisible();
   });
 
   it('says so on another date that has no golden hour', async () => {

@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 import { findHalfDayBandPeriod } from '../light-times/bandPeriods';
 import { type LightDay, type LightTimeline, listRoundedPeriods } from '../light-times/lightTimeline';
 import { type DayHalf, LIGHT_PHASES, type LightPeriod, type LightPhase } from '../solar';
+import { type ClockFormat, formatClockTime } from '../time/formatClockTime';
 import { getOverlapMs, type TimeInterval } from '../time/interval';
 import { HOUR_MS, roundToMinute } from '../time/units';
 import type { Forecast } from '../weather/forecast';
@@ -15,7 +16,8 @@ export interface ShootWindow extends TimeInterval {
   score: number | null;
   /** The longer of golden and blue hour if the window overlaps either, else its longest phase. */
   phase: LightPhase;
-  phaseDurationMs: number;
+  /** The first period of `phase` that overlaps the window. */
+  phasePeriod: TimeInterval;
 }
 
 const SHOOT_WINDOW_COUNT = 3;
@@ -41,7 +43,8 @@ function createShootWindow(
     ...interval,
     score: skyScore && Math.round((softLightPercent + skyScore.score) / 2),
     phase,
-    phaseDurationMs: getPhaseDurationMs(phase),
+    phasePeriod:
+      periods.find((period) => period.phase === phase && getOverlapMs(period, interval) > 0) ?? interval,
   };
 }
 
@@ -55,6 +58,15 @@ export function listShootWindows(
   return range(SHOOT_WINDOW_COUNT).map((index) =>
     createShootWindow(startMs + index * HOUR_MS, periods, forecast),
   );
+}
+
+/** Returns "from 18:27" or "until 19:19", or null if the phase lasts for the whole window. */
+export function describePhaseTiming(
+  { startMs, endMs, phasePeriod }: ShootWindow,
+  clockFormat: ClockFormat,
+): string | null {
+  if (phasePeriod.startMs > startMs) return `from ${formatClockTime(phasePeriod.startMs, clockFormat)}`;
+  return phasePeriod.endMs < endMs ? `until ${formatClockTime(phasePeriod.endMs, clockFormat)}` : null;
 }
 
 /** Returns the highest-scoring window that overlaps golden or blue hour; the earliest in a tie. */

@@ -3,31 +3,37 @@ import { View } from 'react-native';
 
 import { RingGauge } from '@/components/RingGauge';
 import { Text } from '@/components/Text';
-import { hasSoftLight, type ShootWindow } from '@/domain/scoring/shootWindows';
+import type { ShootWindow } from '@/domain/scoring/shootWindows';
 import { LIGHT_PHASE_LABELS } from '@/domain/solar';
-import { formatDuration } from '@/domain/time/formatDuration';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { createThemedStyles, RADII, SPACING, useTheme } from '@/theme';
 
 interface ShootWindowTileProps {
   shootWindow: ShootWindow;
   /** "Now", or the clock time at which the window opens. */
   startText: string;
+  /** When the phase starts or ends, unless it lasts for the whole window. */
+  timingText: string | null;
   isBest: boolean;
 }
 
 /** "Astronomical" is wider than a tile on a small phone. */
 const PHASE_LABELS = { ...LIGHT_PHASE_LABELS, astronomical: 'Astro twilight' };
 
-export function ShootWindowTile({ shootWindow, startText, isBest }: ShootWindowTileProps): ReactElement {
+export function ShootWindowTile({
+  shootWindow,
+  startText,
+  timingText,
+  isBest,
+}: ShootWindowTileProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { score, phase, phaseDurationMs } = shootWindow;
-  const durationText = hasSoftLight(shootWindow) ? formatDuration(phaseDurationMs) : null;
+  const { score, phase } = shootWindow;
   const spokenParts = [
     startText,
     score === null ? 'no score' : `score ${score}`,
     LIGHT_PHASE_LABELS[phase],
-    durationText,
+    timingText,
     isBest && 'Best',
   ];
 
@@ -58,12 +64,12 @@ export function ShootWindowTile({ shootWindow, startText, isBest }: ShootWindowT
         <Text variant="captionBold" color={isBest ? 'primary' : 'text'} align="center">
           {startText}
         </Text>
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" style={styles.phase}>
           {PHASE_LABELS[phase]}
         </Text>
-        {durationText !== null && (
+        {timingText !== null && (
           <Text variant="caption" color="textSecondary" align="center">
-            {durationText}
+            {attachUnits(timingText)}
           </Text>
         )}
       </View>
@@ -82,6 +88,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.tile,
     backgroundColor: colors.surfaceVariant,
   },
+  phase: { paddingHorizontal: 3 },
   bestMark: {
     position: 'absolute',
     top: -SPACING.sm,

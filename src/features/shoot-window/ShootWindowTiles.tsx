@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
-import { findBestShootWindow, hasSoftLight, type ShootWindow } from '@/domain/scoring/shootWindows';
+import {
+  describePhaseTiming,
+  findBestShootWindow,
+  hasSoftLight,
+  type ShootWindow,
+} from '@/domain/scoring/shootWindows';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { useClockFormat } from '@/state/hooks/usePreferences';
 import { SPACING } from '@/theme';
@@ -39,6 +44,7 @@ export function ShootWindowTiles({ shootWindows, timeZone, nowMs }: ShootWindowT
             startText={
               shootWindow.startMs === nowMs ? 'Now' : formatClockTime(shootWindow.startMs, clockFormat)
             }
+            timingText={describePhaseTiming(shootWindow, clockFormat)}
             isBest={shootWindow === bestWindow}
           />
         ))}
@@ -53,6 +59,6 @@ export function ShootWindowTiles({ shootWindows, timeZone, nowMs }: ShootWindowT
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tiles: { flexDirection: 'row', gap: 6 },
   tilesWithBestMark: { marginTop: SPACING.xs },
 });

@@ -1,8 +1,13 @@
 import { LISBON, NORTH_POLE, SVALBARD } from '../../../../dev/sample-data/locations';
 import { createLightDay } from '../../../../test/support/createLightDay';
 import { createForecast } from '../../../../test/support/weatherFixtures';
-import { HOUR_MS, MINUTE_MS, roundToMinute } from '../../time/units';
-import { findBestShootWindow, getPlannedWindowsStartMs, listShootWindows } from '../shootWindows';
+import { HOUR_MS, roundToMinute } from '../../time/units';
+import {
+  describePhaseTiming,
+  findBestShootWindow,
+  getPlannedWindowsStartMs,
+  listShootWindows,
+} from '../shootWindows';
 
 // Golden hour is 18:27–19:19, blue hour 19:19–19:30, and night begins at 20:31.
 const day = createLightDay(LISBON, '2027-10-12');
@@ -30,8 +35,11 @@ describe('listShootWindows', () => {
 
   it('names golden or blue hour wherever a window overlaps it, else the longest phase', () => {
     expect(listWindowsFrom('18:15')).toMatchObject([
-      { phase: 'golden', phaseDurationMs: 48 * MINUTE_MS },
-      { phase: 'blue', phaseDurationMs: 11 * MINUTE_MS },
+      {
+        phase: 'golden',
+        phasePeriod: { startMs: parseLisbonTime('18:27'), endMs: parseLisbonTime('19:19') },
+      },
+      { phase: 'blue', phasePeriod: { startMs: parseLisbonTime('19:19'), endMs: parseLisbonTime('19:30') } },
       { phase: 'night' },
     ]);
   });
@@ -40,6 +48,16 @@ describe('listShootWindows', () => {
     const windows = listWindowsFrom('18:15', (hour) => (hour === 21 ? { cloudLowPercent: null } : {}));
 
     expect(windows.map(({ score }) => score)).toEqual([78, 51, null]);
+  });
+});
+
+describe('describePhaseTiming', () => {
+  it.each([
+    ['18:15', 'from 18:27'],
+    ['18:40', 'until 19:19'],
+    ['12:00', null],
+  ])('describes the window at %s as %s', (isoTime, expectedText) => {
+    expect(describePhaseTiming(listWindowsFrom(isoTime)[0], day.clockFormat)).toBe(expectedText);
   });
 });
 
