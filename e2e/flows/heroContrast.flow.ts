@@ -33,13 +33,13 @@ async function listColorsBehindText(pngBase64: string) {
   context.drawImage(image, 0, 0);
 
   const colors = new Set<string>();
-  for (const text of document
-    .querySelector('[data-testid=hero-sky]')
-    .parentElement.querySelectorAll('[dir]')) {
+  for (const text of document.querySelector('[data-testid$=-sky]').parentElement.querySelectorAll('[dir]')) {
     const range = document.createRange();
     range.selectNodeContents(text);
     const { x, y, width, height } = range.getBoundingClientRect();
-    const { data } = context.getImageData(x, y, width, height);
+    // A countdown has no descenders.
+    const unusedHeight = text.role === 'timer' ? 0.3 * parseFloat(getComputedStyle(text).fontSize) : 0;
+    const { data } = context.getImageData(x, y, width, height - unusedHeight);
     for (let offset = 0; offset < data.length; offset += 4)
       colors.add(`rgb(${data.subarray(offset, offset + 3)})`);
   }
@@ -61,14 +61,18 @@ async function measureLowestContrast(page: Page, isoInstant: string) {
   return Math.min(...colors.map((color) => colord(color).contrast('#FFFFFF')));
 }
 
-for (const [width, textScale] of [
-  [390, 1],
-  [320, 1.3],
+for (const [route, width, textScale] of [
+  ['/golden-hour', 390, 1],
+  ['/golden-hour', 320, 1.3],
+  ['/horizon', 390, 1],
+  ['/horizon', 320, 1.3],
+  ['/atmosphere', 390, 1],
+  ['/atmosphere', 320, 1.3],
 ]) {
-  test(`the hero's text keeps 4.5:1 over the sky and sun at ${width} pt`, async ({ page }) => {
+  test(`the hero of ${route} keeps 4.5:1 over the sky and sun at ${width} pt`, async ({ page }) => {
     await page.setViewportSize({ width, height: 844 });
-    await openApp(page, { route: '/golden-hour', scenario: 'long-text', now: '2027-06-21T13:00:00+01:00' });
-    await expect(page.getByText('Golden hour starts in')).toBeVisible();
+    await openApp(page, { route, scenario: 'long-text', now: '2027-06-21T13:00:00+01:00' });
+    await expect(page.getByTestId(/-sky$/)).toBeVisible();
     await scaleText(page, textScale);
 
     for (const isoTime of ISO_TIMES) {

@@ -11,9 +11,9 @@ import { CloudLayers } from './CloudLayers';
 export const SCENERY_HEIGHT = 92;
 const RIDGE_HEIGHT = 44;
 
-/** Each selects a picture, and is not the sun's position at the location. */
+/** Each selects a picture, and is not the sun's position at the location. A visible sun's glow avoids the verdict. */
 const SUN_PICTURES = {
-  onHorizon: { sunAltitudeDeg: 0.7, sunX: 0.4 },
+  onHorizon: { sunAltitudeDeg: 0.7, sunX: 0.74 },
   midnightSun: { sunAltitudeDeg: 2.5, sunX: 0.8 },
   dusk: { sunAltitudeDeg: -5, sunX: 0.4 },
   night: { sunAltitudeDeg: -10, sunX: 0.4 },
@@ -36,6 +36,7 @@ export function OutlookSky({ day }: { day: OutlookDay }): ReactElement {
   return (
     <View
       aria-hidden
+      testID="outlook-sky"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={StyleSheet.absoluteFill}
     >

@@ -29,5 +29,5 @@ export function CountdownCard({ location }: { location: ZonedCoordinates }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 128, paddingHorizontal: 20, paddingTop: 14, paddingBottom: 34 },
+  card: { minHeight: 128, paddingHorizontal: 20, paddingTop: 14, paddingBottom: 48 },
 });

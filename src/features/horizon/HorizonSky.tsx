@@ -18,7 +18,7 @@ export function HorizonSky({ location }: { location: ZonedCoordinates }): ReactE
         sunRadius={14}
         ridgeHeight={24}
         groundHeight={6}
-        textExtent={0.6}
+        textExtent={0.76}
       />
     </View>
   );

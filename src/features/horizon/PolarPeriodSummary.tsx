@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import type { PolarSummary } from '@/domain/horizon/horizonSummary';
 import { POLAR_MESSAGES } from '@/domain/solar';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatClockTime } from '@/domain/time/formatClockTime';
 import { formatDate } from '@/domain/time/formatDate';
 import { getDisplayedIsoDate } from '@/domain/time/isoDate';
@@ -30,13 +31,13 @@ export function PolarPeriodSummary({ summary, timeZone }: PolarPeriodSummaryProp
       <Text role="heading" variant="title" color="onSky" style={styles.title}>
         {POLAR_MESSAGES[polarState]}
       </Text>
-      <Badge tone="sky" label={describeNextEvent(nextEventMs)} />
+      <Badge tone="sky" label={attachUnits(describeNextEvent(nextEventMs))} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'flex-start', gap: SPACING.sm, paddingTop: SPACING.xs },
+  summary: { alignItems: 'flex-start', gap: SPACING.sm, marginRight: -SPACING.sm, paddingTop: SPACING.xs },
   // Fits one line on a 320 pt screen.
   title: { fontSize: 18, lineHeight: 25 },
 });
