@@ -19,7 +19,7 @@ defineScreenStates('location', [
     scenario: 'location-denied',
     reachState: (page) => page.getByRole('button', { name: 'Use my location' }).click(),
   },
-  { name: 'locating', scenario: 'no-position-fix' },
+  { name: 'locating', isPending: true, scenario: 'no-position-fix' },
   {
     name: 'no-fix',
     scenario: 'location-denied',
@@ -41,6 +41,7 @@ defineScreenStates('location', [
   { name: 'switcher', reachState: openSwitcher },
   {
     name: 'switcher-locating',
+    isPending: true,
     scenario: 'varied-spots',
     async reachState(page) {
       await page.evaluate(() => (window.standIns.location.position = 'no-response'));
@@ -71,6 +72,7 @@ defineScreenStates('place-search', [
   },
   {
     name: 'loading',
+    isPending: true,
     route: '/place-search',
     scenario: 'slow-services',
     reachState: (page) => submitSearch(page, 'Portland', 'Searching…'),

@@ -73,7 +73,7 @@ defineScreenStates('spots', [
     scenario: 'disk-full',
     reachState: deleteFirstSpot,
   },
-  { name: 'loading', route: '/spots', scenario: 'gallery-loading' },
+  { name: 'loading', isPending: true, route: '/spots', scenario: 'gallery-loading' },
   { name: 'empty', route: '/spots', scenario: 'empty' },
   { name: 'unavailable', route: '/spots', scenario: 'database-error' },
   { name: 'picker', route: '/settings/widget', scenario: 'medium-journal', reachState: openSpotPicker },
@@ -95,11 +95,14 @@ defineScreenStates('spots', [
     scenario: 'empty',
     async reachState(page) {
       await openSaveSheet(page);
+      await page.getByText(/38.7160° N/).waitFor();
+      await page.getByLabel('Name').hover();
       await submitSpotForm(page);
     },
   },
   {
     name: 'save-locating',
+    isPending: true,
     route: '/horizon',
     scenario: 'empty',
     async reachState(page) {

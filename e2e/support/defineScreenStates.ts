@@ -1,12 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { expect, openApp, type OpenAppOptions, test } from './app';
+import { dropLongTimeouts, expect, openApp, type OpenAppOptions, test } from './app';
 import { expectPhoneLayout } from './phone-layout/expectPhoneLayout';
 import { saveScreenshots } from './saveScreenshots';
 
 export interface ScreenState extends OpenAppOptions {
   name: string;
+  /** Set for a loading state, which a timeout would end before the last screenshot. */
+  isPending?: boolean;
   /** Brings the opened screen to the state, and waits until it shows. */
   reachState?(page: Page): Promise<unknown>;
 }
@@ -36,8 +38,9 @@ async function expectNoSeriousViolations(page: Page) {
  * build/screenshots/ and the `accessibility` project checks it with axe-core. Both check its layout on a phone.
  */
 export function defineScreenStates(featureName: string, states: ScreenState[]) {
-  for (const { name, reachState, ...openAppOptions } of states) {
+  for (const { name, isPending, reachState, ...openAppOptions } of states) {
     test(`${featureName}/${name}`, async ({ page }, { project }) => {
+      if (isPending) await page.addInitScript(dropLongTimeouts);
       await openApp(page, openAppOptions);
       await reachState?.(page);
 
