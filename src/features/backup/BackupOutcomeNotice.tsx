@@ -27,15 +27,29 @@ function describeRestore({ addedSpotCount, addedPhotoCount, skippedPhotos }: Res
     : 'Every spot and photo in this backup was already on this phone.';
 }
 
-export function BackupOutcomeNotice({ outcome }: { outcome: BackupOutcome }): ReactElement {
+interface BackupOutcomeNoticeProps {
+  outcome: BackupOutcome;
+  onChooseBackup(): void;
+}
+
+export function BackupOutcomeNotice({ outcome, onChooseBackup }: BackupOutcomeNoticeProps): ReactElement {
   const hasReminders = useAppStore(
     'settings',
     (state) => listEnabledReminderKinds(state.settings).length > 0,
   );
 
   switch (outcome.status) {
-    case 'failed':
-      return <Notice tone="error" icon="alert-circle-outline" {...describeBackupProblem(outcome.problem)} />;
+    case 'failed': {
+      const isRestoreProblem = !['export-failed', 'read-failed'].includes(outcome.problem.cause);
+      return (
+        <Notice
+          tone="error"
+          icon="alert-circle-outline"
+          {...describeBackupProblem(outcome.problem)}
+          action={isRestoreProblem ? { label: 'Choose again', onPress: onChooseBackup } : undefined}
+        />
+      );
+    }
     case 'stopped':
       return <Notice icon="stop-circle-outline" {...STOPPED_TEXTS[outcome.kind]} />;
     case 'exported':

@@ -39,7 +39,7 @@ export function BackupScreen(): ReactElement {
     const exportCard = <ExportCard isDisabled={isOpeningBackup} onExport={actions.startExport} />;
     return (
       <>
-        {outcome && <BackupOutcomeNotice outcome={outcome} />}
+        {outcome && <BackupOutcomeNotice outcome={outcome} onChooseBackup={actions.chooseBackup} />}
         {!isJournalEmpty && exportCard}
         <RestoreCard
           isPrimary={isJournalEmpty}
