@@ -6,10 +6,14 @@ import { Sky } from '@/components/sky/Sky';
 import { Text } from '@/components/Text';
 import { useMeasuredWidth } from '@/components/useMeasuredWidth';
 import { RADIANS_PER_DEGREE } from '@/domain/math/angles';
-import type { RidgeAngles } from '@/domain/ridge/directSun';
+import type { DirectSun, RidgeAngles } from '@/domain/ridge/directSun';
 import { THRESHOLDS_DEG } from '@/domain/solar';
 import { RADII, SPACING, SUN_COLORS, useTheme } from '@/theme';
 import { SKIES } from '@/theme/skyColors';
+
+interface RidgeDiagramProps extends Partial<RidgeAngles> {
+  directSun: DirectSun;
+}
 
 const SKY_HEIGHT = 108;
 const SIGHT_LINE_LENGTH = 116;
@@ -17,8 +21,8 @@ const SUN_RADIUS = 11;
 const GLOW_RADII = [15, 20, 26];
 const VIEWER_RADIUS = 5;
 
-/** Draws the ridge to the right of a viewer at the origin, with the sun half hidden by its crest. */
-function RidgeProfile({ angleDeg }: { angleDeg: number }): ReactElement {
+/** Draws the ridge to the right of a viewer at the origin, with any sun half hidden by its crest. */
+function RidgeProfile({ angleDeg, hasSun }: { angleDeg: number; hasSun: boolean }): ReactElement {
   const { colors } = useTheme();
   const crestX = SIGHT_LINE_LENGTH * Math.cos(angleDeg * RADIANS_PER_DEGREE);
   const crestY = -SIGHT_LINE_LENGTH * Math.sin(angleDeg * RADIANS_PER_DEGREE);
@@ -27,10 +31,11 @@ function RidgeProfile({ angleDeg }: { angleDeg: number }): ReactElement {
 
   return (
     <>
-      {GLOW_RADII.map((radius) => (
-        <Circle key={radius} cx={crestX} cy={crestY} r={radius} fill={SUN_COLORS.glow} opacity={0.14} />
-      ))}
-      <Circle cx={crestX} cy={crestY} r={SUN_RADIUS} fill={SUN_COLORS.disc} />
+      {hasSun &&
+        GLOW_RADII.map((radius) => (
+          <Circle key={radius} cx={crestX} cy={crestY} r={radius} fill={SUN_COLORS.glow} opacity={0.14} />
+        ))}
+      {hasSun && <Circle cx={crestX} cy={crestY} r={SUN_RADIUS} fill={SUN_COLORS.disc} />}
       <Path d={`${nearSlope}${farSlope}V1H0Z`} fill={colors.ground} />
       <Line
         x2={crestX}
@@ -53,7 +58,7 @@ function formatSideLabel(side: string, angleDeg: number | null | undefined): str
  * A cross-section of the viewpoint, with both angles to scale. The fields below it carry the same values.
  * An angle is undefined while its field is invalid.
  */
-export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg }: Partial<RidgeAngles>): ReactElement {
+export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg, directSun }: RidgeDiagramProps): ReactElement {
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredWidth();
 
@@ -66,9 +71,12 @@ export function RidgeDiagram({ eastRidgeDeg, westRidgeDeg }: Partial<RidgeAngles
         <Svg width={width} height={SKY_HEIGHT + VIEWER_RADIUS}>
           <G transform={`translate(${width / 2} ${SKY_HEIGHT})`}>
             <G transform="scale(-1 1)">
-              <RidgeProfile angleDeg={eastRidgeDeg ?? 0} />
+              <RidgeProfile
+                angleDeg={eastRidgeDeg ?? 0}
+                hasSun={directSun.first?.status !== 'never-clears'}
+              />
             </G>
-            <RidgeProfile angleDeg={westRidgeDeg ?? 0} />
+            <RidgeProfile angleDeg={westRidgeDeg ?? 0} hasSun={directSun.last?.status !== 'never-clears'} />
             <Rect x={-width / 2} width={width} height={SKY_HEIGHT} fill={colors.ground} />
             <Circle r={VIEWER_RADIUS} fill={colors.onSky} />
           </G>

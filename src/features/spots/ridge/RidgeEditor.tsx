@@ -46,7 +46,7 @@ export function RidgeEditor({ control, location }: RidgeEditorProps): ReactEleme
 
   return (
     <View style={styles.editor}>
-      <RidgeDiagram eastRidgeDeg={eastDeg} westRidgeDeg={westDeg} />
+      <RidgeDiagram eastRidgeDeg={eastDeg} westRidgeDeg={westDeg} directSun={directSun} />
       <Text variant="caption" color="textSecondary">
         How high hills or buildings look from here: a fist at arm’s length is about 10°. Times are for today.
       </Text>
