@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { type Tone, TONE_COLORS } from '@/theme/tones';
 
 import { Text } from './Text';
@@ -26,5 +26,5 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 9, paddingVertical: 3, borderWidth: 1, borderRadius: RADII.pill },
+  badge: { paddingHorizontal: 9, paddingVertical: 3, borderWidth: 1, borderRadius: 16 },
 });

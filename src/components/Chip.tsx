@@ -28,6 +28,6 @@ export function Chip({ label, isSelected, onPress, backgroundColor = 'surface' }
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: 3 },
   pill: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, borderRadius: RADII.pill },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN, SPACING } from '@/theme';
@@ -14,6 +14,9 @@ interface FilterChipRowProps<Option extends string> {
   onSelect(option: NoInfer<Option> | null): void;
 }
 
+/** A tapped chip scrolls to this distance from the left edge, so that its neighbours are visible too. */
+const SELECTED_CHIP_INSET = 96;
+
 /** A full-bleed row of chips below a screen's header. It scrolls when the chips do not fit. */
 export function FilterChipRow<Option extends string>({
   label,
@@ -21,16 +24,33 @@ export function FilterChipRow<Option extends string>({
   selectedOption,
   onSelect,
 }: FilterChipRowProps<Option>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipXsRef = useRef(new Map<Option | null, number>());
+
+  function selectOption(option: Option | null): void {
+    scrollViewRef.current?.scrollTo({ x: (chipXsRef.current.get(option) ?? 0) - SELECTED_CHIP_INSET });
+    onSelect(option);
+  }
+
   return (
     <View role="radiogroup" aria-label={label}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
         {[null, ...options].map((option) => (
-          <Chip
+          <View
             key={option ?? 'All'}
-            label={option ?? 'All'}
-            isSelected={option === selectedOption}
-            onPress={() => onSelect(option)}
-          />
+            onLayout={({ nativeEvent }) => chipXsRef.current.set(option, nativeEvent.layout.x)}
+          >
+            <Chip
+              label={option ?? 'All'}
+              isSelected={option === selectedOption}
+              onPress={() => selectOption(option)}
+            />
+          </View>
         ))}
       </ScrollView>
     </View>

@@ -29,7 +29,7 @@ export function StackHeader({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -15,6 +15,7 @@ interface TabHeaderProps extends PropsWithChildren {
   title: string;
   /** Uses a smaller title, for a long one or a narrow screen. */
   isCompact?: boolean;
+  titleLineCount?: number;
   /** Makes the title a button with a disclosure chevron. */
   titleAction?: { accessibilityLabel: string; onPress(): void };
 }
@@ -24,6 +25,7 @@ export function TabHeader({
   caption,
   title,
   isCompact,
+  titleLineCount = 1,
   titleAction,
   children,
 }: TabHeaderProps): ReactElement {
@@ -36,7 +38,7 @@ export function TabHeader({
         <Text
           role={titleAction ? undefined : 'heading'}
           variant={isCompact ? 'heading' : 'title'}
-          numberOfLines={1}
+          numberOfLines={titleLineCount}
           style={styles.title}
         >
           {title}

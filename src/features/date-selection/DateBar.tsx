@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { Touchable } from '@/components/Touchable';
+import { attachUnits } from '@/domain/text/lineBreaks';
 import { formatDate } from '@/domain/time/formatDate';
 import { addDays, MAX_SELECTABLE_DATE, MIN_SELECTABLE_DATE } from '@/domain/time/isoDate';
 import { useSelectedDate } from '@/state/hooks/useSelectedDate';
@@ -43,8 +44,8 @@ export function DateBar({ timeZone }: { timeZone: string }): ReactElement {
         style={styles.date}
       >
         {isToday && <Icon name="calendar-outline" size={18} color="primary" />}
-        <Text variant="label" align="center" style={styles.dateLabel}>
-          {dateLabel}
+        <Text variant="label" align="center" style={[styles.dateLabel, !isToday && styles.plannedDateLabel]}>
+          {attachUnits(dateLabel)}
         </Text>
       </Touchable>
       {!isToday && (
@@ -83,5 +84,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.card,
   },
   date: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  dateLabel: { flexShrink: 1, padding: SPACING.xs },
+  dateLabel: { flexShrink: 1, paddingVertical: SPACING.xs },
+  plannedDateLabel: { paddingRight: SPACING.sm },
 }));

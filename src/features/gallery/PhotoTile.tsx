@@ -36,7 +36,7 @@ export const PhotoTile = memo(function PhotoTile({ photo }: { photo: Photo }): R
       )}
       <View style={styles.caption}>
         {uri !== null && <LinearGradient colors={CAPTION_SCRIM_COLORS} style={styles.scrim} />}
-        <Text variant="label" color="onSky" numberOfLines={1}>
+        <Text variant="label" color="onSky" numberOfLines={uri ? 2 : 1}>
           {photo.title}
         </Text>
         <Text variant="caption" color="onSky">

@@ -43,7 +43,13 @@ export function MonthCard({
       <View aria-hidden style={tableStyles.columns}>
         <View style={tableStyles.date} />
         {MONTH_COLUMNS[half].map((column) => (
-          <Text key={column} variant="micro" color="textSecondary" align="center" style={tableStyles[column]}>
+          <Text
+            key={column}
+            variant="micro"
+            color="textSecondary"
+            align="center"
+            style={[tableStyles[column], column === 'golden' && styles.goldenHeading]}
+          >
             {getColumnLabel(column, half)}
           </Text>
         ))}
@@ -66,5 +72,7 @@ export function MonthCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+  // With large text, the longest heading wraps instead of touching the next one.
+  goldenHeading: { paddingHorizontal: SPACING.sm },
   header: { paddingHorizontal: SPACING.md },
 });

@@ -37,6 +37,8 @@ export function LocationHeader(): ReactElement {
         caption={attachLastPhrase(caption)}
         title={title}
         isCompact={isNarrow || title.length * fontScale > MAX_FULL_SIZE_TITLE_LENGTH}
+        // A pin is named by its coordinates, which must not be truncated.
+        titleLineCount={location?.source === 'pin' ? 2 : 1}
         titleAction={{
           accessibilityLabel: `${title}, ${caption}. Change location`,
           onPress: () => setIsSwitcherOpen(true),

@@ -34,7 +34,7 @@ export function RestLightCard({ location }: { location: ActiveLocation }): React
           </WrapRow>
         )}
         {location.source !== 'position' && (
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
             Local time at {location.name}
           </Text>
         )}

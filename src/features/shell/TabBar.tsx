@@ -52,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     paddingTop: SPACING.sm,
+    paddingHorizontal: 2,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.outline,
     backgroundColor: colors.surface,
@@ -60,10 +61,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   iconPill: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 52,
+    width: 48,
     height: 32,
     // The pill can overflow a short label, which leaves more space between the labels on a narrow screen.
-    marginHorizontal: -SPACING.xs,
+    marginHorizontal: -2,
     borderRadius: RADII.pill,
     overflow: 'hidden',
   },
