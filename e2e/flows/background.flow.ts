@@ -10,11 +10,11 @@ test('turns on a reminder, then starts and stops live tracking', async ({ page }
   await app.getByRole('button', { name: 'Settings' }).click();
   await app.getByRole('button', { name: /^Notifications/ }).click();
   await app.getByRole('switch', { name: 'Sunset' }).click();
-  await expect(app.getByText('Next at 18:48 today')).toBeVisible();
+  await expect(app.getByText('Reminder at 18:48 today')).toBeVisible();
   await expect(panel.getByText('7 pending')).toBeVisible();
 
   await app.getByRole('slider', { name: 'Lead time' }).click();
-  await expect(app.getByText('Next at 18:33 today')).toBeVisible();
+  await expect(app.getByText('Reminder at 18:33 today')).toBeVisible();
 
   await panel.getByText('7 pending').click();
   await panel.getByRole('button', { name: 'Tue 12 Oct 18:33' }).click();

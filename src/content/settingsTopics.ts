@@ -49,7 +49,7 @@ export const ON_DEVICE_TOPICS: readonly Topic[] = [
   {
     icon: 'navigate-outline',
     title: 'Your position',
-    text: 'It is read only while the app is open: to show the sun where you are, to tag a photo you take, and to tell how far away a spot is. It is rounded before it goes out for weather and sun times. Reminders and widgets use the place you last looked at, or a spot that you choose.',
+    text: 'Longlight reads it only while the app is open: to show the sun where you are, to tag a photo you take, and to tell how far away a spot is. It is rounded before it goes out for weather and sun times. Reminders and widgets use the place you last looked at, or a spot that you choose.',
   },
 ];
 

@@ -105,7 +105,7 @@ describe('sunset score', () => {
 
   it.each([
     ['No sunset today (polar day)', '2027-06-21T12:00:00Z', /^The next sunset is on .* Aug at/],
-    ['No sunrise (polar night)', '2027-12-21T12:00:00Z', /^The next sunset is on .* Feb at/],
+    ['No sunrise (polar night)', '2027-12-21T12:00:00Z', /^Once the sun is back, it first sets on .* Feb at/],
   ])(
     'shows "%s" and the next sunset instead of a score',
     async (expectedMessage, now, expectedNextSunset) => {

@@ -49,7 +49,7 @@ describe('the light intensity card', () => {
   it('labels the estimate as clear sky without a forecast', async () => {
     await renderApp({ route, scenario: 'offline' });
 
-    expect(intensityCard.queryText('No forecast')).toBeVisible();
+    expect(intensityCard.queryText('Assuming')).toBeVisible();
     expect(intensityCard.queryText('Clear sky')).toBeVisible();
   });
 

@@ -12,8 +12,8 @@ describe('notification settings', () => {
   it('shows the next trigger of each reminder that is on', async () => {
     await renderApp({ route: ROUTE, scenario: 'reminders-on', now: '2027-10-12T11:00Z' });
 
-    expect(screen.getByText('Next at 18:12 today')).toBeVisible();
-    expect(screen.getByText('Next at 18:48 today')).toBeVisible();
+    expect(screen.getByText('Reminder at 18:12 today')).toBeVisible();
+    expect(screen.getByText('Reminder at 18:48 today')).toBeVisible();
   });
 
   it('shows no trigger after the system has rejected the reminders', async () => {

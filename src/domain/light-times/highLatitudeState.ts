@@ -44,8 +44,9 @@ function describePolarDayLight(day: LightDay): string {
 function describePolarNightLight(day: LightDay): string {
   const golden = findBandPeriod(day.timeline, 'golden', day.sunDay.startMs);
   const depth = `At noon the sun is ${formatAltitude(-day.sunDay.noonAltitudeDeg)} below the horizon`;
+  if (golden.startMs <= day.sunDay.solarNoonMs) return `${depth}, close enough for a golden sky.`;
   return golden.startMs < day.sunDay.endMs
-    ? `${depth}, close enough for a golden sky.`
+    ? `${depth}. Golden hour starts at ${formatClockTime(golden.startMs, day.clockFormat)}.`
     : `${depth}, too low for golden hour until ${formatDayMonth(golden.startMs, day)}.`;
 }
 

@@ -21,9 +21,14 @@ export interface TimeText {
 /** Shorter durations are given in hours. */
 export const MIN_DURATION_IN_DAYS_MS = 2 * DAY_MS;
 
-/** Returns "11 Aug". */
+/** Further ahead, a date without its year reads as a recent one. */
+const MAX_DAYS_AHEAD_WITHOUT_YEAR = 270;
+
+/** Returns "11 Aug", or "17 Mar 2028" for a date that is most of a year after `day`. */
 export function formatDayMonth(timestampMs: number, day: LightDay): string {
-  return formatDate(getDisplayedIsoDate(timestampMs, day.clockFormat.timeZone), 'dayMonth');
+  const isoDate = getDisplayedIsoDate(timestampMs, day.clockFormat.timeZone);
+  const needsYear = countDaysBetween(day.sunDay.isoDate, isoDate) > MAX_DAYS_AHEAD_WITHOUT_YEAR;
+  return formatDate(isoDate, needsYear ? 'dayMonthYear' : 'dayMonth');
 }
 
 /** Returns "yesterday", "tomorrow" or "11 Aug" as seen from `today`, and null for an instant of that date. */

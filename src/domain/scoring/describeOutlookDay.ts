@@ -61,13 +61,17 @@ export function describePassedEvent(today: OutlookDay): string {
 }
 
 function describeNextEvent(
-  { event, solarNoonMs }: Extract<OutlookDay, { status: 'no-event' }>,
+  { event, polarState, solarNoonMs }: Extract<OutlookDay, { status: 'no-event' }>,
   coordinates: Coordinates,
   clockFormat: ClockFormat,
 ): string {
   const nextEventMs = findNextEventMs(coordinates, SUN_EVENTS[event], solarNoonMs);
   const isoDate = getDisplayedIsoDate(nextEventMs, clockFormat.timeZone);
-  return `The next ${event} is on ${formatDate(isoDate, 'weekdayDayMonth')} at ${formatClockTime(nextEventMs, clockFormat)}.`;
+  const date = formatDate(isoDate, 'weekdayDayMonth');
+  const clockTime = formatClockTime(nextEventMs, clockFormat);
+  return polarState === 'polar-night' && event === 'sunset'
+    ? `Once the sun is back, it first sets on ${date} at ${clockTime}.`
+    : `The next ${event} is on ${date} at ${clockTime}.`;
 }
 
 /** Returns the text of the hero. */

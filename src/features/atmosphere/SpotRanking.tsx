@@ -33,7 +33,7 @@ export function SpotRanking({ origin, event, nowMs, onSpotPress }: SpotRankingPr
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        Your nearest spots by their next {event}, in local time. Tap one to see its forecast.
+        Your nearest spots, best {event} first. Times are local. Tap one to see its forecast.
       </Text>
       {requestStatus === 'failed' && (
         <Notice

@@ -28,11 +28,9 @@ export function TodayCard({ location }: { location: ZonedCoordinates }): ReactEl
         <Text variant="title" isTabular>
           {attachLastWord(sunsetText.title)}
         </Text>
-        {sunsetText.detail !== '' && (
-          <Text variant="caption" color="textSecondary">
-            {sunsetText.detail}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary">
+          {sunsetText.detail || 'Local time'}
+        </Text>
       </View>
       {highLatitudeState && <Text color="textSecondary">{attachUnits(highLatitudeState.message)}</Text>}
       {occurs && (

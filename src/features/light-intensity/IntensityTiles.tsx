@@ -22,16 +22,12 @@ import { ExposureTile } from './ExposureTile';
 import { LightChangeTile } from './LightChangeTile';
 import { type LightReadoutProps, useCursorLight } from './useCursorLight';
 
-interface IntensityTilesProps extends LightReadoutProps {
-  isForecastLoading: boolean;
-}
-
 const TILE_WIDTHS = [114, 172];
 /** Where the exposure needs a row of its own, the first two tiles still share one. */
 const NARROW_TILE_WIDTHS = [114, 132];
 
 /** The cloud loss, the next change of light and the exposure at the cursor. */
-export function IntensityTiles({ timeline, forecast, isForecastLoading }: IntensityTilesProps): ReactElement {
+export function IntensityTiles({ timeline, forecast }: LightReadoutProps): ReactElement {
   const { instantMs, light } = useCursorLight(timeline, forecast);
   const [aperture] = useSetting('exposureAperture');
   const [iso] = useSetting('exposureIso');
@@ -44,7 +40,7 @@ export function IntensityTiles({ timeline, forecast, isForecastLoading }: Intens
     <View onLayout={onLayout} style={styles.tiles}>
       <ReadoutRow tileWidths={isNarrow ? NARROW_TILE_WIDTHS : TILE_WIDTHS}>
         {light.cloudLoss === null ? (
-          <StatTile label={isForecastLoading ? 'Loading cloud' : 'No forecast'} value="Clear sky" />
+          <StatTile label="Assuming" value="Clear sky" />
         ) : (
           <StatTile label="Cloud takes" value={`${Math.round(light.cloudLoss * 100)}%`} />
         )}

@@ -87,11 +87,7 @@ export function LightIntensityCard({ location }: { location: ActiveLocation }): 
           )}
         />
       </View>
-      <IntensityTiles
-        timeline={timeline}
-        forecast={forecast}
-        isForecastLoading={forecastState.status === 'loading'}
-      />
+      <IntensityTiles timeline={timeline} forecast={forecast} />
     </ChartCard>
   );
 }

@@ -59,7 +59,7 @@ export function StartTrackingButton({ location, replacesSession }: StartTracking
         <Text variant="caption" color="textSecondary" align="center">
           {isAvailable
             ? `A Lock Screen countdown until ${formatTime(goldenHour.endMs)}`
-            : `It can start ${MAX_SESSION_HOURS} hours before golden hour ends`}
+            : `It can start about ${MAX_SESSION_HOURS} hours before golden hour ends`}
         </Text>
       )}
     </View>

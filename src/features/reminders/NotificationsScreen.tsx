@@ -35,8 +35,8 @@ export function NotificationsScreen(): ReactElement {
       <LeadTimeCard />
       {!needsLocation && locationCard}
       <Text variant="caption" color="textSecondary" align="center">
-        Times follow the clock at the reminder location. Each time you open Longlight, it sets the next seven
-        days.
+        Times follow the clock at the reminder location. Each time you open Longlight, it sets your reminders
+        for the next seven days.
       </Text>
     </StackScreen>
   );

@@ -4,6 +4,7 @@ import type { IconName } from '@/components/Icon';
 import { SwitchRow } from '@/components/SwitchRow';
 import { REMINDER_SETTING_KEYS, type ReminderKind } from '@/domain/reminders/reminder';
 import { useAppStore } from '@/state/AppContext';
+import { usePlanningState } from '@/state/hooks/usePlanningState';
 import { useSetting } from '@/state/hooks/usePreferences';
 
 import type { NextReminder } from './useNextReminders';
@@ -31,6 +32,7 @@ export function ReminderSwitchRow({
   title = ROW_TEXTS[kind].title,
 }: ReminderSwitchRowProps): ReactElement {
   const [isEnabled, setIsEnabled] = useSetting(REMINDER_SETTING_KEYS[kind]);
+  const hasNoLocation = usePlanningState('reminderSpotId').status === 'no-location';
   const access = useAppStore('reminders', (state) => state.access);
   const hasSchedulingFailed = useAppStore('reminders', (state) => state.hasSchedulingFailed);
   const requestAccess = useAppStore('reminders', (state) => state.requestAccess);
@@ -44,10 +46,10 @@ export function ReminderSwitchRow({
   function getSubtitle(): string {
     if (!isEnabled) return ROW_TEXTS[kind].description;
     if (access !== 'granted') return 'Waiting for permission';
-    if (!nextReminders) return 'Waiting for a place';
+    if (!nextReminders) return hasNoLocation ? 'Waiting for a place' : 'For your chosen spot';
     if (hasSchedulingFailed) return 'May not arrive';
     const next = nextReminders.find((reminder) => reminder.kind === kind);
-    return next ? `Next at ${next.triggerText}` : 'None within a week';
+    return next ? `Reminder at ${next.triggerText}` : 'None within a week';
   }
 
   return (

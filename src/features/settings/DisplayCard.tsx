@@ -35,7 +35,8 @@ export function DisplayCard(): ReactElement {
       <SectionHeader title="Units" />
       <SegmentedControl label="Units" options={UNIT_OPTIONS} value={unitSystem} onChange={setUnits} />
       <Text variant="caption" color="textSecondary">
-        Shows {UNIT_SYMBOLS[unitSystem]}. Bearings are in degrees, and the clock follows your phone.
+        Shows {UNIT_SYMBOLS[unitSystem]}. Bearings are in degrees, and times use your phone’s 12- or 24-hour
+        format.
       </Text>
     </Card>
   );

@@ -60,8 +60,8 @@ export function WidgetScreen(): ReactElement {
         ))}
       </Card>
       <Text variant="caption" color="textSecondary" align="center">
-        Widgets stay right for {WIDGET_TIMELINE_DAYS} days after you last open Longlight. They never read your
-        position.
+        Times follow the clock at the widget location. Widgets stay right for {WIDGET_TIMELINE_DAYS} days
+        after you last open Longlight. They never read your position.
       </Text>
     </StackScreen>
   );
