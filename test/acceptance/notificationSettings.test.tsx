@@ -16,6 +16,12 @@ describe('notification settings', () => {
     expect(screen.getByText('Reminder at 18:48 today')).toBeVisible();
   });
 
+  it('says that reminders keep their spot while the journal is unreadable', async () => {
+    await renderApp({ route: ROUTE, scenario: 'reminder-spot-unreadable' });
+
+    expect(screen.getAllByText('For your chosen spot')).toHaveLength(2);
+  });
+
   it('shows no trigger after the system has rejected the reminders', async () => {
     await renderApp({ route: ROUTE, scenario: 'reminders-error' });
 

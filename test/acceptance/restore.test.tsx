@@ -36,6 +36,17 @@ describe('restore', () => {
     expect(await readJournal(standIns)).toEqual(EMPTY_JOURNAL);
   });
 
+  it('offers another choice after a directory without a backup', async () => {
+    const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
+    standIns.directoryPicker.pickedPath = 'Music/';
+    await pressControl('Choose a backup');
+    standIns.directoryPicker.pickedPath = BACKUP_PATH;
+
+    await pressControl('Choose again');
+
+    expect(screen.getByText('4 photos')).toBeVisible();
+  });
+
   it('lists the picked directory once', async () => {
     const { standIns } = await renderApp({ route: BACKUP_ROUTE, scenario: 'new-phone' });
     const directory = await standIns.directoryPicker.pickDirectory();

@@ -22,6 +22,12 @@ describe('getHighLatitudeState', () => {
     expect(getState(LONDON, '2027-06-21')).toBeNull();
   });
 
+  it('gives the start of a golden hour that begins after noon in polar night', () => {
+    expect(getState(NORTH_POLE, '2027-03-10').message).toMatch(
+      /below the horizon\. Golden hour starts at 17:/,
+    );
+  });
+
   it('describes the golden hour and the end of a polar day', () => {
     expect(getState(REINE, '2027-06-21')).toEqual({
       kind: 'polar-day',
