@@ -1,15 +1,13 @@
 import { getDistance } from 'geolib';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/Notice';
-import type { Coordinates } from '@/domain/location/coordinates';
 import type { ActiveLocation } from '@/domain/location/location';
 import { formatDistance } from '@/domain/units/formatMeasurement';
-import { useAppStore } from '@/state/AppContext';
-import { useIsScreenActive } from '@/state/hooks/useIsScreenActive';
 import { useUnitSystem } from '@/state/hooks/usePreferences';
 
+import { usePhonePosition } from '../location/usePhonePosition';
 import type { CompassStore } from './compassStore';
 
 interface DistantLocationNoticeProps {
@@ -23,14 +21,8 @@ const MAX_NEARBY_DISTANCE_METERS = 50_000;
 /** Warns when a live dial combines the phone's heading with the bearings of a location that is far away. */
 export function DistantLocationNotice({ store, location }: DistantLocationNoticeProps): ReactElement | null {
   const unitSystem = useUnitSystem();
-  const isScreenActive = useIsScreenActive();
-  const readPosition = useAppStore('location', (state) => state.readPosition);
   const needsPosition = useStore(store, (state) => state.status === 'live') && location.source !== 'position';
-  const [phonePosition, setPhonePosition] = useState<Coordinates | null>(null);
-
-  useEffect(() => {
-    if (needsPosition && isScreenActive) void readPosition().then(setPhonePosition);
-  }, [isScreenActive, needsPosition, readPosition]);
+  const phonePosition = usePhonePosition(needsPosition);
 
   if (!needsPosition || !phonePosition) return null;
   const distanceMeters = getDistance(phonePosition, location);

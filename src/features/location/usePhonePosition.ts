@@ -4,8 +4,11 @@ import type { Coordinates } from '@/domain/location/coordinates';
 import { useAppStore } from '@/state/AppContext';
 import { useIsScreenActive } from '@/state/hooks/useIsScreenActive';
 
-/** Returns the phone's position if location access is already granted. It never shows a permission dialog. */
-export function usePhonePosition(): Coordinates | null {
+/**
+ * Returns the phone's position if location access is already granted. It never shows a permission dialog, and
+ * reads no position while `isNeeded` is false.
+ */
+export function usePhonePosition(isNeeded: boolean = true): Coordinates | null {
   const isScreenActive = useIsScreenActive();
   const isGranted = useAppStore('location', (state) => state.permission === 'granted');
   const readPosition = useAppStore('location', (state) => state.readPosition);
@@ -16,8 +19,8 @@ export function usePhonePosition(): Coordinates | null {
   const [position, setPosition] = useState<Coordinates | null>(null);
 
   useEffect(() => {
-    if (isGranted && isScreenActive) void readPosition().then(setPosition);
-  }, [isGranted, isScreenActive, readPosition]);
+    if (isNeeded && isGranted && isScreenActive) void readPosition().then(setPosition);
+  }, [isGranted, isNeeded, isScreenActive, readPosition]);
 
   return isGranted ? (position ?? activePosition) : null;
 }
