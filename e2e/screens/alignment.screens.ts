@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import { SVALBARD } from '../../dev/sample-data/locations';
-import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 const route = '/alignment';
@@ -70,9 +69,9 @@ defineScreenStates('alignment', [
   { name: 'compass', route, reachState: openCompass },
   {
     name: 'compass-starting',
+    isTransient: true,
     route,
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await page.evaluate(() => (window.standIns.heading.sample = null));
       await openCompass(page);
     },

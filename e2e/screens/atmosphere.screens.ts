@@ -13,7 +13,7 @@ const STATES: ScreenState[] = [
   { name: 'incomplete', scenario: 'incomplete-forecast' },
   { name: 'polar-day', position: TROMSO, now: '2027-07-22T12:00:00Z' },
   { name: 'polar-night', position: TROMSO, now: '2027-12-21T12:00:00Z' },
-  { name: 'loading', isPending: true, scenario: 'slow-services' },
+  { name: 'loading', isTransient: true, scenario: 'slow-services' },
   { name: 'offline-cached', scenario: 'offline-recent-cache' },
   { name: 'offline-expired', scenario: 'offline-expired-cache' },
   { name: 'day-sheet', reachState: openLastDay },
@@ -31,7 +31,7 @@ const STATES: ScreenState[] = [
   { name: 'comparison-empty', scenario: 'empty', reachState: openComparison },
   {
     name: 'comparison-loading',
-    isPending: true,
+    isTransient: true,
     async reachState(page) {
       await page.getByText('What shapes the sky').waitFor();
       await page.evaluate(() => (window.standIns.network.behaviors.weather = 'no-response'));

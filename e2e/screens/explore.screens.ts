@@ -3,7 +3,6 @@ import type { Page } from '@playwright/test';
 import { INSPIRATION_TAGS } from '@/content/inspiration';
 
 import { REYKJAVIK, SVALBARD } from '../../dev/sample-data/locations';
-import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 function clickButton(name: string | RegExp) {
@@ -30,19 +29,19 @@ defineScreenStates('explore', [
   { name: 'achievement-unlocked', route: '/explore', reachState: clickButton(/^First Light/) },
   {
     name: 'unlock-banner',
+    isTransient: true,
     route: '/famous-locations/chobe-river',
     scenario: 'near-unlock',
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await clickButton('Save spot')(page);
     },
   },
   {
     name: 'unlock-banner-two-achievements',
+    isTransient: true,
     route: '/explore',
     scenario: 'near-unlock',
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await clickButton(/^Photographing in polar light/)(page);
       await page.getByText(/sleep after breakfast/).scrollIntoViewIfNeeded();
       await page.getByText('Finished').waitFor();
@@ -53,10 +52,10 @@ defineScreenStates('explore', [
   },
   {
     name: 'famous-location-save-error',
+    isTransient: true,
     route: '/famous-locations/chobe-river',
     scenario: 'disk-full',
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await clickButton('Save spot')(page);
       await page.getByText(/Couldn’t save “/).waitFor();
     },

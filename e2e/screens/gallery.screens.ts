@@ -1,4 +1,3 @@
-import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 import { EMPTY_GALLERY, getPhotoRoute } from '../support/gallery';
 
@@ -44,9 +43,9 @@ defineScreenStates('gallery', [
   { name: 'grid-loading', route: '/gallery', scenario: 'gallery-loading' },
   {
     name: 'grid-after-delete',
+    isTransient: true,
     route: getPhotoRoute(0),
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await page.getByRole('button', { name: 'Delete photo' }).click();
       await page.getByRole('button', { name: 'Delete', exact: true }).click();
       await page.getByText('Photo deleted').waitFor();

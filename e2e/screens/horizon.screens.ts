@@ -44,7 +44,7 @@ defineScreenStates('horizon', [
   { name: 'no-map-key', scenario: 'no-map-key', now: '2027-10-12T22:00:00Z' },
   {
     name: 'map-loading',
-    isPending: true,
+    isTransient: true,
     scenario: 'map-timeout',
     reachState: (page) => page.getByText('Loading the map…').waitFor(),
   },

@@ -19,7 +19,7 @@ defineScreenStates('location', [
     scenario: 'location-denied',
     reachState: (page) => page.getByRole('button', { name: 'Use my location' }).click(),
   },
-  { name: 'locating', isPending: true, scenario: 'no-position-fix' },
+  { name: 'locating', isTransient: true, scenario: 'no-position-fix' },
   {
     name: 'no-fix',
     scenario: 'location-denied',
@@ -41,7 +41,7 @@ defineScreenStates('location', [
   { name: 'switcher', reachState: openSwitcher },
   {
     name: 'switcher-locating',
-    isPending: true,
+    isTransient: true,
     scenario: 'varied-spots',
     async reachState(page) {
       await page.evaluate(() => (window.standIns.location.position = 'no-response'));
@@ -72,7 +72,7 @@ defineScreenStates('place-search', [
   },
   {
     name: 'loading',
-    isPending: true,
+    isTransient: true,
     route: '/place-search',
     scenario: 'slow-services',
     reachState: (page) => submitSearch(page, 'Portland', 'Searching…'),

@@ -1,5 +1,4 @@
 import { createLibraryPhotos } from '../../dev/sample-data/photos/libraryFiles';
-import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 import {
   chooseFromLibrary,
@@ -20,9 +19,9 @@ defineScreenStates('gallery', [
   },
   {
     name: 'import-progress',
+    isTransient: true,
     ...EMPTY_GALLERY,
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await suspendAfterPhotos(page, 14);
       await importBatch(page, '40 sample photos');
       await page.getByText('Importing 15 of 40').waitFor();
@@ -30,9 +29,9 @@ defineScreenStates('gallery', [
   },
   {
     name: 'import-failures',
+    isTransient: true,
     ...EMPTY_GALLERY,
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await importBatch(page, 'Samples and a text file');
       await page.getByText('3 of 4 imported').waitFor();
     },
@@ -56,9 +55,9 @@ defineScreenStates('gallery', [
   },
   {
     name: 'import-stopped',
+    isTransient: true,
     ...EMPTY_GALLERY,
     async reachState(page) {
-      await disableDismissTimeouts(page);
       await page.evaluate(() => {
         window.standIns.files.onStoredFileChange = () => new Promise((resolve) => setTimeout(resolve, 500));
       });

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import { disableDismissTimeouts } from '../support/app';
 import { defineScreenStates } from '../support/defineScreenStates';
 
 function openSpotEditor(page: Page) {
@@ -8,7 +7,6 @@ function openSpotEditor(page: Page) {
 }
 
 async function deleteFirstSpot(page: Page) {
-  await disableDismissTimeouts(page);
   await openSpotEditor(page);
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('status').waitFor();
@@ -52,6 +50,7 @@ defineScreenStates('spots', [
   },
   {
     name: 'undo-delete',
+    isTransient: true,
     route: '/spots',
     scenario: 'long-text',
     reachState: deleteFirstSpot,
@@ -69,11 +68,12 @@ defineScreenStates('spots', [
   },
   {
     name: 'delete-failed',
+    isTransient: true,
     route: '/spots',
     scenario: 'disk-full',
     reachState: deleteFirstSpot,
   },
-  { name: 'loading', isPending: true, route: '/spots', scenario: 'gallery-loading' },
+  { name: 'loading', isTransient: true, route: '/spots', scenario: 'gallery-loading' },
   { name: 'empty', route: '/spots', scenario: 'empty' },
   { name: 'unavailable', route: '/spots', scenario: 'database-error' },
   { name: 'picker', route: '/settings/widget', scenario: 'medium-journal', reachState: openSpotPicker },
@@ -102,16 +102,12 @@ defineScreenStates('spots', [
   },
   {
     name: 'save-locating',
-    isPending: true,
+    isTransient: true,
     route: '/horizon',
     scenario: 'empty',
     async reachState(page) {
       await page.getByText('Current location').waitFor();
-      await page.evaluate(() => {
-        window.standIns.location.position = 'no-response';
-        window.standIns.device.setForeground(false);
-        window.standIns.device.setForeground(true);
-      });
+      await page.evaluate(() => (window.standIns.location.position = 'no-response'));
       await openSaveSheet(page);
     },
   },
@@ -124,13 +120,13 @@ defineScreenStates('spots', [
   { name: 'save-unavailable', route: '/horizon', scenario: 'database-error', reachState: openSaveSheet },
   {
     name: 'saved',
+    isTransient: true,
     route: '/horizon',
     scenario: 'empty',
     async reachState(page) {
       await openSaveSheet(page);
       await page.getByLabel('Name', { exact: true }).click();
       await page.keyboard.type('West wall');
-      await disableDismissTimeouts(page);
       await submitSpotForm(page);
     },
   },

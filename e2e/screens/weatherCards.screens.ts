@@ -14,7 +14,7 @@ function stepDate(buttonName: string, dayCount: number) {
 
 defineScreenStates('weather-cards', [
   { name: 'morning', route, position: QUITO, now: '2027-10-12T14:20:00Z' },
-  { name: 'loading', isPending: true, route, scenario: 'slow-services' },
+  { name: 'loading', isTransient: true, route, scenario: 'slow-services' },
   { name: 'offline', route, scenario: 'offline' },
   { name: 'stale', route, scenario: 'offline-recent-cache' },
   { name: 'next-day', route, scenario: 'long-text', reachState: stepDate('Next day', 1) },

@@ -26,17 +26,6 @@ export const test = baseTest.extend({
   },
 });
 
-/** Drops each later timeout of four seconds or more. Runs in the page. */
-export function dropLongTimeouts() {
-  const setBrowserTimeout = window.setTimeout;
-  window.setTimeout = (callback, delayMs = 0) => (delayMs < 4000 ? setBrowserTimeout(callback, delayMs) : 0);
-}
-
-/** Keeps the next banner or snackbar on the screen. */
-export function disableDismissTimeouts(page: Page) {
-  return page.evaluate(dropLongTimeouts);
-}
-
 /** Opens the dev entry point, by default with the `demo` scenario at `LISBON_EVENING`. */
 export async function openApp(
   page: Page,

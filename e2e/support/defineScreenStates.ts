@@ -1,19 +1,25 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { dropLongTimeouts, expect, openApp, type OpenAppOptions, test } from './app';
+import { expect, openApp, type OpenAppOptions, test } from './app';
 import { expectPhoneLayout } from './phone-layout/expectPhoneLayout';
 import { saveScreenshots } from './saveScreenshots';
 
 export interface ScreenState extends OpenAppOptions {
   name: string;
-  /** Set for a loading state, which a timeout would end before the last screenshot. */
-  isPending?: boolean;
+  /** Set for a loading state, a banner or a snackbar, which a timeout would end before the last screenshot. */
+  isTransient?: boolean;
   /** Brings the opened screen to the state, and waits until it shows. */
   reachState?(page: Page): Promise<unknown>;
 }
 
 const SETTLE_DURATION_MS = 500;
+
+/** Drops each timeout of four seconds or more. Runs in the page. */
+function dropLongTimeouts() {
+  const setBrowserTimeout = window.setTimeout;
+  window.setTimeout = (callback, delayMs = 0) => (delayMs < 4000 ? setBrowserTimeout(callback, delayMs) : 0);
+}
 
 async function listSeriousViolations(page: Page) {
   // A phone scrolls by touch and by screen reader, so a scroll view needs no keyboard focus.
@@ -38,9 +44,9 @@ async function expectNoSeriousViolations(page: Page) {
  * build/screenshots/ and the `accessibility` project checks it with axe-core. Both check its layout on a phone.
  */
 export function defineScreenStates(featureName: string, states: ScreenState[]) {
-  for (const { name, isPending, reachState, ...openAppOptions } of states) {
+  for (const { name, isTransient, reachState, ...openAppOptions } of states) {
     test(`${featureName}/${name}`, async ({ page }, { project }) => {
-      if (isPending) await page.addInitScript(dropLongTimeouts);
+      if (isTransient) await page.addInitScript(dropLongTimeouts);
       await openApp(page, openAppOptions);
       await reachState?.(page);
 
